@@ -1,4 +1,63 @@
+const NATIVE_ONLY_PACKAGES = [
+  '@dr.pogodin/react-native-fs',
+  '@notifee/react-native',
+  '@react-native-ai/apple',
+  '@react-native-async-storage/async-storage',
+  '@react-native-clipboard/clipboard',
+  '@react-native-community/netinfo',
+  '@react-native-documents/picker',
+  '@sentry/react-native',
+  'react-native-config',
+  'react-native-get-random-values',
+  'react-native-keychain',
+  'react-native-share',
+  'react-native-tcp-socket',
+  'react-native-webview',
+];
+
+const USER_INTERFACE = ['./src/screens', './src/navigation', './src/components', './src/hooks'];
+
+/** Each zone forbids files in `target` to import from `from`. */
+const IMPORT_ZONES = [
+  { target: ['./src', './functions', './App.tsx', './index.js'], from: ['./dev', './tests'] },
+  { target: './src/domain', from: './src', except: ['./domain'] },
+  { target: './src/services', from: ['./src/redux', ...USER_INTERFACE] },
+  { target: './src/redux', from: USER_INTERFACE },
+  { target: ['./src/components', './src/hooks'], from: './src/screens' },
+];
+
 module.exports = {
   root: true,
-  extends: '@react-native',
+  extends: ['@react-native', 'plugin:import/typescript'],
+  plugins: ['import'],
+  ignorePatterns: ['build/', 'coverage/', 'functions/lib/', 'vendor/', 'ios/', 'android/'],
+  rules: {
+    curly: 'error',
+    'import/no-cycle': ['error', { ignoreExternal: true }],
+  },
+  overrides: [
+    {
+      files: ['src/**', 'functions/src/**', 'App.tsx', './index.js'],
+      excludedFiles: ['*.test.*'],
+      rules: {
+        '@typescript-eslint/no-explicit-any': 'error',
+        '@typescript-eslint/no-non-null-assertion': 'error',
+        'import/no-restricted-paths': ['error', { zones: IMPORT_ZONES }],
+      },
+      plugins: ['@typescript-eslint'],
+    },
+    {
+      files: ['src/**', 'App.tsx'],
+      excludedFiles: ['src/services/device/**', '*.test.*'],
+      rules: {
+        'no-restricted-imports': ['error', ...NATIVE_ONLY_PACKAGES],
+        'no-restricted-globals': ['error', { name: 'URL', message: 'Use src/domain/url.ts.' }],
+      },
+    },
+    {
+      files: ['dev/**', 'tests/**', 'functions/**', '*.mjs'],
+      env: { node: true, es2022: true },
+      parserOptions: { ecmaVersion: 'latest', sourceType: 'module' },
+    },
+  ],
 };

@@ -1,3 +1,45 @@
+const ES_MODULE_PACKAGES = [
+  '@?react-native[^/]*',
+  '@react-navigation',
+  '@?firebase',
+  '@exodus',
+  '@noble',
+  'dom[a-z-]+',
+  'entities',
+  'escape-string-regexp',
+  'htmlparser2',
+  'immer',
+  'lucide-react-native',
+  'react-redux',
+  'webext-patterns',
+];
+
+const transformOptions = {
+  transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
+  transformIgnorePatterns: [`node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`],
+};
+
 module.exports = {
-  preset: '@react-native/jest-preset',
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...transformOptions,
+      displayName: 'app',
+      preset: '@react-native/jest-preset',
+      resolver: 'react-native-reanimated/jest/resolver',
+      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      setupFilesAfterEnv: ['./jest.setup.js'],
+      testMatch: ['<rootDir>/{src,dev,tests/acceptance,tests/sync}/**/*.test.{ts,tsx}'],
+    },
+    {
+      ...transformOptions,
+      displayName: 'node',
+      testMatch: ['<rootDir>/{functions/src,tests/native}/**/*.test.ts'],
+    },
+    {
+      ...transformOptions,
+      displayName: 'emulator',
+      testMatch: ['<rootDir>/tests/emulator/**/*.test.ts'],
+    },
+  ],
 };

@@ -1,0 +1,73 @@
+/** Fields that every record has. All timestamps are epoch milliseconds. */
+export interface LibraryRecord {
+  readonly id: string;
+  /** Orders the versions of a record: the highest value wins a conflict. */
+  readonly updatedAt: number;
+  readonly deleted: boolean;
+  /** Present only when `deleted` is true. Records that one change deleted share the value. */
+  readonly deletedAt?: number;
+}
+
+export interface Source extends LibraryRecord {
+  readonly name: string;
+  readonly isCustom: boolean;
+}
+
+export interface Profile extends LibraryRecord {
+  readonly sourceId: string;
+  readonly name: string;
+  readonly createdAt: number;
+}
+
+export interface Folder extends LibraryRecord {
+  readonly profileId: string;
+  /** `null` at the root of the profile. */
+  readonly parentId: string | null;
+  readonly title: string;
+  readonly order: number;
+  readonly addedAt: number;
+}
+
+export interface Bookmark extends LibraryRecord {
+  readonly profileId: string;
+  /** `null` at the root of the profile. */
+  readonly folderId: string | null;
+  readonly title: string;
+  readonly url: string;
+  readonly order: number;
+  readonly addedAt: number;
+}
+
+/** Anything that a folder can contain. */
+export type Item = Folder | Bookmark;
+
+/** A folder, or the root of the profile when `folderId` is `null`. */
+export interface FolderLocation {
+  readonly profileId: string;
+  readonly folderId: string | null;
+}
+
+export interface RecordSet {
+  readonly sources: readonly Source[];
+  readonly profiles: readonly Profile[];
+  readonly folders: readonly Folder[];
+  readonly bookmarks: readonly Bookmark[];
+}
+
+export const RECORD_KINDS = ['sources', 'profiles', 'folders', 'bookmarks'] as const;
+
+export type RecordKind = (typeof RECORD_KINDS)[number];
+
+export const EMPTY_RECORD_SET: RecordSet = { sources: [], profiles: [], folders: [], bookmarks: [] };
+
+export function isBookmark(item: Item): item is Bookmark {
+  return 'url' in item;
+}
+
+export function isFolder(item: Item): item is Folder {
+  return !('url' in item);
+}
+
+export function countRecords(records: RecordSet): number {
+  return RECORD_KINDS.reduce((count, kind) => count + records[kind].length, 0);
+}

@@ -1,0 +1,26 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { FolderLocation } from '../domain/library/records';
+
+export type RouteParams = {
+  Library: undefined;
+  /** Edits `bookmarkId`, or adds a bookmark whose form starts with the given values. */
+  BookmarkEditor: { bookmarkId: string } | { location?: FolderLocation; title?: string; url?: string };
+  RecentlyDeleted: undefined;
+  Import: undefined;
+  ImportPreview: undefined;
+  Export: undefined;
+  Settings: undefined;
+  Account: undefined;
+  SignIn: undefined;
+  CreateAccount: undefined;
+  ResetPassword: { email: string };
+  DeleteAccount: undefined;
+};
+
+export type ScreenProps<Name extends keyof RouteParams> = NativeStackScreenProps<RouteParams, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RouteParams {}
+  }
+}

@@ -1,0 +1,52 @@
+import type { AuthService } from './auth/AuthService';
+import type { KeyValueStorage } from './storage/KeyValueStorage';
+import type { LibraryTransport } from './sync/LibraryTransport';
+
+export interface PickedFile {
+  readonly name: string;
+  readonly byteCount: number;
+  readBytes(): Promise<Uint8Array>;
+}
+
+export interface FileService {
+  /** Resolves to `null` if the user cancels. Reads no content, so the caller can check `byteCount` first. */
+  pickFile(): Promise<PickedFile | null>;
+  /** Writes `text` as UTF-8 and opens the system share sheet. Resolves to `false` if the user cancels. */
+  shareFile(file: { name: string; mimeType: string; text: string }): Promise<boolean>;
+}
+
+export interface SharingService {
+  copyText(text: string): void;
+  shareText(text: string): Promise<void>;
+}
+
+export interface LinkService {
+  /** Opens an http or https `url` in another browser. Resolves to `false` if there is none. */
+  openInExternalBrowser(url: string): Promise<boolean>;
+}
+
+export interface NetworkService {
+  /** Calls `listener` with the current state and after each change. Returns the unsubscribe function. */
+  watchConnection(listener: (isOnline: boolean) => void): () => void;
+}
+
+export interface CrashReporter {
+  reportError(error: unknown): void;
+}
+
+export interface CloudServices {
+  readonly auth: AuthService;
+  readonly libraryTransport: LibraryTransport;
+}
+
+/** Everything outside the app. An entry point passes it to `App`, and thunks receive it as their extra argument. */
+export interface Services {
+  readonly storage: KeyValueStorage;
+  readonly files: FileService;
+  readonly sharing: SharingService;
+  readonly links: LinkService;
+  readonly network: NetworkService;
+  readonly crashReporter: CrashReporter;
+  /** `null` in a build without Firebase settings. */
+  readonly cloud: CloudServices | null;
+}
