@@ -1,0 +1,98 @@
+// React Native's global `URL` accepts any text and misreads hosts, so every URL is parsed here.
+import { URL as WhatwgUrl } from 'whatwg-url-minimum';
+import { MAX_URL_LENGTH } from './library/limits';
+import { createFailure, createSuccess, type Result } from './result';
+
+/** The parts of an http or https URL, as the WHATWG URL Standard serializes them. */
+export interface WebUrl {
+  readonly href: string;
+  readonly hostname: string;
+  /** `hostname`, plus the port unless it is the scheme's default. */
+  readonly host: string;
+  readonly isSecure: boolean;
+}
+
+export type WebAddressFailure = 'emptyUrl' | 'invalidUrl' | 'unsupportedScheme' | 'urlTooLong';
+
+const MAX_CACHED_HOST_COUNT = 5_000;
+
+const SCHEME_PATTERN = /^[a-z][a-z\d+.-]*(?=:)/i;
+const WEB_SCHEME_PATTERN = /^https?:/i;
+/** `localhost`, `app.localhost`, `192.168.1.1` or `[::1]`, with an optional port. */
+const LOCAL_AUTHORITY_PATTERN = /^(?:(?:[\w-]+\.)*localhost|\d+(?:\.\d+){3}|\[[\da-f:.]+\])(?::\d+)?$/i;
+/** `nas:5000`, but not `tel:112`. */
+const INTRANET_AUTHORITY_PATTERN = /^(?!(?:javascript|sms|tel):)[a-z][\w-]*:\d{1,5}$/i;
+/** `example.com`, with an optional port. */
+const DOMAIN_AUTHORITY_PATTERN = /^(?:[^\s.:@\\]+\.)+[^\s.:@\\\d][^\s.:@\\]*\.?(?::\d+)?$/;
+const LONE_SURROGATE_PATTERN = /[\ud800-\udfff]/u;
+const TRAILING_PATH_SLASH_PATTERN = /^([^?#]*)\/(?=[?#]|$)/;
+
+const displayHostsByUrl = new Map<string, string>();
+
+/** Returns `undefined` unless `text` is an absolute http or https URL. */
+export function parseWebUrl(text: string): WebUrl | undefined {
+  const url = WhatwgUrl.parse(text);
+  if (url === null || !WEB_SCHEME_PATTERN.test(url.protocol)) {
+    return undefined;
+  }
+  return { href: url.href, hostname: url.hostname, host: url.host, isSecure: url.protocol === 'https:' };
+}
+
+/** Returns the lowercase scheme that `text` starts with, without its colon. */
+export function getScheme(text: string): string | undefined {
+  return SCHEME_PATTERN.exec(text)?.[0].toLowerCase();
+}
+
+/** Succeeds only if a bookmark can store `address` exactly as it is written. */
+export function validateWebAddress(address: string): Result<WebUrl, WebAddressFailure> {
+  if (address === '') {
+    return createFailure('emptyUrl');
+  }
+  if (!WEB_SCHEME_PATTERN.test(address)) {
+    return createFailure(getScheme(address) === undefined ? 'invalidUrl' : 'unsupportedScheme');
+  }
+  if (address.length > MAX_URL_LENGTH) {
+    return createFailure('urlTooLong');
+  }
+  const url = LONE_SURROGATE_PATTERN.test(address) ? undefined : parseWebUrl(address);
+  return url === undefined ? createFailure('invalidUrl') : createSuccess(url);
+}
+
+/** Returns the trimmed `input` as a URL to store. A missing scheme is added; the rest stays as written. */
+export function completeWebAddress(input: string): Result<string, WebAddressFailure> {
+  const address = addMissingScheme(input.trim());
+  const result = validateWebAddress(address);
+  return result.ok ? createSuccess(address) : result;
+}
+
+/** Returns `text` unchanged unless it starts with a host. A word, a number, a path or an e-mail address does not. */
+function addMissingScheme(text: string): string {
+  const address = text.replace(/^\/\//, '');
+  const [authority] = address.split(/[/?#]/, 1);
+  if (LOCAL_AUTHORITY_PATTERN.test(authority) || INTRANET_AUTHORITY_PATTERN.test(authority)) {
+    // These hosts rarely have a TLS certificate.
+    return `http://${address}`;
+  }
+  return DOMAIN_AUTHORITY_PATTERN.test(authority) ? `https://${address}` : text;
+}
+
+/**
+ * Returns the value that duplicates share. It ignores the case of the scheme and host, a default port and one
+ * trailing slash of the path. The case of the path, the query and the fragment count.
+ */
+export function getDuplicateKey(url: WebUrl): string {
+  return url.href.replace(TRAILING_PATH_SLASH_PATTERN, '$1');
+}
+
+/** Returns the host of `url` without `www.`, or an empty string if `url` is not a web URL. */
+export function getDisplayHost(url: string): string {
+  let displayHost = displayHostsByUrl.get(url);
+  if (displayHost === undefined) {
+    displayHost = parseWebUrl(url)?.host.replace(/^www\.(?=.*\.)/, '') ?? '';
+    if (displayHostsByUrl.size >= MAX_CACHED_HOST_COUNT) {
+      displayHostsByUrl.clear();
+    }
+    displayHostsByUrl.set(url, displayHost);
+  }
+  return displayHost;
+}
