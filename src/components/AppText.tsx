@@ -1,0 +1,21 @@
+import { Text, type TextProps, type TextStyle } from 'react-native';
+import type { ColorName } from '../theme/palette';
+import { useTheme } from '../theme/ThemeContext';
+import { TYPOGRAPHY, type TextVariant } from '../theme/tokens';
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  isCentered?: boolean;
+}
+
+export function AppText({ variant = 'body', color = 'text', isCentered, style, ...textProps }: AppTextProps) {
+  const { colors, direction } = useTheme();
+  const paragraphStyle: TextStyle = {
+    color: colors[color],
+    // On Text, 'left' means the start of the layout direction.
+    textAlign: isCentered ? 'center' : 'left',
+    writingDirection: direction,
+  };
+  return <Text {...textProps} style={[TYPOGRAPHY[variant], paragraphStyle, style]} />;
+}

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import type { Theme } from '../theme/theme';
+import { RADIUS, SPACING } from '../theme/tokens';
+import { useStyles } from '../theme/useStyles';
+import { DIVIDER_WIDTH } from './ListRow.styles';
+
+interface CardProps {
+  children: ReactNode;
+  /** For content other than rows, which bring their own padding. */
+  isPadded?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Card({ children, isPadded, style }: CardProps) {
+  const styles = useStyles(createStyles);
+  return (
+    <View style={[styles.card, style]}>
+      <View style={isPadded ? styles.padded : styles.rows}>{children}</View>
+    </View>
+  );
+}
+
+function createStyles({ colors, shadows }: Theme) {
+  return StyleSheet.create({
+    card: { borderRadius: RADIUS.card, backgroundColor: colors.surface, overflow: 'hidden', ...shadows.card },
+    padded: { padding: SPACING.cardPadding, gap: 12 },
+    // Every row draws a divider above itself. The offset clips that of the first row.
+    rows: { marginTop: -DIVIDER_WIDTH },
+  });
+}

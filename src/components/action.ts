@@ -1,0 +1,4 @@
+export interface Action {
+  readonly label: string;
+  onPress(): void;
+}
