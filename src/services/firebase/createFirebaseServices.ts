@@ -1,0 +1,11 @@
+import type { CloudServices } from '../Services';
+import { createFirebaseAuthService } from './firebaseAuthService';
+import type { FirebaseClient } from './firebaseClient';
+import { createFirestoreTransport } from './firestoreTransport';
+
+export function createFirebaseServices(client: FirebaseClient): CloudServices {
+  return {
+    auth: createFirebaseAuthService(client.auth),
+    libraryTransport: createFirestoreTransport(client),
+  };
+}

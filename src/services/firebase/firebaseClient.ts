@@ -1,0 +1,24 @@
+import { initializeApp, type FirebaseApp, type FirebaseOptions } from 'firebase/app';
+import { initializeAuth, type Auth, type Persistence } from 'firebase/auth';
+import { initializeFirestore, type Firestore } from 'firebase/firestore';
+
+export interface FirebaseClient {
+  readonly app: FirebaseApp;
+  readonly auth: Auth;
+  readonly firestore: Firestore;
+}
+
+/** Returns without waiting for the network. Clients in one process each need their own `appName`. */
+export function createFirebaseClient(
+  options: FirebaseOptions,
+  persistence: Persistence,
+  appName?: string,
+): FirebaseClient {
+  const app = initializeApp(options, appName);
+  return {
+    app,
+    auth: initializeAuth(app, { persistence }),
+    // Local storage is JSON, which omits a key whose value is `undefined`. Firestore must store the same record.
+    firestore: initializeFirestore(app, { ignoreUndefinedProperties: true }),
+  };
+}
