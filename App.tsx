@@ -1,45 +1,39 @@
-/**
- * Sample React Native App
- * https://github.com/facebook/react-native
- *
- * @format
- */
+import { useEffect, useState } from 'react';
+import { AppProviders } from './src/components/AppProviders';
+import { useAppDispatch, useAppSelector } from './src/hooks/useStore';
+import { AppNavigator } from './src/navigation/AppNavigator';
+import { createStore } from './src/redux/createStore';
+import { loadStoredState } from './src/redux/startup/startupThunks';
+import { LaunchScreen } from './src/screens/Startup/LaunchScreen';
+import { StartupErrorScreen } from './src/screens/Startup/StartupErrorScreen';
+import type { Services } from './src/services/Services';
 
-import { NewAppScreen } from '@react-native/new-app-screen';
-import { StatusBar, StyleSheet, useColorScheme, View } from 'react-native';
-import {
-  SafeAreaProvider,
-  useSafeAreaInsets,
-} from 'react-native-safe-area-context';
-
-function App() {
-  const isDarkMode = useColorScheme() === 'dark';
-
+export function App({ services }: { services: Services }) {
+  const [store] = useState(() => createStore(services));
   return (
-    <SafeAreaProvider>
-      <StatusBar barStyle={isDarkMode ? 'light-content' : 'dark-content'} />
-      <AppContent />
-    </SafeAreaProvider>
+    <AppProviders store={store} services={services}>
+      <Startup />
+    </AppProviders>
   );
 }
 
-function AppContent() {
-  const safeAreaInsets = useSafeAreaInsets();
+function Startup() {
+  const dispatch = useAppDispatch();
+  const status = useAppSelector(state => state.startup.status);
+  useEffect(() => {
+    dispatch(loadStoredState());
+  }, [dispatch]);
 
-  return (
-    <View style={styles.container}>
-      <NewAppScreen
-        templateFileName="App.tsx"
-        safeAreaInsets={safeAreaInsets}
-      />
-    </View>
-  );
+  if (status === 'loading') {
+    return <LaunchScreen />;
+  }
+  if (status === 'ready') {
+    return <StartedApp />;
+  }
+  return <StartupErrorScreen needsUpdate={status === 'newerFormat'} onRetry={() => dispatch(loadStoredState())} />;
 }
 
-const styles = StyleSheet.create({
-  container: {
-    flex: 1,
-  },
-});
-
-export default App;
+/** Mounts once the stored state is loaded, so its root hooks can rely on it. */
+function StartedApp() {
+  return <AppNavigator />;
+}

@@ -1,0 +1,21 @@
+/* Makes react-native-web behave as a phone does. */
+
+/* native-stack hides inactive screens with display: none. A virtualized list then measures zero-height rows and mounts
+   all of them. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
+/* On a native Text, 'left' means the start of the layout direction. */
+.phone [style*='text-align: left']:not(input, textarea) {
+  text-align: start !important;
+}
+
+.phone :is(input, textarea) {
+  outline: none;
+}
+
+.phone * {
+  scrollbar-width: none;
+}

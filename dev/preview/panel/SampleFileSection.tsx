@@ -1,0 +1,24 @@
+/// <reference types="vite/client" />
+import sampleHtml from '../samples/bookmarks.html?raw';
+import { previewServices } from '../services/previewServices';
+
+const sampleFile = new File([sampleHtml], 'sample-bookmarks.html', { type: 'text/html' });
+const sampleUrl = URL.createObjectURL(sampleFile);
+
+export function SampleFileSection() {
+  return (
+    <section>
+      <h2>Sample bookmark file</h2>
+      <label>
+        <input
+          type="checkbox"
+          onChange={event => previewServices.files.setPresetFile(event.target.checked ? sampleFile : null)}
+        />{' '}
+        Pick it whenever the app asks for a file
+      </label>
+      <a href={sampleUrl} download={sampleFile.name}>
+        Download {sampleFile.name}
+      </a>
+    </section>
+  );
+}

@@ -1,0 +1,34 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { browserLocalPersistence } from 'firebase/auth';
+import type { Services } from '../../../src/services/Services';
+import { createEmulatorServices } from '../../firebase/emulatorServices';
+import { createOfflineTransport } from '../../firebase/offlineTransport';
+import { createRejectingTransport } from '../../firebase/rejectingTransport';
+import { createBrowserFiles } from './browserFiles';
+import { createBrowserNetwork } from './browserNetwork';
+
+const network = createBrowserNetwork();
+const cloud = createEmulatorServices({ persistence: browserLocalPersistence });
+
+/** The app's services in a browser, with the extra controls that the dev panel uses. */
+export const previewServices = {
+  storage: createAsyncStorage('peekmark'),
+  files: createBrowserFiles(),
+  sharing: {
+    copyText: text => navigator.clipboard.writeText(text),
+    // Most desktop browsers have no share sheet.
+    shareText: text => navigator.clipboard.writeText(text),
+  },
+  links: {
+    async openInExternalBrowser(url) {
+      window.open(url, '_blank', 'noopener,noreferrer');
+      return true;
+    },
+  },
+  network,
+  crashReporter: { reportError: error => console.error(error) },
+  cloud: {
+    ...cloud,
+    libraryTransport: createRejectingTransport(createOfflineTransport(cloud.libraryTransport, network)),
+  },
+} satisfies Services;

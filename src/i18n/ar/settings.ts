@@ -1,0 +1,15 @@
+export const settings = {
+  title: 'الإعدادات',
+  general: 'عام',
+  language: 'اللغة',
+  languageName: 'العربية',
+  appearance: 'المظهر',
+  followSystem: 'حسب النظام',
+  themes: { light: 'فاتح', dark: 'داكن' },
+  library: 'المكتبة',
+  import: 'استيراد الإشارات',
+  export: 'تصدير الإشارات',
+  recentlyDeleted: 'المحذوفة مؤخرًا',
+  about: 'حول التطبيق',
+  version: 'الإصدار {{version}}',
+};

@@ -1,0 +1,15 @@
+export const settings = {
+  title: 'Settings',
+  general: 'General',
+  language: 'Language',
+  languageName: 'English',
+  appearance: 'Appearance',
+  followSystem: 'System',
+  themes: { light: 'Light', dark: 'Dark' },
+  library: 'Library',
+  import: 'Import bookmarks',
+  export: 'Export bookmarks',
+  recentlyDeleted: 'Recently deleted',
+  about: 'About',
+  version: 'Version {{version}}',
+};

@@ -1,0 +1,16 @@
+import { SettingsScreen } from '../screens/Settings/SettingsScreen';
+import { accountScreens } from './accountScreens';
+import { importExportScreens } from './importExportScreens';
+import { libraryScreens } from './libraryScreens';
+import { Stack } from './Stack';
+
+export function AppNavigator() {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {libraryScreens}
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+      {importExportScreens}
+      {accountScreens}
+    </Stack.Navigator>
+  );
+}

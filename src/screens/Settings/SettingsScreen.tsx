@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+import { Screen } from '../../components/Screen';
+import { AboutSection } from './components/AboutSection';
+import { GeneralSection } from './components/GeneralSection';
+import { LibrarySection } from './components/LibrarySection';
+
+export function SettingsScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('settings.title')}>
+      <GeneralSection />
+      <LibrarySection />
+      <AboutSection />
+    </Screen>
+  );
+}
