@@ -71,3 +71,31 @@ export function isFolder(item: Item): item is Folder {
 export function countRecords(records: RecordSet): number {
   return RECORD_KINDS.reduce((count, kind) => count + records[kind].length, 0);
 }
+
+export function concatRecordSets(recordSets: readonly Partial<RecordSet>[]): RecordSet {
+  return {
+    sources: recordSets.flatMap(records => records.sources ?? []),
+    profiles: recordSets.flatMap(records => records.profiles ?? []),
+    folders: recordSets.flatMap(records => records.folders ?? []),
+    bookmarks: recordSets.flatMap(records => records.bookmarks ?? []),
+  };
+}
+
+export function partitionItems(items: readonly Item[]): Pick<RecordSet, 'folders' | 'bookmarks'> {
+  return { folders: items.filter(isFolder), bookmarks: items.filter(isBookmark) };
+}
+
+/** Returns the location that `item` refers to. `getItemLocation` returns the one where it is shown. */
+export function getStoredLocation(item: Item): FolderLocation {
+  return { profileId: item.profileId, folderId: isBookmark(item) ? item.folderId : item.parentId };
+}
+
+/** Returns a copy of `item` that refers to `location`, with the same `updatedAt`. */
+export function setStoredLocation<Value extends Item>(item: Value, { profileId, folderId }: FolderLocation): Value {
+  return isBookmark(item) ? { ...item, profileId, folderId } : { ...item, profileId, parentId: folderId };
+}
+
+/** Returns the id of the folder, or of the profile for its root. */
+export function getLocationId(location: FolderLocation): string {
+  return location.folderId ?? location.profileId;
+}

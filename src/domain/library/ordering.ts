@@ -1,0 +1,45 @@
+import type { Item } from './records';
+
+/** The distance between appended siblings. It allows 20 insertions at one index before any renumbering. */
+export const ORDER_GAP = 2 ** 20;
+
+export function compareItems(first: Item, second: Item): number {
+  return first.order - second.order || (first.id < second.id ? -1 : 1);
+}
+
+/** Returns the `order` that puts an item after all of the sorted `siblings`. */
+export function getNextOrder(siblings: readonly Item[]): number {
+  return (siblings.at(-1)?.order ?? 0) + ORDER_GAP;
+}
+
+/** Raises `updatedAt` by only 1, so that the new `order` cannot outrank another phone's edit or deletion. */
+export function renumberItem<Value extends Item>(item: Value, order: number): Value {
+  return { ...item, order, updatedAt: item.updatedAt + 1 };
+}
+
+export interface OrderRange {
+  readonly firstOrder: number;
+  readonly step: number;
+  /** New versions of the siblings that had to make room. */
+  readonly renumberedSiblings: readonly Item[];
+}
+
+/** Allocates `count` order values in front of `siblings[index]`. */
+export function allocateOrders(siblings: readonly Item[], index: number, count: number): OrderRange {
+  if (index === siblings.length) {
+    return { firstOrder: getNextOrder(siblings), step: ORDER_GAP, renumberedSiblings: [] };
+  }
+  if (index === 0) {
+    return { firstOrder: siblings[0].order - count * ORDER_GAP, step: ORDER_GAP, renumberedSiblings: [] };
+  }
+  const lowerOrder = siblings[index - 1].order;
+  const step = Math.floor((siblings[index].order - lowerOrder) / (count + 1));
+  if (step > 0) {
+    return { firstOrder: lowerOrder + step, step, renumberedSiblings: [] };
+  }
+  const firstOrder = lowerOrder + ORDER_GAP;
+  const renumberedSiblings = siblings
+    .slice(index)
+    .map((sibling, offset) => renumberItem(sibling, firstOrder + (count + offset) * ORDER_GAP));
+  return { firstOrder, step: ORDER_GAP, renumberedSiblings };
+}

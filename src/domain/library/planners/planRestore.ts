@@ -1,0 +1,115 @@
+import { createFailure, createSuccess } from '../../result';
+import { createChange, type ChangeSummary, type PlanContext } from '../change';
+import { listDeletions, type DeletedEntry, type DeletedRecord } from '../deletions';
+import { getContentLocation, listChildFolders } from '../folderTree';
+import type { Library } from '../library';
+import type { PlanResult } from '../planResult';
+import { getRootLocation } from '../profiles';
+import {
+  getStoredLocation,
+  isBookmark,
+  partitionItems,
+  setStoredLocation,
+  type Folder,
+  type FolderLocation,
+  type Item,
+  type LibraryRecord,
+} from '../records';
+import { findRecord, listRecords, type RecordTable } from '../recordTable';
+import { restoreRecord } from '../recordVersions';
+import { summarizeItems } from '../selection';
+
+/** Returns the outermost entries whose record is in `ids`. */
+function findEntries(entries: readonly DeletedEntry[], ids: ReadonlySet<string>): DeletedEntry[] {
+  return entries.flatMap(entry => (ids.has(entry.record.id) ? [entry] : findEntries(entry.children, ids)));
+}
+
+function flattenEntry(entry: DeletedEntry): DeletedRecord[] {
+  return [entry.record].concat(entry.children.flatMap(flattenEntry));
+}
+
+/** Returns live versions of `items`, and of the deleted folders that they need as ancestors. */
+function restoreItems(library: Library, items: readonly Item[], now: number): Item[] {
+  const requestedItems = new Set(items);
+  const restoredItems: Item[] = [];
+  const contentLocations = new Map<string, FolderLocation>();
+
+  function resolveParentLocation(item: Item): FolderLocation {
+    const { folderId } = getStoredLocation(item);
+    const parent = folderId === null ? undefined : findRecord(library.folders, folderId);
+    if (!parent) {
+      return getRootLocation(item.profileId);
+    }
+    return parent.deleted ? restoreFolder(parent) : getContentLocation(parent);
+  }
+
+  /** Returns the location for the content of `folder`. */
+  function restoreFolder(folder: Folder): FolderLocation {
+    const knownLocation = contentLocations.get(folder.id);
+    if (knownLocation) {
+      return knownLocation;
+    }
+    // If the ancestors form a cycle, the recursion ends on this value.
+    contentLocations.set(folder.id, getRootLocation(folder.profileId));
+    const location = resolveParentLocation(folder);
+    // After a Replace the same path usually exists again. A folder that is only needed as an ancestor is not duplicated.
+    let liveFolder = requestedItems.has(folder)
+      ? undefined
+      : listChildFolders(library, location).find(sibling => sibling.title === folder.title);
+    if (!liveFolder) {
+      liveFolder = restoreRecord(setStoredLocation(folder, location), now);
+      restoredItems.push(liveFolder);
+    }
+    contentLocations.set(folder.id, getContentLocation(liveFolder));
+    return getContentLocation(liveFolder);
+  }
+
+  items.forEach(item => {
+    if (isBookmark(item)) {
+      const location = resolveParentLocation(item);
+      restoredItems.push(restoreRecord(setStoredLocation(item, location), now));
+    } else {
+      restoreFolder(item);
+    }
+  });
+  return restoredItems;
+}
+
+function restoreByIds<Value extends LibraryRecord>(table: RecordTable<Value>, ids: string[], now: number): Value[] {
+  const idSet = new Set(ids);
+  return listRecords(table)
+    .filter(record => record.deleted && idSet.has(record.id))
+    .map(record => restoreRecord(record, now));
+}
+
+function summarizeRestore(records: readonly DeletedRecord[]): ChangeSummary {
+  if (records.every(record => 'profileId' in record)) {
+    return summarizeItems('restore', records);
+  }
+  if (records.length > 1) {
+    return { operation: 'restore', subject: 'item', count: records.length };
+  }
+  return { operation: 'restore', subject: 'sourceId' in records[0] ? 'profile' : 'source', count: 1 };
+}
+
+/** Restores the records, what was deleted with them, and the folders, profile and source that contain them. */
+export function planRestore(library: Library, recordIds: readonly string[], context: PlanContext): PlanResult {
+  const allEntries = listDeletions(library).flatMap(deletion => deletion.entries);
+  const entries = findEntries(allEntries, new Set(recordIds));
+  if (entries.length === 0) {
+    return createFailure('notFound');
+  }
+  const records = entries.flatMap(flattenEntry);
+  const ownerIds = records.filter(record => 'name' in record).map(record => record.id);
+  const requestedItems = records.filter(record => 'profileId' in record);
+
+  const items = restoreItems(library, requestedItems, context.now);
+  const profiles = restoreByIds(library.profiles, ownerIds.concat(items.map(item => item.profileId)), context.now);
+  const sources = restoreByIds(
+    library.sources,
+    ownerIds.concat(profiles.map(profile => profile.sourceId)),
+    context.now,
+  );
+  const summary = summarizeRestore(entries.map(entry => entry.record));
+  return createSuccess(createChange(context, summary, { sources, profiles, ...partitionItems(items) }));
+}

@@ -1,0 +1,41 @@
+import { memoizeByIdentity } from '../memoizeByIdentity';
+import { isBuiltInSourceId, PEEKMARK_SOURCE_ID } from './builtInSources';
+import { listLiveFolders } from './folderTree';
+import { findFolder, type Library } from './library';
+import type { FolderLocation, Profile } from './records';
+import { findRecord, listRecords } from './recordTable';
+
+/** A missing profile gets an empty name, and a profile whose source is missing is listed under Peekmark. */
+function resolveProfile(library: Library, id: string): Profile {
+  const profile = findRecord(library.profiles, id);
+  if (!profile) {
+    return { id, sourceId: PEEKMARK_SOURCE_ID, name: '', createdAt: 0, updatedAt: 0, deleted: false };
+  }
+  const hasSource = isBuiltInSourceId(profile.sourceId) || findRecord(library.sources, profile.sourceId);
+  return hasSource ? profile : { ...profile, sourceId: PEEKMARK_SOURCE_ID };
+}
+
+/** Returns the profiles to show, oldest first: the live ones, and any other that still has a live item. */
+export const listProfiles = memoizeByIdentity((library: Library): readonly Profile[] => {
+  const liveProfiles = listRecords(library.profiles).filter(profile => !profile.deleted);
+  const profileIds = new Set(liveProfiles.map(profile => profile.id));
+  listLiveFolders(library).forEach(folder => profileIds.add(folder.profileId));
+  library.bookmarkGroups.forEach(group => profileIds.add(group[0].profileId));
+  return Array.from(profileIds, id => resolveProfile(library, id)).sort(
+    (first, second) => first.createdAt - second.createdAt || (first.id < second.id ? -1 : 1),
+  );
+});
+
+export function findProfile(library: Library, id: string): Profile | undefined {
+  return listProfiles(library).find(profile => profile.id === id);
+}
+
+export function getRootLocation(profileId: string): FolderLocation {
+  return { profileId, folderId: null };
+}
+
+export function hasLocation(library: Library, { profileId, folderId }: FolderLocation): boolean {
+  return folderId === null
+    ? findProfile(library, profileId) !== undefined
+    : findFolder(library, folderId)?.profileId === profileId;
+}

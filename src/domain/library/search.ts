@@ -1,0 +1,83 @@
+import { memoizeByIdentity } from '../memoizeByIdentity';
+import { getContentLocation, listChildFolders } from './folderTree';
+import type { Library } from './library';
+import { getRootLocation } from './profiles';
+import { isBookmark, type FolderLocation, type Item } from './records';
+import { containsAllWords, normalizeSearchText, splitQuery } from './searchText';
+import { listChildBookmarks } from './tree';
+
+interface SearchEntry {
+  readonly item: Item;
+  readonly title: string;
+  readonly titleAndUrl: string;
+}
+
+/** Returns `url` followed by its decoded form, so that a word in a percent-encoded path is found too. */
+function appendDecodedUrl(url: string): string {
+  try {
+    return url.includes('%') ? `${url} ${decodeURIComponent(url)}` : url;
+  } catch {
+    // The escapes are not UTF-8, so the URL has no decoded form.
+    return url;
+  }
+}
+
+/** An edit replaces only its own group of siblings, so all other normalized text stays cached. */
+const getSearchEntries = memoizeByIdentity((siblings: readonly Item[]): SearchEntry[] =>
+  siblings.map(item => {
+    const title = normalizeSearchText(item.title);
+    const titleAndUrl = isBookmark(item) ? `${title} ${normalizeSearchText(appendDecodedUrl(item.url))}` : title;
+    return { item, title, titleAndUrl };
+  }),
+);
+
+function listSiblingGroups(library: Library, location: FolderLocation): (readonly Item[])[] {
+  const folders = listChildFolders(library, location);
+  const groups: (readonly Item[])[] = [folders, listChildBookmarks(library, location)];
+  return groups
+    .filter(group => group.length > 0)
+    .concat(folders.flatMap(folder => listSiblingGroups(library, getContentLocation(folder))));
+}
+
+const getSiblingGroupCache = memoizeByIdentity((_library: Library) => new Map<string, (readonly Item[])[]>());
+
+function listProfileSiblingGroups(library: Library, profileIds: readonly string[]): (readonly Item[])[] {
+  const cache = getSiblingGroupCache(library);
+  return profileIds.flatMap(profileId => {
+    const groups = cache.get(profileId) ?? listSiblingGroups(library, getRootLocation(profileId));
+    cache.set(profileId, groups);
+    return groups;
+  });
+}
+
+/** Normalizes the text of the profiles ahead of the first keystroke, one group of siblings for each iteration. */
+export function* prepareSearch(library: Library, profileIds: readonly string[]): Generator<void, void> {
+  for (const siblings of listProfileSiblingGroups(library, profileIds)) {
+    getSearchEntries(siblings);
+    yield;
+  }
+}
+
+/** Each list is in the order of the searched profiles, and within a profile in the order of its folder tree. */
+export interface SearchResults {
+  /** Bookmarks and folders whose title has every word. */
+  readonly titleMatches: Item[];
+  /** Bookmarks that have at least one of the words only in their URL. */
+  readonly urlMatches: Item[];
+}
+
+/** Returns all items of the profiles that have every word of `query` somewhere in their title or URL. */
+export function searchLibrary(library: Library, query: string, profileIds: readonly string[]): SearchResults {
+  const words = splitQuery(query);
+  const titleMatches: Item[] = [];
+  const urlMatches: Item[] = [];
+  function matchEntry(entry: SearchEntry): void {
+    if (containsAllWords(entry.titleAndUrl, words)) {
+      (containsAllWords(entry.title, words) ? titleMatches : urlMatches).push(entry.item);
+    }
+  }
+  if (words.length > 0) {
+    listProfileSiblingGroups(library, profileIds).forEach(siblings => getSearchEntries(siblings).forEach(matchEntry));
+  }
+  return { titleMatches, urlMatches };
+}
