@@ -1,9 +1,9 @@
-// With the `u` flag a surrogate pair is one code point, so this range matches only unpaired halves.
-const LONE_SURROGATES = /[\uD800-\uDFFF]/gu;
+// Babel rewrites the `u` flag into a pattern that also consumes the character before a lone low surrogate.
+const SURROGATES = /[\uD800-\uDBFF][\uDC00-\uDFFF]?|[\uDC00-\uDFFF]/g;
 
 /** Replaces each lone surrogate, which UTF-8 storage and Firestore cannot hold, with U+FFFD. */
 export function replaceLoneSurrogates(text: string): string {
-  return text.replace(LONE_SURROGATES, '\uFFFD');
+  return text.replace(SURROGATES, match => (match.length === 2 ? match : '\uFFFD'));
 }
 
 /** Returns at most `maxLength` UTF-16 code units of `text`, without splitting a surrogate pair. */

@@ -118,3 +118,16 @@ export function findItemIds(store, titles) {
 export function findFolderLocation(store, title) {
   return getContentLocation(findItemByTitle(store, title));
 }
+
+/** Returns a tree literal of nested folders, titled `Level 1` to `Level <depth>`. */
+export function createFolderChain(depth, level = 1) {
+  return level > depth ? [] : [{ [`Level ${level}`]: createFolderChain(depth, level + 1) }];
+}
+
+/** Returns a store whose library is `createLibrary(records)`. */
+export function createStoreWithRecords(records) {
+  const store = createTestStore();
+  const library = createLibrary(records);
+  store.dispatch(replicaLoaded({ ...store.getState().library.replica, library, syncedLibrary: library }));
+  return store;
+}

@@ -1,0 +1,89 @@
+import { createStoreWithLibrary, findItemIds, seedProfile } from '../../../tests/support/libraryFixtures';
+import { deleteItems, editBookmark } from '../../redux/library/itemThunks';
+import { selectLibrary } from '../../redux/library/librarySelectors';
+import { searchLibrary } from './search';
+
+function searchTitles(store, query, profileIds = ['Work']) {
+  const { titleMatches, urlMatches } = searchLibrary(selectLibrary(store.getState()), query, profileIds);
+  return [...titleMatches, ...urlMatches].map(item => item.title);
+}
+
+test.each([
+  ['TRAIN', 'Night trains'],
+  ['cafe', 'Café'],
+  ['café', 'Cafe'],
+  ['strasse', 'Straße'],
+  ['istanbul', 'İstanbul'],
+  ["what's", 'What’s new'],
+  ['مكتبة', 'مَكْتَبَة'],
+  ['اخبار', 'أخبار'],
+  ['c++', 'C++ reference'],
+  ['旅行', '東京旅行ガイド'],
+  ['ｶﾞｲﾄﾞ', '東京旅行ガイド'],
+  ['여행', '한국어 여행'],
+])('the query %s finds the title %s', (query, title) => {
+  const store = createStoreWithLibrary([
+    [title, 'https://example.org'],
+    ['C reference', 'https://example.org'],
+  ]);
+
+  expect(searchTitles(store, query)).toEqual([title]);
+});
+
+test('every word must occur, in the title or the URL, in any order', () => {
+  const store = createStoreWithLibrary([
+    ['Night trains', 'https://rail.example.net'],
+    ['Night buses', 'https://road.example.net'],
+  ]);
+
+  expect(searchTitles(store, 'rail night')).toEqual(['Night trains']);
+});
+
+test('title matches come before URL matches', () => {
+  const store = createStoreWithLibrary([
+    ['Timetable', 'https://rail.example.net'],
+    ['Rail passes', 'https://shop.example.net'],
+  ]);
+
+  expect(searchTitles(store, 'rail')).toEqual(['Rail passes', 'Timetable']);
+});
+
+test('a word in a percent-encoded path is found', () => {
+  const store = createStoreWithLibrary([['Article', 'https://example.org/%E6%9D%B1%E4%BA%AC']]);
+
+  expect(searchTitles(store, '東京')).toEqual(['Article']);
+});
+
+test('a URL whose escapes are not UTF-8 is searched as written', () => {
+  const store = createStoreWithLibrary([['Article', 'https://example.org/caf%E9']]);
+
+  expect(searchTitles(store, 'caf%e9')).toEqual(['Article']);
+});
+
+test('folders and nested bookmarks are found', () => {
+  const store = createStoreWithLibrary([{ Travel: [{ 'Train trips': ['Night trains'] }] }]);
+
+  expect(searchTitles(store, 'train')).toEqual(['Train trips', 'Night trains']);
+});
+
+test('only the given profiles are searched', () => {
+  const store = createStoreWithLibrary(['Night trains']);
+  seedProfile(store, ['Model trains'], 'Home');
+
+  expect(searchTitles(store, 'train', ['Home'])).toEqual(['Model trains']);
+});
+
+test('a blank query finds nothing', () => {
+  expect(searchTitles(createStoreWithLibrary(['Alpha']), '  ')).toEqual([]);
+});
+
+test('results follow edits and deletions made after an earlier search', () => {
+  const store = createStoreWithLibrary(['Night trains', 'Buses']);
+  const [trainsId, busesId] = findItemIds(store, ['Night trains', 'Buses']);
+  searchTitles(store, 'night');
+
+  store.dispatch(deleteItems([trainsId]));
+  store.dispatch(editBookmark({ bookmarkId: busesId, title: 'Night buses' }));
+
+  expect(searchTitles(store, 'night')).toEqual(['Night buses']);
+});
