@@ -1,15 +1,20 @@
 import { useEffect, useState } from 'react';
 import { AppProviders } from './src/components/AppProviders';
+import { FullScreenError } from './src/components/FullScreenError';
+import { useAccountSession } from './src/hooks/root/useAccountSession';
+import { useSaveFailureToast } from './src/hooks/root/useSaveFailureToast';
 import { useAppDispatch, useAppSelector } from './src/hooks/useStore';
 import { AppNavigator } from './src/navigation/AppNavigator';
 import { createStore } from './src/redux/createStore';
 import { loadStoredState } from './src/redux/startup/startupThunks';
-import { LaunchScreen } from './src/screens/Startup/LaunchScreen';
-import { StartupErrorScreen } from './src/screens/Startup/StartupErrorScreen';
+import { LaunchScreen } from './src/screens/Launch/LaunchScreen';
 import type { Services } from './src/services/Services';
 
 export function App({ services }: { services: Services }) {
   const [store] = useState(() => createStore(services));
+  useEffect(() => {
+    store.dispatch(loadStoredState());
+  }, [store]);
   return (
     <AppProviders store={store} services={services}>
       <Startup />
@@ -20,20 +25,18 @@ export function App({ services }: { services: Services }) {
 function Startup() {
   const dispatch = useAppDispatch();
   const status = useAppSelector(state => state.startup.status);
-  useEffect(() => {
-    dispatch(loadStoredState());
-  }, [dispatch]);
-
   if (status === 'loading') {
     return <LaunchScreen />;
   }
   if (status === 'ready') {
     return <StartedApp />;
   }
-  return <StartupErrorScreen needsUpdate={status === 'newerFormat'} onRetry={() => dispatch(loadStoredState())} />;
+  return <FullScreenError reason={status} onRetry={() => dispatch(loadStoredState())} />;
 }
 
 /** Mounts once the stored state is loaded, so its root hooks can rely on it. */
 function StartedApp() {
+  useAccountSession();
+  useSaveFailureToast();
   return <AppNavigator />;
 }

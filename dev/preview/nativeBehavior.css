@@ -8,8 +8,13 @@
 }
 
 /* On a native Text, 'left' means the start of the layout direction. */
-.phone [style*='text-align: left']:not(input, textarea) {
-  text-align: start !important;
+.phone > [dir='rtl'] [style*='text-align: left']:not(input, textarea) {
+  text-align: right !important;
+}
+
+/* A native Text skips isolated runs when it chooses a paragraph's direction. */
+.phone div[dir='auto'] {
+  unicode-bidi: plaintext;
 }
 
 .phone :is(input, textarea) {

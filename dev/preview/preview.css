@@ -19,6 +19,7 @@ body,
 
 @media (min-width: 800px) {
   :root {
+    --phone-height: min(844px, 100vh - 40px);
     color-scheme: light dark;
   }
 
@@ -32,14 +33,15 @@ body,
 
   .phone {
     width: 390px;
-    height: min(844px, 100vh - 40px);
+    height: var(--phone-height);
     border-radius: 44px;
     box-shadow: 0 0 0 8px #050807, 0 24px 60px #0005;
   }
 
   /* Simulates a status bar and a home indicator: react-native-safe-area-context measures this element's padding. */
   body > [style*='safe-area-inset'] {
-    padding: 44px 0 26px !important;
+    --frame-offset: calc((100vh - var(--phone-height)) / 2);
+    padding: calc(var(--frame-offset) + 44px) 0 calc(var(--frame-offset) + 26px) !important;
   }
 
   .dev-panel {

@@ -8,12 +8,14 @@ import { Provider as StoreProvider } from 'react-redux';
 import { useAppTheme } from '../hooks/root/useAppTheme';
 import { useLanguageSetting } from '../hooks/root/useLanguageSetting';
 import { useToastLifetime } from '../hooks/root/useToastLifetime';
-import { ServicesContext } from '../hooks/useServices';
+import { ServicesContext, useServices } from '../hooks/useServices';
 import { i18n } from '../i18n/i18n';
 import type { AppStore } from '../redux/createStore';
 import type { Services } from '../services/Services';
 import type { Theme } from '../theme/theme';
 import { ThemeContext } from '../theme/ThemeContext';
+import { ErrorBoundary } from './ErrorBoundary';
+import { FullScreenError } from './FullScreenError';
 import { OverlayHost } from './overlay/OverlayHost';
 
 /** Provides everything that screens and overlays depend on. An app-wide context belongs above the `OverlayHost`. */
@@ -37,6 +39,7 @@ export function AppProviders({
 
 function ThemedRoot({ children }: PropsWithChildren) {
   useToastLifetime();
+  const { crashReporter } = useServices();
   const language = useLanguageSetting();
   const theme = useAppTheme(language);
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
@@ -45,9 +48,14 @@ function ThemedRoot({ children }: PropsWithChildren) {
     <ThemeContext value={theme}>
       <GestureHandlerRootView style={[styles.root, { direction, backgroundColor: colors.background }]}>
         <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-        <NavigationContainer direction={direction} theme={navigationTheme}>
-          <OverlayHost>{children}</OverlayHost>
-        </NavigationContainer>
+        <ErrorBoundary
+          onError={error => crashReporter.reportError(error)}
+          renderFallback={retry => <FullScreenError reason="renderFailed" onRetry={retry} />}
+        >
+          <NavigationContainer direction={direction} theme={navigationTheme}>
+            <OverlayHost>{children}</OverlayHost>
+          </NavigationContainer>
+        </ErrorBoundary>
       </GestureHandlerRootView>
     </ThemeContext>
   );

@@ -10,12 +10,11 @@ interface AppTextProps extends TextProps {
 }
 
 export function AppText({ variant = 'body', color = 'text', isCentered, style, ...textProps }: AppTextProps) {
-  const { colors, direction } = useTheme();
+  const { colors } = useTheme();
   const paragraphStyle: TextStyle = {
     color: colors[color],
-    // On Text, 'left' means the start of the layout direction.
+    // On Text, 'left' means the start of the layout direction. The text's first letter sets its reading order.
     textAlign: isCentered ? 'center' : 'left',
-    writingDirection: direction,
   };
   return <Text {...textProps} style={[TYPOGRAPHY[variant], paragraphStyle, style]} />;
 }

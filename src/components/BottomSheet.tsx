@@ -53,13 +53,8 @@ function SheetPanel({
   const { gesture, slideStyle } = useSheetDrag(onClose);
   const height = isScrollable ? undefined : windowHeight * LIST_SHEET_HEIGHT_RATIO;
   return (
-    <View style={[styles.container, containerPadding]}>
-      <Animated.View
-        role="dialog"
-        aria-label={title}
-        exiting={SLIDE_OUT}
-        style={[styles.sheet, { height, paddingBottom }, slideStyle]}
-      >
+    <Animated.View exiting={SLIDE_OUT} style={[styles.container, containerPadding]}>
+      <Animated.View role="dialog" aria-label={title} style={[styles.sheet, { height, paddingBottom }, slideStyle]}>
         <GestureDetector gesture={gesture}>
           <View collapsable={false}>
             <Touchable
@@ -99,6 +94,6 @@ function SheetPanel({
         )}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </Animated.View>
-    </View>
+    </Animated.View>
   );
 }

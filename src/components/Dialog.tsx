@@ -34,13 +34,8 @@ function DialogPanel({ actions, children, ...messageProps }: Omit<DialogProps, '
   const progress = useEnterProgress();
   const enterStyle = useAnimatedStyle(() => ({ transform: [{ scale: 0.94 + 0.06 * progress.get() }] }));
   return (
-    <View style={[styles.container, { paddingTop, paddingBottom }]}>
-      <Animated.View
-        role="dialog"
-        aria-label={messageProps.title}
-        exiting={FADE_OUT}
-        style={[styles.dialog, enterStyle]}
-      >
+    <Animated.View exiting={FADE_OUT} style={[styles.container, { paddingTop, paddingBottom }]}>
+      <Animated.View role="dialog" aria-label={messageProps.title} style={[styles.dialog, enterStyle]}>
         <ScrollView
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
@@ -53,7 +48,7 @@ function DialogPanel({ actions, children, ...messageProps }: Omit<DialogProps, '
           <ButtonRow>{actions}</ButtonRow>
         </View>
       </Animated.View>
-    </View>
+    </Animated.View>
   );
 }
 

@@ -14,7 +14,7 @@ export function isolateLeftToRight(text: string): string {
 }
 
 function joinInReadingOrder(parts: readonly string[], separator: string): string {
-  // Android takes a paragraph's direction from its first strong character outside an isolate.
+  // A paragraph takes its direction from its first strong character outside an isolate.
   const prefix = getDirection() === 'rtl' ? RIGHT_TO_LEFT_MARK : '';
   const joined = parts.filter(Boolean).map(isolateText).join(separator);
   return joined && prefix + joined;

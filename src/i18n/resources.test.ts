@@ -50,3 +50,11 @@ test('Arabic texts have the placeholders of the English texts', () => {
 
   expect(mismatches).toEqual([]);
 });
+
+test('no Arabic sentence starts with a Latin letter, which would make it read left to right', () => {
+  const leftToRightTexts = [...arabic].filter(([, text]) =>
+    /^[^\p{Letter}\u200F]*[A-Za-z].*\p{Script=Arabic}/u.test(text.replace(/{{.*?}}|<.*?>/g, '')),
+  );
+
+  expect(leftToRightTexts).toEqual([]);
+});

@@ -6,6 +6,6 @@ import { createTestServices } from './createTestServices';
 /** Renders the whole app and waits until startup has ended. Pass the same `services` again to simulate a relaunch. */
 export async function renderApp(services = createTestServices()) {
   const { unmount } = render(<App services={services} />);
-  await waitFor(() => expect(screen.queryByLabelText(i18n.t('general.startup.loading'))).not.toBeOnTheScreen());
+  await waitFor(() => expect(screen.queryByLabelText(i18n.t('general.launching'))).not.toBeOnTheScreen());
   return { services, unmount };
 }

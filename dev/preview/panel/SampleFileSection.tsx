@@ -14,7 +14,7 @@ export function SampleFileSection() {
           type="checkbox"
           onChange={event => previewServices.files.setPresetFile(event.target.checked ? sampleFile : null)}
         />{' '}
-        Pick it whenever the app asks for a file
+        Use it when the app asks for a file
       </label>
       <a href={sampleUrl} download={sampleFile.name}>
         Download {sampleFile.name}

@@ -46,10 +46,8 @@ function OverlayContent({ title, onClose, onScrimPress = onClose, children }: Ov
   useAnnouncement(title);
   return (
     <View collapsable={false} onAccessibilityEscape={() => onClose()} style={StyleSheet.absoluteFill}>
-      <Animated.View
-        exiting={FADE_OUT}
-        style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }, enterStyle]}
-      >
+      <Animated.View exiting={FADE_OUT} style={StyleSheet.absoluteFill}>
+        <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }, enterStyle]} />
         <Pressable
           aria-hidden
           tabIndex={-1}

@@ -34,12 +34,27 @@ export const general = {
     message: 'لم يُحفظ ما كتبته بعد.',
     keepEditing: 'متابعة التعديل',
   },
-  startup: {
-    loading: 'جارٍ فتح Peekmark',
-    failedTitle: 'تعذّر فتح مكتبتك',
-    failedMessage: 'لم يتغيّر شيء ولم يُحذف شيء. حاول مجددًا، وأعد تشغيل هاتفك إذا تكرر ذلك.',
-    newerVersionTitle: 'حدّث Peekmark',
-    newerVersionMessage: 'حُفظت مكتبتك بإصدار أحدث. إنها في أمان، وستُفتح بعد تحديث التطبيق.',
+  launching: 'جارٍ فتح Peekmark',
+  failures: {
+    readFailed: {
+      title: 'تعذّر فتح مكتبتك',
+      message: 'لم يتغيّر شيء ولم يُحذف شيء. حاول مجددًا، وأعد تشغيل هاتفك إذا تكرر ذلك.',
+    },
+    newerFormat: {
+      title: 'حدّث Peekmark',
+      message: 'حُفظت مكتبتك بإصدار أحدث. إنها في أمان، وستُفتح بعد تحديث التطبيق.',
+    },
+    renderFailed: {
+      title: 'حدث خطأ ما',
+      message: 'تعذّر عرض هذه الشاشة. إشاراتك ما زالت موجودة.',
+    },
+  },
+  storage: {
+    saveFailedTitle: 'لم تُحفظ آخر تغييراتك.',
+    saveFailedMessage: 'أبقِ Peekmark مفتوحًا، وأفرغ بعض المساحة على هاتفك، ثم أعد المحاولة.',
+    saveFailedToast: 'تعذّر الحفظ. قد تكون مساحة هاتفك ممتلئة.',
+    unreadableTitle: 'تعذّرت قراءة بعض البيانات المحفوظة.',
+    unreadableMessage: 'بقية بياناتك موجودة، وقد حُفظت نسخة من البيانات التالفة.',
   },
   datePattern: 'D MMMM YYYY',
   timePattern: 'h:mm A',

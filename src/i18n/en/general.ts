@@ -26,13 +26,27 @@ export const general = {
     message: 'What you typed has not been saved.',
     keepEditing: 'Keep editing',
   },
-  startup: {
-    loading: 'Opening Peekmark',
-    failedTitle: 'Your library could not be opened',
-    failedMessage: 'Nothing was changed or deleted. Try again, and restart your phone if this keeps happening.',
-    newerVersionTitle: 'Update Peekmark',
-    newerVersionMessage:
-      'Your library was saved by a newer version. It is safe, and will open once you update the app.',
+  launching: 'Opening Peekmark',
+  failures: {
+    readFailed: {
+      title: 'Your library could not be opened',
+      message: 'Nothing was changed or deleted. Try again, and restart your phone if this keeps happening.',
+    },
+    newerFormat: {
+      title: 'Update Peekmark',
+      message: 'Your library was saved by a newer version. It is safe, and will open once you update the app.',
+    },
+    renderFailed: {
+      title: 'Something went wrong',
+      message: 'This screen could not be shown. Your bookmarks are still here.',
+    },
+  },
+  storage: {
+    saveFailedTitle: 'Your latest changes are not saved.',
+    saveFailedMessage: 'Keep Peekmark open, free up some space on this phone, then retry.',
+    saveFailedToast: 'Could not save. Your phone may be out of space.',
+    unreadableTitle: 'Some saved data could not be read.',
+    unreadableMessage: 'Everything else is here, and a copy of the damaged data was kept.',
   },
   datePattern: 'MMM D, YYYY',
   timePattern: 'h:mm A',
