@@ -5,10 +5,9 @@ import { RADIUS, SPACING } from '../theme/tokens';
 export function createStyles({ colors, isDark }: Theme) {
   return StyleSheet.create({
     container: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', pointerEvents: 'box-none' },
+    bounds: { width: '100%', maxWidth: 640, flexShrink: 1 },
     sheet: {
-      width: '100%',
-      maxWidth: 640,
-      maxHeight: '100%',
+      flexShrink: 1,
       borderTopStartRadius: RADIUS.sheet,
       borderTopEndRadius: RADIUS.sheet,
       // The scrim alone cannot separate a near-black sheet from a near-black screen.

@@ -53,47 +53,49 @@ function SheetPanel({
   const { gesture, slideStyle } = useSheetDrag(onClose);
   const height = isScrollable ? undefined : windowHeight * LIST_SHEET_HEIGHT_RATIO;
   return (
-    <Animated.View exiting={SLIDE_OUT} style={[styles.container, containerPadding]}>
-      <Animated.View role="dialog" aria-label={title} style={[styles.sheet, { height, paddingBottom }, slideStyle]}>
-        <GestureDetector gesture={gesture}>
-          <View collapsable={false}>
-            <Touchable
-              aria-label={t('general.close')}
-              hitSlop={HANDLE_HIT_SLOP}
-              onPress={onClose}
-              style={styles.handleButton}
-            >
-              <View style={styles.handle} />
-            </Touchable>
-            <View style={styles.header}>
-              <View style={styles.fill}>
-                <AppText role="heading" variant="sheetTitle" numberOfLines={2}>
-                  {title}
-                </AppText>
-                {subtitle ? (
-                  <AppText variant="secondary" color="textMuted" numberOfLines={2}>
-                    {subtitle}
+    <View style={[styles.container, containerPadding]}>
+      <Animated.View exiting={SLIDE_OUT} style={styles.bounds}>
+        <Animated.View role="dialog" aria-label={title} style={[styles.sheet, { height, paddingBottom }, slideStyle]}>
+          <GestureDetector gesture={gesture}>
+            <View collapsable={false}>
+              <Touchable
+                aria-label={t('general.close')}
+                hitSlop={HANDLE_HIT_SLOP}
+                onPress={onClose}
+                style={styles.handleButton}
+              >
+                <View style={styles.handle} />
+              </Touchable>
+              <View style={styles.header}>
+                <View style={styles.fill}>
+                  <AppText role="heading" variant="sheetTitle" numberOfLines={2}>
+                    {title}
                   </AppText>
-                ) : null}
+                  {subtitle ? (
+                    <AppText variant="secondary" color="textMuted" numberOfLines={2}>
+                      {subtitle}
+                    </AppText>
+                  ) : null}
+                </View>
+                {headerAction}
               </View>
-              {headerAction}
             </View>
-          </View>
-        </GestureDetector>
-        {isScrollable ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-            style={styles.scrollView}
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
-        ) : (
-          <View style={styles.fill}>{children}</View>
-        )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+          </GestureDetector>
+          {isScrollable ? (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              alwaysBounceVertical={false}
+              style={styles.scrollView}
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={styles.fill}>{children}</View>
+          )}
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </Animated.View>
       </Animated.View>
-    </Animated.View>
+    </View>
   );
 }

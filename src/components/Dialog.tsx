@@ -34,21 +34,23 @@ function DialogPanel({ actions, children, ...messageProps }: Omit<DialogProps, '
   const progress = useEnterProgress();
   const enterStyle = useAnimatedStyle(() => ({ transform: [{ scale: 0.94 + 0.06 * progress.get() }] }));
   return (
-    <Animated.View exiting={FADE_OUT} style={[styles.container, { paddingTop, paddingBottom }]}>
-      <Animated.View role="dialog" aria-label={messageProps.title} style={[styles.dialog, enterStyle]}>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          alwaysBounceVertical={false}
-          contentContainerStyle={styles.content}
-        >
-          <CenteredMessage {...messageProps} />
-          {children}
-        </ScrollView>
-        <View style={styles.actions}>
-          <ButtonRow>{actions}</ButtonRow>
-        </View>
+    <View style={[styles.container, { paddingTop, paddingBottom }]}>
+      <Animated.View exiting={FADE_OUT} style={styles.bounds}>
+        <Animated.View role="dialog" aria-label={messageProps.title} style={[styles.dialog, enterStyle]}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.content}
+          >
+            <CenteredMessage {...messageProps} />
+            {children}
+          </ScrollView>
+          <View style={styles.actions}>
+            <ButtonRow>{actions}</ButtonRow>
+          </View>
+        </Animated.View>
       </Animated.View>
-    </Animated.View>
+    </View>
   );
 }
 
@@ -61,14 +63,8 @@ function createStyles({ colors, shadows }: Theme) {
       paddingHorizontal: SPACING.gutter,
       pointerEvents: 'box-none',
     },
-    dialog: {
-      width: '100%',
-      maxWidth: 420,
-      flexShrink: 1,
-      borderRadius: RADIUS.card,
-      backgroundColor: colors.surface,
-      ...shadows.floating,
-    },
+    bounds: { width: '100%', maxWidth: 420, flexShrink: 1 },
+    dialog: { flexShrink: 1, borderRadius: RADIUS.card, backgroundColor: colors.surface, ...shadows.floating },
     content: { gap: 16, paddingTop: 24, paddingHorizontal: SPACING.gutter },
     actions: { padding: SPACING.gutter },
   });
