@@ -21,14 +21,14 @@ export interface Deletion {
   readonly bookmarkCount: number;
 }
 
-function getOwnerId(record: DeletedRecord): string | undefined {
+export function getOwnerId(record: DeletedRecord): string | undefined {
   if ('profileId' in record) {
     return getLocationId(getStoredLocation(record));
   }
   return 'sourceId' in record ? record.sourceId : undefined;
 }
 
-function sumBookmarkCounts(entries: readonly DeletedEntry[]): number {
+export function sumBookmarkCounts(entries: readonly DeletedEntry[]): number {
   return entries.reduce((sum, entry) => sum + entry.bookmarkCount, 0);
 }
 

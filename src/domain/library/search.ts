@@ -13,7 +13,7 @@ interface SearchEntry {
 }
 
 /** Returns `url` followed by its decoded form, so that a word in a percent-encoded path is found too. */
-function appendDecodedUrl(url: string): string {
+export function appendDecodedUrl(url: string): string {
   try {
     return url.includes('%') ? `${url} ${decodeURIComponent(url)}` : url;
   } catch {

@@ -1,0 +1,82 @@
+import Globe from 'lucide-react-native/icons/globe';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { groupBy } from '../../domain/groupBy';
+import type { Source } from '../../domain/library/records';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { selectProfiles, selectSources } from '../../redux/library/librarySelectors';
+import { addProfile } from '../../redux/library/profileThunks';
+import { BottomSheet } from '../BottomSheet';
+import { Button } from '../Button';
+import { EmptyState } from '../EmptyState';
+import { NameDialog } from './NameDialog';
+import { SourcePickerSheet } from './SourcePickerSheet';
+import { SourceSection } from './SourceSection';
+
+interface ProfilePickerSheetProps {
+  selectedProfileId?: string;
+  /** Receives the profile that the user tapped or created. */
+  onSelect(profileId: string): void;
+  /** Also called before `onSelect`. */
+  onClose(): void;
+}
+
+/** Switches between profiles, and manages them and the custom sources. */
+export function ProfilePickerSheet({ selectedProfileId, onSelect, onClose }: ProfilePickerSheetProps) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const profilesBySourceId = groupBy(useAppSelector(selectProfiles), profile => profile.sourceId);
+  const sources = useAppSelector(selectSources).filter(source => source.isCustom || profilesBySourceId.has(source.id));
+  const [isChoosingSource, setIsChoosingSource] = useState(false);
+  const [newProfileSource, setNewProfileSource] = useState<Source>();
+
+  function selectProfile(profileId: string) {
+    onClose();
+    onSelect(profileId);
+  }
+
+  return (
+    <>
+      <BottomSheet
+        title={t('profiles.title')}
+        footer={
+          <Button
+            label={t('profiles.newProfile')}
+            variant="tonal"
+            icon={Plus}
+            onPress={() => setIsChoosingSource(true)}
+          />
+        }
+        onClose={onClose}
+      >
+        {sources.length === 0 && (
+          <EmptyState icon={Globe} title={t('profiles.empty.title')} message={t('profiles.empty.message')} />
+        )}
+        {sources.map(source => (
+          <SourceSection
+            key={source.id}
+            source={source}
+            profiles={profilesBySourceId.get(source.id) ?? []}
+            selectedProfileId={selectedProfileId}
+            onSelectProfile={selectProfile}
+            onAddProfile={() => setNewProfileSource(source)}
+          />
+        ))}
+      </BottomSheet>
+      {isChoosingSource && (
+        <SourcePickerSheet onSelect={setNewProfileSource} onClose={() => setIsChoosingSource(false)} />
+      )}
+      {newProfileSource && (
+        <NameDialog
+          title={t('profiles.newProfileIn', { name: newProfileSource.name })}
+          label={t('profiles.profile.name')}
+          duplicateNameError={t('profiles.profile.nameTaken')}
+          saveName={name => dispatch(addProfile({ sourceId: newProfileSource.id, name }))}
+          onSaved={change => selectProfile(change.records.profiles[0].id)}
+          onClose={() => setNewProfileSource(undefined)}
+        />
+      )}
+    </>
+  );
+}

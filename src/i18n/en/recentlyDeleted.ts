@@ -1,0 +1,17 @@
+export const recentlyDeleted = {
+  title: 'Recently deleted',
+  search: 'Search deleted items',
+  origin: 'From {{name, isolate}}',
+  severalOrigins: 'From several profiles',
+  profile: 'Profile',
+  source: 'Browser',
+  backTo: 'Back to {{name, isolate}}',
+  restoreNamed: 'Restore {{name, isolate}}',
+  restoreAll: 'Restore all',
+  restoreMatches: 'Restore these',
+  noMatches: { title: 'No deleted items found', message: 'Check the spelling, or try fewer words.' },
+  empty: {
+    title: 'Nothing to restore',
+    message: 'Bookmarks, folders and profiles that you delete or replace are kept here, so you can bring them back.',
+  },
+};

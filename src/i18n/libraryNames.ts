@@ -1,0 +1,64 @@
+import { BUILT_IN_SOURCES } from '../domain/library/builtInSources';
+import { getFolderPath } from '../domain/library/folderTree';
+import type { Library } from '../domain/library/library';
+import { isBookmark, type FolderLocation, type Item } from '../domain/library/records';
+import { findRecord } from '../domain/library/recordTable';
+import { getDisplayHost } from '../domain/url';
+import { joinDetails, joinPath } from './bidi';
+import { i18n } from './i18n';
+
+const MAX_PATH_NAME_COUNT = 4;
+
+/** Returns the title of `item`. If that is empty, returns the bookmark's host or "Untitled folder". */
+export function getItemTitle(item: Item): string {
+  return item.title || (isBookmark(item) ? getDisplayHost(item.url) : i18n.t('general.untitledFolder'));
+}
+
+/** Names in the current language, never empty. Deleted profiles and sources keep their names. */
+export interface LibraryNames {
+  /** "Work" */
+  getProfileName(profileId: string): string;
+  /** "Chrome" */
+  getProfileSourceName(profileId: string): string;
+  /** "Chrome · Work" */
+  getProfileLabel(profileId: string): string;
+  /** "Running", or "Work" for the root of that profile. */
+  getLocationName(location: FolderLocation): string;
+  /** "Work › Health › Running", or "Work › … › Running › Plans" for a long path. */
+  getLocationPath(location: FolderLocation): string;
+}
+
+export function createLibraryNames(library: Library): LibraryNames {
+  function getProfileName(profileId: string): string {
+    return findRecord(library.profiles, profileId)?.name || i18n.t('profiles.recoveredName');
+  }
+
+  function getProfileSourceName(profileId: string): string {
+    const sourceId = findRecord(library.profiles, profileId)?.sourceId ?? '';
+    const source = BUILT_IN_SOURCES.find(({ id }) => id === sourceId) ?? findRecord(library.sources, sourceId);
+    return source?.name || i18n.t('general.appName');
+  }
+
+  function listPathNames({ profileId, folderId }: FolderLocation): string[] {
+    return [getProfileName(profileId), ...getFolderPath(library, folderId).map(getItemTitle)];
+  }
+
+  function getLocationName(location: FolderLocation): string {
+    const pathNames = listPathNames(location);
+    return pathNames[pathNames.length - 1];
+  }
+
+  function getLocationPath(location: FolderLocation): string {
+    const pathNames = listPathNames(location);
+    const isTooLong = pathNames.length > MAX_PATH_NAME_COUNT;
+    return joinPath(isTooLong ? [pathNames[0], '…', ...pathNames.slice(-2)] : pathNames);
+  }
+
+  return {
+    getProfileName,
+    getProfileSourceName,
+    getProfileLabel: profileId => joinDetails([getProfileSourceName(profileId), getProfileName(profileId)]),
+    getLocationName,
+    getLocationPath,
+  };
+}

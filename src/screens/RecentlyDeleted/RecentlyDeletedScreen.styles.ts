@@ -1,0 +1,10 @@
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../../theme/tokens';
+
+export const styles = StyleSheet.create({
+  searchField: { paddingHorizontal: SPACING.gutter, paddingBottom: 4 },
+  listContent: { flexGrow: 1, paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.gap },
+  deletionHeader: { flexDirection: 'row', alignItems: 'flex-end', paddingTop: SPACING.gap, paddingBottom: 6 },
+  deletionTexts: { flex: 1 },
+  origin: { paddingHorizontal: 4, marginTop: -4, paddingBottom: 2 },
+});

@@ -1,0 +1,118 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SectionList, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
+import { getRowPosition } from '../../../components/rowPosition';
+import { SectionTitle } from '../../../components/SectionTitle';
+import type { DeletedEntry, Deletion } from '../../../domain/library/deletions';
+import { searchDeletion } from '../../../domain/library/deletionSearch';
+import type { Library } from '../../../domain/library/library';
+import { splitQuery } from '../../../domain/library/searchText';
+import { useAppSelector } from '../../../hooks/useStore';
+import { joinDetails } from '../../../i18n/bidi';
+import { formatRelativeTime } from '../../../i18n/formatting';
+import { selectLibrary } from '../../../redux/library/librarySelectors';
+import { describeOrigin, hasSeveralLocations } from '../deletionTexts';
+import { styles } from '../RecentlyDeletedScreen.styles';
+import { useRestoreEntries } from '../useRestoreEntries';
+import { DeletedEntryRow } from './DeletedEntryRow';
+
+interface DeletionSection {
+  readonly key: string;
+  readonly deletion: Deletion;
+  /** The top-level entries, or those that match the query. */
+  readonly data: readonly DeletedEntry[];
+  readonly origin: string;
+  readonly showsParents: boolean;
+}
+
+function listSections(library: Library, deletions: readonly Deletion[], words: readonly string[]): DeletionSection[] {
+  const isSearching = words.length > 0;
+  return deletions
+    .map(deletion => ({ deletion, data: isSearching ? searchDeletion(deletion, words) : deletion.entries }))
+    .filter(({ data }) => data.length > 0)
+    .map(({ deletion, data }) => ({
+      key: String(deletion.deletedAt),
+      deletion,
+      data,
+      origin: describeOrigin(library, deletion.entries),
+      showsParents: isSearching || hasSeveralLocations(data),
+    }));
+}
+
+interface DeletionListProps {
+  deletions: readonly Deletion[];
+  query: string;
+  onOpenEntry(entry: DeletedEntry): void;
+}
+
+export function DeletionList({ deletions, query, onOpenEntry }: DeletionListProps) {
+  const { t } = useTranslation();
+  const library = useAppSelector(selectLibrary);
+  const words = useMemo(() => splitQuery(query), [query]);
+  const sections = useMemo(() => listSections(library, deletions, words), [library, deletions, words]);
+  return (
+    <SectionList<DeletedEntry, DeletionSection>
+      sections={sections}
+      keyExtractor={entry => entry.record.id}
+      renderSectionHeader={({ section }) => <DeletionHeader section={section} isSearching={words.length > 0} />}
+      renderItem={({ item: entry, index, section }) => (
+        <DeletedEntryRow
+          entry={entry}
+          position={getRowPosition(index, section.data.length)}
+          words={words}
+          showsParent={section.showsParents}
+          onOpen={onOpenEntry}
+        />
+      )}
+      ListEmptyComponent={
+        <EmptyState
+          icon={SearchX}
+          title={t('recentlyDeleted.noMatches.title')}
+          message={t('recentlyDeleted.noMatches.message')}
+        />
+      }
+      stickySectionHeadersEnabled={false}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.listContent}
+    />
+  );
+}
+
+function DeletionHeader({ section, isSearching }: { section: DeletionSection; isSearching: boolean }) {
+  const { t } = useTranslation();
+  const restoreEntries = useRestoreEntries();
+  const { deletion, data, origin } = section;
+  const time = formatRelativeTime(deletion.deletedAt);
+  const hasSeveralRows = data.length > 1;
+  const showsCount = hasSeveralRows && !isSearching;
+  const details = joinDetails([
+    origin,
+    showsCount ? t('general.bookmarkCount', { count: deletion.bookmarkCount }) : '',
+  ]);
+  const restoreLabel = t(isSearching ? 'recentlyDeleted.restoreMatches' : 'recentlyDeleted.restoreAll');
+  return (
+    <View style={styles.deletionHeader}>
+      <View style={styles.deletionTexts}>
+        <SectionTitle title={time} />
+        {details ? (
+          <AppText variant="secondary" color="textMuted" numberOfLines={2} style={styles.origin}>
+            {details}
+          </AppText>
+        ) : null}
+      </View>
+      {hasSeveralRows && (
+        <Button
+          label={restoreLabel}
+          accessibilityLabel={joinDetails([restoreLabel, details, time])}
+          variant="text"
+          onPress={() => restoreEntries(data)}
+        />
+      )}
+    </View>
+  );
+}

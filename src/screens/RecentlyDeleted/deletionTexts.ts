@@ -1,0 +1,61 @@
+import { getOwnerId, type DeletedEntry, type DeletedRecord } from '../../domain/library/deletions';
+import type { Library } from '../../domain/library/library';
+import { getStoredLocation, type Item } from '../../domain/library/records';
+import { findRecord } from '../../domain/library/recordTable';
+import { getDisplayHost } from '../../domain/url';
+import { isolateLeftToRight, joinDetails } from '../../i18n/bidi';
+import { i18n } from '../../i18n/i18n';
+import { createLibraryNames, getItemTitle } from '../../i18n/libraryNames';
+
+export function getRecordTitle(library: Library, record: DeletedRecord): string {
+  if ('profileId' in record) {
+    return getItemTitle(record);
+  }
+  return 'sourceId' in record ? createLibraryNames(library).getProfileName(record.id) : record.name;
+}
+
+/** Returns the title of the live or deleted folder that held `item`, or '' for the root of a profile. */
+function getParentTitle(library: Library, item: Item): string {
+  const { folderId } = getStoredLocation(item);
+  const parent = folderId === null ? undefined : findRecord(library.folders, folderId);
+  return parent ? getItemTitle(parent) : '';
+}
+
+/** Returns "example.com · News", "12 bookmarks" or "Profile · 12 bookmarks". */
+export function describeEntry(
+  library: Library,
+  { record, bookmarkCount }: DeletedEntry,
+  includesParent = false,
+): string {
+  const countText = i18n.t('general.bookmarkCount', { count: bookmarkCount });
+  if (!('profileId' in record)) {
+    return joinDetails([
+      i18n.t('sourceId' in record ? 'recentlyDeleted.profile' : 'recentlyDeleted.source'),
+      countText,
+    ]);
+  }
+  const detail = 'url' in record ? isolateLeftToRight(getDisplayHost(record.url)) : countText;
+  return joinDetails([detail, includesParent ? getParentTitle(library, record) : '']);
+}
+
+export function hasSeveralLocations(entries: readonly DeletedEntry[]): boolean {
+  const firstOwnerId = getOwnerId(entries[0].record);
+  return entries.some(({ record }) => getOwnerId(record) !== firstOwnerId);
+}
+
+/** Returns "From Chrome · Work › News", as far as the non-empty `entries` share it. A source has no origin. */
+export function describeOrigin(library: Library, entries: readonly DeletedEntry[]): string {
+  const names = createLibraryNames(library);
+  const first = entries[0].record;
+  if (!('profileId' in first)) {
+    return 'sourceId' in first ? i18n.t('recentlyDeleted.origin', { name: names.getProfileSourceName(first.id) }) : '';
+  }
+  const { profileId } = first;
+  if (entries.some(({ record }) => !('profileId' in record) || record.profileId !== profileId)) {
+    return i18n.t('recentlyDeleted.severalOrigins');
+  }
+  const path = hasSeveralLocations(entries)
+    ? names.getProfileName(profileId)
+    : names.getLocationPath(getStoredLocation(first));
+  return i18n.t('recentlyDeleted.origin', { name: joinDetails([names.getProfileSourceName(profileId), path]) });
+}
