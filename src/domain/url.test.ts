@@ -58,7 +58,7 @@ describe('completeWebAddress', () => {
 });
 
 describe('getDuplicateKey', () => {
-  const getKey = text => getDuplicateKey(parseWebUrl(text));
+  const getKey = text => getDuplicateKey(text).value;
 
   test.each([
     ['HTTPS://EXAMPLE.com/a', 'https://example.com/a'],

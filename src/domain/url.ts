@@ -1,6 +1,7 @@
 // React Native's global `URL` accepts any text and misreads hosts, so every URL is parsed here.
 import { URL as WhatwgUrl } from 'whatwg-url-minimum';
 import { MAX_URL_LENGTH } from './library/limits';
+import { isStorableUrl } from './library/recordParsing';
 import { createFailure, createSuccess, type Result } from './result';
 
 /** The parts of an http or https URL, as the WHATWG URL Standard serializes them. */
@@ -24,8 +25,6 @@ const LOCAL_AUTHORITY_PATTERN = /^(?:(?:[\w-]+\.)*localhost|\d+(?:\.\d+){3}|\[[\
 const INTRANET_AUTHORITY_PATTERN = /^(?!(?:javascript|sms|tel):)[a-z][\w-]*:\d{1,5}$/i;
 /** `example.com`, with an optional port. */
 const DOMAIN_AUTHORITY_PATTERN = /^(?:[^\s.:@\\]+\.)+[^\s.:@\\\d][^\s.:@\\]*\.?(?::\d+)?$/;
-const LONE_SURROGATE_PATTERN = /[\ud800-\udfff]/u;
-const TRAILING_PATH_SLASH_PATTERN = /^([^?#]*)\/(?=[?#]|$)/;
 
 const displayHostsByUrl = new Map<string, string>();
 
@@ -44,24 +43,25 @@ export function getScheme(text: string): string | undefined {
 }
 
 /** Succeeds only if a bookmark can store `address` exactly as it is written. */
-export function validateWebAddress(address: string): Result<WebUrl, WebAddressFailure> {
+function parseStorableUrl(address: string): Result<WhatwgUrl, WebAddressFailure> {
+  const url = isStorableUrl(address) ? WhatwgUrl.parse(address) : null;
+  return url === null ? createFailure(classifyRejectedAddress(address)) : createSuccess(url);
+}
+
+function classifyRejectedAddress(address: string): WebAddressFailure {
   if (address === '') {
-    return createFailure('emptyUrl');
+    return 'emptyUrl';
   }
-  if (!WEB_SCHEME_PATTERN.test(address)) {
-    return createFailure(getScheme(address) === undefined ? 'invalidUrl' : 'unsupportedScheme');
+  if (getScheme(address) !== undefined && !WEB_SCHEME_PATTERN.test(address)) {
+    return 'unsupportedScheme';
   }
-  if (address.length > MAX_URL_LENGTH) {
-    return createFailure('urlTooLong');
-  }
-  const url = LONE_SURROGATE_PATTERN.test(address) ? undefined : parseWebUrl(address);
-  return url === undefined ? createFailure('invalidUrl') : createSuccess(url);
+  return address.length > MAX_URL_LENGTH ? 'urlTooLong' : 'invalidUrl';
 }
 
 /** Returns the trimmed `input` as a URL to store. A missing scheme is added; the rest stays as written. */
 export function completeWebAddress(input: string): Result<string, WebAddressFailure> {
   const address = addMissingScheme(input.trim());
-  const result = validateWebAddress(address);
+  const result = parseStorableUrl(address);
   return result.ok ? createSuccess(address) : result;
 }
 
@@ -80,8 +80,15 @@ function addMissingScheme(text: string): string {
  * Returns the value that duplicates share. It ignores the case of the scheme and host, a default port and one
  * trailing slash of the path. The case of the path, the query and the fragment count.
  */
-export function getDuplicateKey(url: WebUrl): string {
-  return url.href.replace(TRAILING_PATH_SLASH_PATTERN, '$1');
+export function getDuplicateKey(address: string): Result<string, WebAddressFailure> {
+  const url = parseStorableUrl(address);
+  if (!url.ok) {
+    return url;
+  }
+  const { href } = url.value;
+  // Without a JIT, these three searches are several times faster than the regular expression.
+  const mayHaveTrailingSlash = href.endsWith('/') || href.includes('/?') || href.includes('/#');
+  return createSuccess(mayHaveTrailingSlash ? href.replace(/^([^?#]*)\/(?=[?#]|$)/, '$1') : href);
 }
 
 /** Returns the host of `url` without `www.`, or an empty string if `url` is not a web URL. */

@@ -1,0 +1,48 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Screen } from '../../components/Screen';
+import type { ImportMode } from '../../domain/libraryImport/importPlan';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import type { ScreenProps } from '../../navigation/routes';
+import { selectImportFile } from '../../redux/libraryImport/importSelectors';
+import { optionsChanged, resetImport } from '../../redux/libraryImport/importSlice';
+import { ExportHelp } from './components/ExportHelp';
+import { FileCard } from './components/FileCard';
+import { ModeSection } from './components/ModeSection';
+import { TargetSection } from './components/TargetSection';
+import { useImportTarget } from './useImportTarget';
+
+export function ImportScreen({ navigation }: ScreenProps<'Import'>) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const isFileReady = useAppSelector(state => selectImportFile(state).status === 'ready');
+  const targetState = useImportTarget();
+  const [chosenMode, setChosenMode] = useState<ImportMode>('add');
+  const { target } = targetState;
+  const canReplace = 'id' in target.profile;
+  const mode = canReplace ? chosenMode : 'add';
+
+  useEffect(() => {
+    return () => {
+      dispatch(resetImport());
+    };
+  }, [dispatch]);
+
+  function openPreview() {
+    dispatch(optionsChanged({ target, mode, includesDuplicates: false }));
+    navigation.navigate('ImportPreview');
+  }
+
+  return (
+    <Screen
+      title={t('importExport.import.title')}
+      footer={<Button label={t('importExport.import.showPreview')} isDisabled={!isFileReady} onPress={openPreview} />}
+    >
+      <FileCard />
+      <TargetSection {...targetState} />
+      <ModeSection mode={mode} canReplace={canReplace} onChange={setChosenMode} />
+      <ExportHelp source={target.source} />
+    </Screen>
+  );
+}
