@@ -4,6 +4,7 @@ const ES_MODULE_PACKAGES = [
   '@?firebase',
   '@exodus',
   '@noble',
+  '@sentry',
   'dom[a-z-]+',
   'entities',
   'escape-string-regexp',
