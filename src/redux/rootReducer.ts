@@ -1,18 +1,36 @@
 import { combineReducers } from '@reduxjs/toolkit';
+import { accountSlice } from './account/accountSlice';
+import { appStateSlice } from './appState/appStateSlice';
+import { entitlementSlice } from './entitlement/entitlementSlice';
 import { libraryReducer } from './library/librarySlice';
+import { importReducer } from './libraryImport/importSlice';
 import { libraryLocationSlice } from './libraryLocation/libraryLocationSlice';
 import { persistenceSlice } from './persistence/persistenceSlice';
+import { promptsSlice } from './prompts/promptsSlice';
+import { routingSlice } from './routing/routingSlice';
 import { settingsSlice } from './settings/settingsSlice';
 import { startupSlice } from './startup/startupSlice';
+import { syncSlice } from './sync/syncSlice';
+import { tabsSlice } from './tabs/tabsSlice';
 import { toastSlice } from './toast/toastSlice';
+import { upgradeSlice } from './upgrade/upgradeSlice';
 
 export const rootReducer = combineReducers({
+  account: accountSlice.reducer,
+  appState: appStateSlice.reducer,
+  entitlement: entitlementSlice.reducer,
   library: libraryReducer,
+  libraryImport: importReducer,
   libraryLocation: libraryLocationSlice.reducer,
   persistence: persistenceSlice.reducer,
+  prompts: promptsSlice.reducer,
+  routing: routingSlice.reducer,
   settings: settingsSlice.reducer,
   startup: startupSlice.reducer,
+  sync: syncSlice.reducer,
+  tabs: tabsSlice.reducer,
   toast: toastSlice.reducer,
+  upgrade: upgradeSlice.reducer,
 });
 
 export type RootState = ReturnType<typeof rootReducer>;

@@ -2,6 +2,8 @@ export const general = {
   appName: 'Peekmark',
   back: 'رجوع',
   cancel: 'إلغاء',
+  allow: 'سماح',
+  deny: 'رفض',
   clear: 'مسح',
   close: 'إغلاق',
   create: 'إنشاء',

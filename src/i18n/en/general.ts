@@ -2,6 +2,8 @@ export const general = {
   appName: 'Peekmark',
   back: 'Back',
   cancel: 'Cancel',
+  allow: 'Allow',
+  deny: 'Deny',
   clear: 'Clear',
   close: 'Close',
   create: 'Create',

@@ -1,5 +1,7 @@
 import { libraryLocationSchema, openLocation } from '../libraryLocation/libraryLocationSlice';
+import { routingStateSchema, rulesLoaded } from '../routing/routingSlice';
 import { settingsLoaded, settingsStateSchema } from '../settings/settingsSlice';
+import { tabsLoaded, tabsStateSchema } from '../tabs/tabsSlice';
 import { definePersistedValue, type PersistedValue } from './persistedValue';
 
 /** Everything that survives a restart, apart from the library. */
@@ -11,4 +13,6 @@ export const PERSISTED_VALUES: readonly PersistedValue[] = [
     state => state.libraryLocation ?? undefined,
     openLocation,
   ),
+  definePersistedValue('tabs', tabsStateSchema, state => state.tabs, tabsLoaded),
+  definePersistedValue('routing', routingStateSchema, state => state.routing, rulesLoaded),
 ];
