@@ -11,8 +11,9 @@ export type RouteParams = {
   Export: undefined;
   Settings: undefined;
   Account: undefined;
-  SignIn: undefined;
-  CreateAccount: undefined;
+  /** `SignIn` and `CreateAccount` return to the screen that opened them once a session starts. */
+  SignIn: { email: string } | undefined;
+  CreateAccount: { email: string } | undefined;
   ResetPassword: { email: string };
   DeleteAccount: undefined;
 };

@@ -25,6 +25,35 @@ afterEach(() => {
   jest.restoreAllMocks();
 });
 
+describe('a cancelled request', () => {
+  const isCancelled = () => true;
+
+  test('leaves the session of another account in place', async () => {
+    const { email } = await createClientWithAccount();
+    const client = await createClientWithAccount();
+
+    expect(await client.auth.signIn(email, PASSWORD, isCancelled)).toEqual(createFailure('unreachable'));
+    expect(await readAccount(client)).toEqual({ uid: client.uid, email: client.email });
+  });
+
+  test('starts no session for the account that it creates', async () => {
+    const client = createClient();
+
+    await client.auth.createAccount(createUniqueEmail(), PASSWORD, isCancelled);
+
+    expect(await readAccount(client)).toBeNull();
+  });
+
+  test('does not block a concurrent retry for the same account', async () => {
+    const { uid, email } = await createClientWithAccount();
+    const client = createClient();
+
+    await Promise.all([client.auth.signIn(email, PASSWORD), client.auth.signIn(email, PASSWORD, isCancelled)]);
+
+    expect(await readAccount(client)).toEqual({ uid, email });
+  });
+});
+
 describe('createAccount', () => {
   test('signs the new account in', async () => {
     const client = createClient();

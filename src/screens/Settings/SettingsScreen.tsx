@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/Screen';
 import { AboutSection } from './components/AboutSection';
+import { AccountSection } from './components/AccountSection';
 import { GeneralSection } from './components/GeneralSection';
 import { LibrarySection } from './components/LibrarySection';
 
@@ -8,6 +9,7 @@ export function SettingsScreen() {
   const { t } = useTranslation();
   return (
     <Screen title={t('settings.title')}>
+      <AccountSection />
       <GeneralSection />
       <LibrarySection />
       <AboutSection />

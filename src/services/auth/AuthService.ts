@@ -20,8 +20,10 @@ export type AuthResult = Result<void, AuthFailure>;
 export interface AuthService {
   /** Calls `listener` once the stored session is known and after each change. Returns the unsubscribe function. */
   watchAccount(listener: (account: Account | null) => void): () => void;
-  createAccount(email: string, password: string): Promise<AuthResult>;
-  signIn(email: string, password: string): Promise<AuthResult>;
+  /** If `isCancelled` returns true when the response arrives, the account is created but no session starts. */
+  createAccount(email: string, password: string, isCancelled?: () => boolean): Promise<AuthResult>;
+  /** If `isCancelled` returns true when the response arrives, no session starts and the result is `unreachable`. */
+  signIn(email: string, password: string, isCancelled?: () => boolean): Promise<AuthResult>;
   sendPasswordReset(email: string): Promise<AuthResult>;
   signOut(): Promise<void>;
   /** Authenticates again with `password`, then deletes the signed-in account. */

@@ -1,6 +1,7 @@
 import { FirebaseError } from 'firebase/app';
 import {
   AuthErrorCodes,
+  beforeAuthStateChanged,
   createUserWithEmailAndPassword,
   deleteUser,
   EmailAuthProvider,
@@ -30,13 +31,32 @@ const FAILURES_BY_CODE: Partial<Record<string, AuthFailure>> = {
   [AuthErrorCodes.USER_DISABLED]: 'accountDisabled',
   [AuthErrorCodes.TOO_MANY_ATTEMPTS_TRY_LATER]: 'tooManyAttempts',
   [AuthErrorCodes.NETWORK_REQUEST_FAILED]: 'unreachable',
+  'auth/login-blocked': 'unreachable',
 };
 
 export function createFirebaseAuthService(auth: Auth): AuthService {
+  const pendingSignIns = new Set<{ email: string; isCancelled?: () => boolean }>();
+
+  // The SDK cannot abort a request, but it starts no session if this callback throws.
+  beforeAuthStateChanged(auth, user => {
+    const requests = [...pendingSignIns].filter(request => request.email === user?.email);
+    if (requests.length > 0 && requests.every(request => request.isCancelled?.())) {
+      throw new Error(`Every pending sign-in of uid ${user?.uid} is cancelled`);
+    }
+  });
+
+  function createSignInMethod(sendRequest: typeof signInWithEmailAndPassword): AuthService['signIn'] {
+    return (email, password, isCancelled) => {
+      const request = { email: email.toLowerCase(), isCancelled };
+      pendingSignIns.add(request);
+      return convertToResult(sendRequest(auth, email, password)).finally(() => pendingSignIns.delete(request));
+    };
+  }
+
   return {
     watchAccount: listener => onAuthStateChanged(auth, user => listener(getAccount(user))),
-    createAccount: (email, password) => convertToResult(createUserWithEmailAndPassword(auth, email, password)),
-    signIn: (email, password) => convertToResult(signInWithEmailAndPassword(auth, email, password)),
+    createAccount: createSignInMethod(createUserWithEmailAndPassword),
+    signIn: createSignInMethod(signInWithEmailAndPassword),
     sendPasswordReset: email => convertToResult(sendPasswordReset(auth, email)),
     signOut: () => signOut(auth),
     deleteAccount: password => convertToResult(deleteAccount(auth, password)),

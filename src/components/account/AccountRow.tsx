@@ -1,0 +1,10 @@
+import UserRound from 'lucide-react-native/icons/user-round';
+import { useTranslation } from 'react-i18next';
+import { isolateLeftToRight } from '../../i18n/bidi';
+import type { Account } from '../../services/auth/AuthService';
+import { ListRow } from '../ListRow';
+
+export function AccountRow({ account }: { account: Account }) {
+  const { t } = useTranslation();
+  return <ListRow icon={UserRound} title={isolateLeftToRight(account.email)} subtitle={t('account.signedIn')} />;
+}

@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccountRow } from '../../../components/account/AccountRow';
+import { Card } from '../../../components/Card';
+import { ListRow } from '../../../components/ListRow';
+import { RejectionBanner } from '../../../components/sync/RejectionBanner';
+import { SyncSwitchRow } from '../../../components/sync/SyncSwitchRow';
+import type { Account } from '../../../services/auth/AuthService';
+import { SignOutDialog } from './SignOutDialog';
+import { SyncStatusCard } from './SyncStatusCard';
+
+export function AccountDetails({ account }: { account: Account }) {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
+  return (
+    <>
+      <SyncStatusCard />
+      <RejectionBanner />
+      <Card>
+        <AccountRow account={account} />
+        <SyncSwitchRow />
+        <ListRow icon={LogOut} title={t('account.signOut.title')} onPress={() => setIsConfirmingSignOut(true)} />
+      </Card>
+      <Card>
+        <ListRow
+          icon={Trash2}
+          title={t('account.deleteAccount.title')}
+          isDestructive
+          hasChevron
+          onPress={() => navigate('DeleteAccount')}
+        />
+      </Card>
+      {isConfirmingSignOut && <SignOutDialog onClose={() => setIsConfirmingSignOut(false)} />}
+    </>
+  );
+}

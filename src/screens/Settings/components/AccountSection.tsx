@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../../components/Card';
+import { ListRow } from '../../../components/ListRow';
+import { getStatusSummary } from '../../../components/sync/describeSyncStatus';
+import { SyncSwitchRow } from '../../../components/sync/SyncSwitchRow';
+import { useServices } from '../../../hooks/useServices';
+import { useAppSelector } from '../../../hooks/useStore';
+import { selectSyncStatus } from '../../../redux/sync/syncSelectors';
+
+export function AccountSection() {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const { cloud } = useServices();
+  const status = useAppSelector(selectSyncStatus);
+  return (
+    <Card>
+      <ListRow
+        icon={UserRound}
+        title={t('account.settingsRow')}
+        subtitle={cloud ? getStatusSummary(status) : t('account.unavailable.summary')}
+        hasChevron
+        onPress={() => navigate('Account')}
+      />
+      {cloud && <SyncSwitchRow />}
+    </Card>
+  );
+}
