@@ -32,6 +32,8 @@ export interface ListRowProps extends RowContentProps, AccessibilityProps {
   isDisabled?: boolean;
   /** Makes the row draw its part of a card. Omit it inside a `Card`. */
   position?: RowPosition;
+  /** A fixed height, for a list that scrolls to rows it has not rendered. */
+  height?: number;
   onPress?: () => void;
   onLongPress?: () => void;
 }
@@ -43,7 +45,13 @@ export function ListRow(props: ListRowProps) {
   const mainStyle = [styles.main, Boolean(trailing) && styles.mainBeforeTrailing, isDisabled && styles.disabled];
   return (
     <View
-      style={[styles.row, position && styles[position], isSelected && styles.selected, isPressed && styles.pressed]}
+      style={[
+        styles.row,
+        { height: props.height },
+        position && styles[position],
+        isSelected && styles.selected,
+        isPressed && styles.pressed,
+      ]}
     >
       {onPress || onLongPress ? (
         <Pressable
