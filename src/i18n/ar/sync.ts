@@ -1,4 +1,5 @@
 export const sync = {
+  signInToSync: 'سجّل الدخول للمزامنة',
   switchTitle: 'مزامنة المكتبة',
   switchSignedOut: 'تبدأ عند تسجيل الدخول',
   chipDescription: 'المزامنة: {{summary}}',

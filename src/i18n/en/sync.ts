@@ -1,4 +1,5 @@
 export const sync = {
+  signInToSync: 'Sign in to sync',
   switchTitle: 'Sync library',
   switchSignedOut: 'Starts when you sign in',
   chipDescription: 'Sync: {{summary}}',
