@@ -14,19 +14,4 @@ export async function launchTestStore(services = createTestServices()) {
   return store;
 }
 
-export function waitUntilState(store, predicate) {
-  return new Promise<void>(resolve => {
-    const unsubscribe = store.subscribe(checkState);
-    function checkState() {
-      if (predicate(store.getState())) {
-        unsubscribe();
-        resolve();
-      }
-    }
-    checkState();
-  });
-}
-
-export function waitUntilSaved(store) {
-  return waitUntilState(store, state => !state.persistence.isSaving);
-}
+export { waitUntilSaved, waitUntilState } from '../../dev/waitUntilState';
