@@ -6,12 +6,12 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Screen } from '../../components/Screen';
+import { useExport } from '../../hooks/useExport';
 import { useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectProfiles } from '../../redux/library/librarySelectors';
 import { selectCurrentLocation } from '../../redux/libraryLocation/libraryLocationSelectors';
 import { ScopeSection } from './components/ScopeSection';
-import { useExport } from './useExport';
 
 export function ExportScreen({ navigation }: ScreenProps<'Export'>) {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLibraryNames } from '../../hooks/useLibraryNames';
-import { useAppDispatch } from '../../hooks/useStore';
-import { exportBookmarks } from '../../redux/libraryExport/exportThunks';
-import { showToast } from '../../redux/toast/toastSlice';
+import { useLibraryNames } from './useLibraryNames';
+import { useAppDispatch } from './useStore';
+import { exportBookmarks } from '../redux/libraryExport/exportThunks';
+import { showToast } from '../redux/toast/toastSlice';
 
 interface ExportControls {
   /** From 0 to 1 while an export runs, and otherwise `undefined`. It is 1 while the share sheet is open. */
