@@ -30,11 +30,10 @@ interface FolderTreeRowProps {
   position: RowPosition;
   role: 'button' | 'radio';
   isSelected: boolean;
-  isDisabled: boolean;
   onPress(): void;
 }
 
-export function FolderTreeRow({ tree, row, position, role, isSelected, isDisabled, onPress }: FolderTreeRowProps) {
+export function FolderTreeRow({ tree, row, position, role, isSelected, onPress }: FolderTreeRowProps) {
   const { t } = useTranslation();
   const names = useLibraryNames();
   const rowStyles = useStyles(createListRowStyles);
@@ -47,11 +46,15 @@ export function FolderTreeRow({ tree, row, position, role, isSelected, isDisable
   const toggleWidth = SIZE.touchTarget + Math.min(row.depth, maxIndentDepth) * INDENT_WIDTH;
   const hasToggle = row.hasSubfolders && !tree.isSearching;
   const isExpanded = tree.expandedIds.has(row.id);
+  const isDisabled = !tree.isSelectable(row.location);
   const subtitle = getSubtitle();
 
   function getSubtitle(): string {
     if (!row.parent) {
       return names.getProfileSourceName(row.location.profileId);
+    }
+    if (tree.movedIds.has(row.id)) {
+      return t('folderTree.beingMoved');
     }
     if (tree.isSearching) {
       return names.getLocationPath(row.parent);

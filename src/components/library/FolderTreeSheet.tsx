@@ -1,15 +1,12 @@
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { listPathRowIds } from '../../domain/library/folderRows';
 import { getContentLocation } from '../../domain/library/folderTree';
-import { hasLocation } from '../../domain/library/profiles';
 import { getStoredLocation, type Folder, type FolderLocation } from '../../domain/library/records';
 import { useLibraryNames } from '../../hooks/useLibraryNames';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { useAppDispatch } from '../../hooks/useStore';
 import { addFolder } from '../../redux/library/itemThunks';
-import { selectLibrary } from '../../redux/library/librarySelectors';
 import { BottomSheet } from '../BottomSheet';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';
@@ -58,19 +55,13 @@ function DestinationSheet(props: FolderTreeSheetProps & { confirmLabel: string }
   const { title, currentLocation, confirmLabel, movedItemIds, onSelect, onClose } = props;
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const library = useAppSelector(selectLibrary);
   const names = useLibraryNames();
-  const tree = useFolderTree(currentLocation);
+  const tree = useFolderTree(currentLocation, movedItemIds);
   const [markedLocation, setMarkedLocation] = useState(currentLocation);
   const [newFolderParent, setNewFolderParent] = useState<FolderLocation>();
   const [createdFolderId, setCreatedFolderId] = useState<string>();
-  const movedIds = useMemo(() => new Set(movedItemIds), [movedItemIds]);
   // An undo or another phone can remove the marked folder while the sheet is open.
-  const destination = markedLocation && !isDisabled(markedLocation) ? markedLocation : undefined;
-
-  function isDisabled(location: FolderLocation): boolean {
-    return !hasLocation(library, location) || listPathRowIds(library, location).some(id => movedIds.has(id));
-  }
+  const destination = markedLocation && tree.isSelectable(markedLocation) ? markedLocation : undefined;
 
   function markLocation(location: FolderLocation) {
     Keyboard.dismiss();
@@ -115,7 +106,6 @@ function DestinationSheet(props: FolderTreeSheetProps & { confirmLabel: string }
           tree={tree}
           rowRole="radio"
           selectedLocation={destination}
-          isDisabled={isDisabled}
           onPressRow={markLocation}
         />
       </BottomSheet>

@@ -20,7 +20,6 @@ interface FolderTreeViewProps {
   tree: FolderTree;
   rowRole: 'button' | 'radio';
   selectedLocation: FolderLocation | undefined;
-  isDisabled?: (location: FolderLocation) => boolean;
   onPressRow(location: FolderLocation): void;
 }
 
@@ -36,7 +35,7 @@ export function FolderTreeView(props: FolderTreeViewProps) {
   );
 }
 
-function FolderList({ tree, rowRole, selectedLocation, isDisabled, onPressRow }: FolderTreeViewProps) {
+function FolderList({ tree, rowRole, selectedLocation, onPressRow }: FolderTreeViewProps) {
   const { t } = useTranslation();
   const listRef = useRef<FlatList<FolderRow>>(null);
   const isScrollPendingRef = useRef(!tree.isSearching);
@@ -64,7 +63,6 @@ function FolderList({ tree, rowRole, selectedLocation, isDisabled, onPressRow }:
           position={getRowPosition(index, tree.rows.length)}
           role={rowRole}
           isSelected={row.id === selectedId}
-          isDisabled={isDisabled?.(row.location) ?? false}
           onPress={() => onPressRow(row.location)}
         />
       )}

@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 import { listFolderRows, listPathRowIds, searchFolderRows } from '../../domain/library/folderRows';
+import { hasLocation, listProfiles } from '../../domain/library/profiles';
 import type { FolderLocation } from '../../domain/library/records';
 import { splitQuery } from '../../domain/library/searchText';
 import { useAppSelector } from '../../hooks/useStore';
@@ -7,13 +8,15 @@ import { selectLibrary } from '../../redux/library/librarySelectors';
 
 export type FolderTree = ReturnType<typeof useFolderTree>;
 
-/** Holds the query and the expanded rows of a folder tree that starts expanded down to `initialLocation`. */
-export function useFolderTree(initialLocation: FolderLocation | undefined) {
+/** Holds the state of a folder tree. It starts expanded down to `initialLocation`, or else by one level. */
+export function useFolderTree(initialLocation: FolderLocation | undefined, movedItemIds?: readonly string[]) {
   const library = useAppSelector(selectLibrary);
   const [query, setQuery] = useState('');
   const [expandedIds, setExpandedIds] = useState<ReadonlySet<string>>(
-    () => new Set(initialLocation && listPathRowIds(library, initialLocation)),
+    () =>
+      new Set(initialLocation ? listPathRowIds(library, initialLocation) : listProfiles(library).map(({ id }) => id)),
   );
+  const movedIds = useMemo(() => new Set(movedItemIds), [movedItemIds]);
   const words = useMemo(() => splitQuery(query), [query]);
   const isSearching = words.length > 0;
   const rows = useMemo(
@@ -29,5 +32,9 @@ export function useFolderTree(initialLocation: FolderLocation | undefined) {
     setExpandedIds(ids => new Set([...ids, ...listPathRowIds(library, location)]));
   }
 
-  return { rows, query, words, isSearching, expandedIds, setQuery, toggleRow, expandPath };
+  function isSelectable(location: FolderLocation): boolean {
+    return hasLocation(library, location) && !listPathRowIds(library, location).some(id => movedIds.has(id));
+  }
+
+  return { rows, query, words, isSearching, expandedIds, movedIds, setQuery, toggleRow, expandPath, isSelectable };
 }

@@ -1,13 +1,13 @@
 import { memoizeByIdentity } from '../memoizeByIdentity';
 import type { DeletedEntry, DeletedRecord, Deletion } from './deletions';
-import { appendDecodedUrl } from './search';
+import { decodeUrl } from './addressExcerpt';
 import { containsAllWords, normalizeSearchText } from './searchText';
 
 function getSearchableText(record: DeletedRecord): string {
   if ('name' in record) {
     return record.name;
   }
-  return 'url' in record ? `${record.title} ${appendDecodedUrl(record.url)}` : record.title;
+  return 'url' in record ? `${record.title} ${record.url} ${decodeUrl(record.url)}` : record.title;
 }
 
 /** The cache is keyed by record, because each restore rebuilds the entries around the remaining records. */

@@ -4,6 +4,7 @@ export const folderTree = {
   expand: 'توسيع {{name, isolate}}',
   collapse: 'طيّ {{name, isolate}}',
   inFolder: 'في {{name, isolate}}',
+  beingMoved: 'قيد النقل',
   selected: 'المحدد: {{name, isolate}}',
   nothingSelected: 'اختر مجلدًا',
   newFolder: 'مجلد جديد',

@@ -4,6 +4,7 @@ export const folderTree = {
   expand: 'Expand {{name, isolate}}',
   collapse: 'Collapse {{name, isolate}}',
   inFolder: 'in {{name, isolate}}',
+  beingMoved: 'Being moved',
   selected: 'Selected: {{name, isolate}}',
   nothingSelected: 'Choose a folder',
   newFolder: 'New folder',

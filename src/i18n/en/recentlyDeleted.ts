@@ -9,6 +9,16 @@ export const recentlyDeleted = {
   restoreNamed: 'Restore {{name, isolate}}',
   restoreAll: 'Restore all',
   restoreMatches: 'Restore these',
+  checking: 'Checking for duplicates',
+  duplicates: {
+    title: 'Already in your library',
+    message_one: '{{count, number}} bookmark is already saved in its profile. Restoring it would create a duplicate.',
+    message_other:
+      '{{count, number}} bookmarks are already saved in their profile. Restoring them would create duplicates.',
+    restoreMissing: 'Restore {{total, number}} missing',
+    restoreAll: 'Restore all {{total, number}}',
+    restoreAnyway: 'Restore anyway',
+  },
   noMatches: { title: 'No deleted items found', message: 'Check the spelling, or try fewer words.' },
   empty: {
     title: 'Nothing to restore',

@@ -1,8 +1,10 @@
 import {
   createBookmarkRecord,
+  createFolderChain,
   createFolderRecord,
   createStoreWithLibrary,
   createStoreWithRecords,
+  findFolderLocation,
   findItemIds,
   getLibraryTree,
   seedProfile,
@@ -10,8 +12,8 @@ import {
 import { listDeletions } from '../../domain/library/deletions';
 import { getRootLocation } from '../../domain/library/profiles';
 import { addFolder, deleteItems, moveItems, restoreRecords } from './itemThunks';
-import { selectLibrary, selectProfiles } from './librarySelectors';
-import { deleteProfile } from './profileThunks';
+import { selectLibrary, selectProfiles, selectSources } from './librarySelectors';
+import { addProfile, addSource, deleteProfile, deleteSource } from './profileThunks';
 
 jest.useFakeTimers();
 
@@ -132,4 +134,35 @@ test('a bookmark inside a cycle of deleted folders can be restored', () => {
   store.dispatch(restoreRecords(['Alpha']));
 
   expect(getLibraryTree(store)).toEqual([{ B: [{ A: ['Alpha'] }] }]);
+});
+
+test('a restored profile is numbered if its name has been taken', () => {
+  const store = createStoreWithLibrary(['Alpha']);
+  store.dispatch(deleteProfile('Work'));
+  store.dispatch(addProfile({ sourceId: 'chrome', name: 'work' }));
+
+  store.dispatch(restoreRecords(['Work']));
+
+  expect(getLibraryTree(store, 'Work (2)')).toEqual(['Alpha']);
+});
+
+test('a restored source is numbered if its name has been taken', () => {
+  const store = createStoreWithLibrary([]);
+  const [source] = store.dispatch(addSource({ name: 'Arc' })).value.records.sources;
+  store.dispatch(deleteSource(source.id));
+  store.dispatch(addSource({ name: 'Arc' }));
+
+  store.dispatch(restoreRecords([source.id]));
+
+  expect(selectSources(store.getState()).slice(-2)).toMatchObject([{ name: 'Arc' }, { name: 'Arc (2)' }]);
+});
+
+test('a folder is not restored below the deepest supported level', () => {
+  const store = createStoreWithLibrary([{ News: [{ Local: [] }] }, ...createFolderChain(63)]);
+  const folderIds = deleteByTitle(store, ['Local']);
+  store.dispatch(
+    moveItems({ itemIds: findItemIds(store, ['News']), destination: findFolderLocation(store, 'Level 63') }),
+  );
+
+  expect(store.dispatch(restoreRecords(folderIds)).error).toBe('tooDeep');
 });

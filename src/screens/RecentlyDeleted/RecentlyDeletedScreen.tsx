@@ -11,6 +11,7 @@ import { selectLibrary } from '../../redux/library/librarySelectors';
 import { DeletedContentSheet } from './components/DeletedContentSheet';
 import { DeletionList } from './components/DeletionList';
 import { styles } from './RecentlyDeletedScreen.styles';
+import { useRestore } from './useRestore';
 
 export function RecentlyDeletedScreen() {
   const { t } = useTranslation();
@@ -18,6 +19,7 @@ export function RecentlyDeletedScreen() {
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
   const [openedEntry, setOpenedEntry] = useState<DeletedEntry>();
+  const { restoreEntries, restoreDialog } = useRestore();
   const isEmpty = deletions.length === 0;
   return (
     <>
@@ -38,12 +40,16 @@ export function RecentlyDeletedScreen() {
               key={deferredQuery}
               deletions={deletions}
               query={deferredQuery}
-              onOpenEntry={setOpenedEntry}
+              onOpen={setOpenedEntry}
+              onRestore={restoreEntries}
             />
           </>
         )}
       </Screen>
-      {openedEntry && <DeletedContentSheet entry={openedEntry} onClose={() => setOpenedEntry(undefined)} />}
+      {openedEntry && (
+        <DeletedContentSheet entry={openedEntry} onRestore={restoreEntries} onClose={() => setOpenedEntry(undefined)} />
+      )}
+      {restoreDialog}
     </>
   );
 }

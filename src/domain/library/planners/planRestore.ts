@@ -1,11 +1,13 @@
 import { createFailure, createSuccess } from '../../result';
 import { createChange, type ChangeSummary, type PlanContext } from '../change';
 import { listDeletions, type DeletedEntry, type DeletedRecord } from '../deletions';
-import { getContentLocation, listChildFolders } from '../folderTree';
-import type { Library } from '../library';
+import { getContentLocation, getFolderPath, listChildFolders } from '../folderTree';
+import { mergeRecords, type Library } from '../library';
+import { MAX_FOLDER_DEPTH } from '../limits';
 import type { PlanResult } from '../planResult';
-import { getRootLocation } from '../profiles';
+import { getRootLocation, listProfiles } from '../profiles';
 import {
+  EMPTY_RECORD_SET,
   getStoredLocation,
   isBookmark,
   partitionItems,
@@ -13,11 +15,14 @@ import {
   type Folder,
   type FolderLocation,
   type Item,
-  type LibraryRecord,
+  type Profile,
+  type Source,
 } from '../records';
 import { findRecord, listRecords, type RecordTable } from '../recordTable';
 import { restoreRecord } from '../recordVersions';
 import { summarizeItems } from '../selection';
+import { listSources } from '../sources';
+import { createUniqueName } from './uniqueName';
 
 /** Returns the outermost entries whose record is in `ids`. */
 function findEntries(entries: readonly DeletedEntry[], ids: ReadonlySet<string>): DeletedEntry[] {
@@ -75,11 +80,26 @@ function restoreItems(library: Library, items: readonly Item[], now: number): It
   return restoredItems;
 }
 
-function restoreByIds<Value extends LibraryRecord>(table: RecordTable<Value>, ids: string[], now: number): Value[] {
+/** A parent can have moved to a deeper level since `folders` were deleted. */
+function exceedsMaxDepth(library: Library, folders: readonly Folder[]): boolean {
+  const restoredLibrary = mergeRecords(library, { ...EMPTY_RECORD_SET, folders });
+  return folders.some(folder => getFolderPath(restoredLibrary, folder.id).length > MAX_FOLDER_DEPTH);
+}
+
+/** Returns live versions of the deleted records in `ids`. A name that a sibling has taken since gets a number. */
+function restoreNamedRecords<Value extends Profile | Source>(
+  table: RecordTable<Value>,
+  ids: readonly string[],
+  listSiblings: (record: Value) => readonly Value[],
+  now: number,
+): Value[] {
   const idSet = new Set(ids);
   return listRecords(table)
     .filter(record => record.deleted && idSet.has(record.id))
-    .map(record => restoreRecord(record, now));
+    .map(record => {
+      const others = listSiblings(record).filter(sibling => sibling.id !== record.id);
+      return restoreRecord({ ...record, name: createUniqueName(record.name, others) }, now);
+    });
 }
 
 function summarizeRestore(records: readonly DeletedRecord[]): ChangeSummary {
@@ -104,12 +124,22 @@ export function planRestore(library: Library, recordIds: readonly string[], cont
   const requestedItems = records.filter(record => 'profileId' in record);
 
   const items = restoreItems(library, requestedItems, context.now);
-  const profiles = restoreByIds(library.profiles, ownerIds.concat(items.map(item => item.profileId)), context.now);
-  const sources = restoreByIds(
+  const { folders, bookmarks } = partitionItems(items);
+  if (exceedsMaxDepth(library, folders)) {
+    return createFailure('tooDeep');
+  }
+  const profiles = restoreNamedRecords(
+    library.profiles,
+    ownerIds.concat(items.map(item => item.profileId)),
+    ({ sourceId }) => listProfiles(library).filter(profile => profile.sourceId === sourceId),
+    context.now,
+  );
+  const sources = restoreNamedRecords(
     library.sources,
     ownerIds.concat(profiles.map(profile => profile.sourceId)),
+    () => listSources(library),
     context.now,
   );
   const summary = summarizeRestore(entries.map(entry => entry.record));
-  return createSuccess(createChange(context, summary, { sources, profiles, ...partitionItems(items) }));
+  return createSuccess(createChange(context, summary, { sources, profiles, folders, bookmarks }));
 }

@@ -13,21 +13,20 @@ import { useAppSelector } from '../../../hooks/useStore';
 import { selectLibrary } from '../../../redux/library/librarySelectors';
 import { describeEntry, getRecordTitle } from '../deletionTexts';
 import { styles } from '../RecentlyDeletedScreen.styles';
-import { useRestoreEntries } from '../useRestoreEntries';
 import { DeletedEntryRow } from './DeletedEntryRow';
 
 interface DeletedContentSheetProps {
   /** The folder, profile or source as it was when the user opened it. */
   entry: DeletedEntry;
+  onRestore(entries: readonly DeletedEntry[]): void;
   /** Also called once nothing in `entry` is left to restore. */
   onClose(): void;
 }
 
 /** Browses the content of a deleted folder, profile or source, one level at a time. */
-export function DeletedContentSheet({ entry, onClose }: DeletedContentSheetProps) {
+export function DeletedContentSheet({ entry, onRestore, onClose }: DeletedContentSheetProps) {
   const { t } = useTranslation();
   const library = useAppSelector(selectLibrary);
-  const restoreEntries = useRestoreEntries();
   const [openedIds, setOpenedIds] = useState<readonly string[]>([]);
   const root = useMemo(() => getRemainingEntry(library, entry), [library, entry]);
   const hasContent = root !== undefined && root.children.length > 0;
@@ -59,11 +58,7 @@ export function DeletedContentSheet({ entry, onClose }: DeletedContentSheetProps
         )
       }
       footer={
-        <Button
-          label={t('recentlyDeleted.restoreAll')}
-          icon={ArchiveRestore}
-          onPress={() => restoreEntries([current])}
-        />
+        <Button label={t('recentlyDeleted.restoreAll')} icon={ArchiveRestore} onPress={() => onRestore([current])} />
       }
       isScrollable={false}
       onClose={onClose}
@@ -77,6 +72,7 @@ export function DeletedContentSheet({ entry, onClose }: DeletedContentSheetProps
             entry={child}
             position={getRowPosition(index, current.children.length)}
             onOpen={() => setOpenedIds([...pathIds, child.record.id])}
+            onRestore={() => onRestore([child])}
           />
         )}
         contentContainerStyle={styles.listContent}

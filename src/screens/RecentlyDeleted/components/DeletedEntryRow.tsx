@@ -15,7 +15,6 @@ import { useAppSelector } from '../../../hooks/useStore';
 import { joinDetails } from '../../../i18n/bidi';
 import { selectLibrary } from '../../../redux/library/librarySelectors';
 import { describeEntry, getRecordTitle } from '../deletionTexts';
-import { useRestoreEntries } from '../useRestoreEntries';
 
 interface DeletedEntryRowProps {
   entry: DeletedEntry;
@@ -24,13 +23,13 @@ interface DeletedEntryRowProps {
   words?: readonly string[];
   showsParent?: boolean;
   /** Called only for an entry that has children. */
-  onOpen(entry: DeletedEntry): void;
+  onOpen(): void;
+  onRestore(): void;
 }
 
-export function DeletedEntryRow({ entry, position, words = [], showsParent, onOpen }: DeletedEntryRowProps) {
+export function DeletedEntryRow({ entry, position, words = [], showsParent, onOpen, onRestore }: DeletedEntryRowProps) {
   const { t } = useTranslation();
   const library = useAppSelector(selectLibrary);
-  const restoreEntries = useRestoreEntries();
   const title = getRecordTitle(library, entry.record);
   const subtitle = describeEntry(library, entry, showsParent);
   const hasChildren = entry.children.length > 0;
@@ -50,10 +49,10 @@ export function DeletedEntryRow({ entry, position, words = [], showsParent, onOp
           label={t('recentlyDeleted.restoreNamed', { name: title })}
           variant="plain"
           color="accent"
-          onPress={() => restoreEntries([entry])}
+          onPress={onRestore}
         />
       }
-      onPress={hasChildren ? () => onOpen(entry) : undefined}
+      onPress={hasChildren ? onOpen : undefined}
     />
   );
 }

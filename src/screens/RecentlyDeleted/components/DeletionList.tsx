@@ -17,7 +17,6 @@ import { formatRelativeTime } from '../../../i18n/formatting';
 import { selectLibrary } from '../../../redux/library/librarySelectors';
 import { describeOrigin, hasSeveralLocations } from '../deletionTexts';
 import { styles } from '../RecentlyDeletedScreen.styles';
-import { useRestoreEntries } from '../useRestoreEntries';
 import { DeletedEntryRow } from './DeletedEntryRow';
 
 interface DeletionSection {
@@ -46,10 +45,11 @@ function listSections(library: Library, deletions: readonly Deletion[], words: r
 interface DeletionListProps {
   deletions: readonly Deletion[];
   query: string;
-  onOpenEntry(entry: DeletedEntry): void;
+  onOpen(entry: DeletedEntry): void;
+  onRestore(entries: readonly DeletedEntry[]): void;
 }
 
-export function DeletionList({ deletions, query, onOpenEntry }: DeletionListProps) {
+export function DeletionList({ deletions, query, onOpen, onRestore }: DeletionListProps) {
   const { t } = useTranslation();
   const library = useAppSelector(selectLibrary);
   const words = useMemo(() => splitQuery(query), [query]);
@@ -58,14 +58,17 @@ export function DeletionList({ deletions, query, onOpenEntry }: DeletionListProp
     <SectionList<DeletedEntry, DeletionSection>
       sections={sections}
       keyExtractor={entry => entry.record.id}
-      renderSectionHeader={({ section }) => <DeletionHeader section={section} isSearching={words.length > 0} />}
+      renderSectionHeader={({ section }) => (
+        <DeletionHeader section={section} isSearching={words.length > 0} onRestore={() => onRestore(section.data)} />
+      )}
       renderItem={({ item: entry, index, section }) => (
         <DeletedEntryRow
           entry={entry}
           position={getRowPosition(index, section.data.length)}
           words={words}
           showsParent={section.showsParents}
-          onOpen={onOpenEntry}
+          onOpen={() => onOpen(entry)}
+          onRestore={() => onRestore([entry])}
         />
       )}
       ListEmptyComponent={
@@ -83,9 +86,14 @@ export function DeletionList({ deletions, query, onOpenEntry }: DeletionListProp
   );
 }
 
-function DeletionHeader({ section, isSearching }: { section: DeletionSection; isSearching: boolean }) {
+interface DeletionHeaderProps {
+  section: DeletionSection;
+  isSearching: boolean;
+  onRestore(): void;
+}
+
+function DeletionHeader({ section, isSearching, onRestore }: DeletionHeaderProps) {
   const { t } = useTranslation();
-  const restoreEntries = useRestoreEntries();
   const { deletion, data, origin } = section;
   const time = formatRelativeTime(deletion.deletedAt);
   const hasSeveralRows = data.length > 1;
@@ -110,7 +118,7 @@ function DeletionHeader({ section, isSearching }: { section: DeletionSection; is
           label={restoreLabel}
           accessibilityLabel={joinDetails([restoreLabel, details, time])}
           variant="text"
-          onPress={() => restoreEntries(data)}
+          onPress={onRestore}
         />
       )}
     </View>

@@ -1,0 +1,106 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createTestStore } from '../../../tests/support/createTestStore';
+import { createStoreWithLibrary, seedProfile } from '../../../tests/support/libraryFixtures';
+import { renderWithProviders } from '../../../tests/support/renderWithProviders';
+import { selectProfiles, selectSources } from '../../redux/library/librarySelectors';
+import { addSource } from '../../redux/library/profileThunks';
+import { ProfilePickerSheet } from './ProfilePickerSheet';
+
+function renderPicker(store) {
+  const onSelect = jest.fn();
+  renderWithProviders(<ProfilePickerSheet selectedProfileId="Work" onSelect={onSelect} onClose={jest.fn()} />, {
+    store,
+  });
+  return onSelect;
+}
+
+function pressButton(name) {
+  fireEvent.press(screen.getByRole('button', { name }));
+}
+
+function submitName(label, name) {
+  fireEvent.changeText(screen.getByLabelText(label), name);
+  fireEvent(screen.getByLabelText(label), 'submitEditing');
+}
+
+test('profiles are grouped under their sources', () => {
+  const store = createStoreWithLibrary([]);
+  seedProfile(store, [], 'Home', 'firefox');
+  seedProfile(store, [], 'Personal', 'chrome');
+
+  renderPicker(store);
+
+  expect(screen.getByLabelText('Profiles')).toHaveTextContent(/Chrome.*Work.*Personal.*Firefox.*Home/);
+});
+
+test('a tap selects a profile', () => {
+  const store = createStoreWithLibrary([]);
+  seedProfile(store, [], 'Home');
+  const onSelect = renderPicker(store);
+
+  fireEvent.press(screen.getByRole('radio', { name: 'Home', checked: false }));
+
+  expect(onSelect).toHaveBeenCalledWith('Home');
+});
+
+test('a profile is created under a new custom source, and selected', () => {
+  const store = createTestStore();
+  const onSelect = renderPicker(store);
+
+  pressButton('New profile');
+  pressButton('Another browser');
+  submitName('Browser name', 'Arc');
+  submitName('Profile name', 'Research');
+
+  const [profile] = selectProfiles(store.getState());
+  expect(selectSources(store.getState()).at(-1)).toMatchObject({ id: profile.sourceId, name: 'Arc' });
+  expect(onSelect).toHaveBeenCalledWith(profile.id);
+});
+
+test('a renamed profile shows its new name', () => {
+  renderPicker(createStoreWithLibrary([]));
+
+  pressButton('Options for profile Work');
+  pressButton('Rename profile');
+  submitName('Profile name', 'Office');
+
+  expect(screen.getByRole('radio', { name: 'Office' })).toBeChecked();
+});
+
+test('a name that is taken is explained beside the field', () => {
+  renderPicker(createStoreWithLibrary([]));
+
+  pressButton('New profile');
+  pressButton('Chrome');
+  submitName('Profile name', 'work');
+
+  expect(screen.getByText('This browser already has a profile with that name.')).toBeOnTheScreen();
+});
+
+test('deleting a profile first counts its content', () => {
+  renderPicker(createStoreWithLibrary([{ News: ['Alpha', 'Beta'] }]));
+
+  pressButton('Options for profile Work');
+  pressButton('Delete profile');
+
+  expect(screen.getByLabelText('Delete “Work”?')).toHaveTextContent(/1 folder.*2 bookmarks/);
+});
+
+test('deleting a custom source removes it with its profiles', () => {
+  const store = createTestStore();
+  const [source] = store.dispatch(addSource({ name: 'Arc' })).value.records.sources;
+  seedProfile(store, ['Alpha'], 'Work', source.id);
+  renderPicker(store);
+
+  pressButton('Options for browser Arc');
+  pressButton('Delete browser');
+  pressButton('Delete');
+
+  expect(screen.getByText('No profiles yet')).toBeOnTheScreen();
+});
+
+test('a built-in source has no options', () => {
+  renderPicker(createStoreWithLibrary([]));
+
+  expect(screen.queryByRole('button', { name: 'Options for browser Chrome' })).not.toBeOnTheScreen();
+});
