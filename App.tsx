@@ -1,7 +1,10 @@
 import { useEffect, useState } from 'react';
 import { AppProviders } from './src/components/AppProviders';
 import { FullScreenError } from './src/components/FullScreenError';
+import { OtherAccountPrompt } from './src/components/sync/OtherAccountPrompt';
 import { useAccountSession } from './src/hooks/root/useAccountSession';
+import { useAppStatus } from './src/hooks/root/useAppStatus';
+import { useLibrarySync } from './src/hooks/root/useLibrarySync';
 import { useSaveFailureToast } from './src/hooks/root/useSaveFailureToast';
 import { useAppDispatch, useAppSelector } from './src/hooks/useStore';
 import { AppNavigator } from './src/navigation/AppNavigator';
@@ -36,7 +39,14 @@ function Startup() {
 
 /** Mounts once the stored state is loaded, so its root hooks can rely on it. */
 function StartedApp() {
+  useAppStatus();
   useAccountSession();
+  useLibrarySync();
   useSaveFailureToast();
-  return <AppNavigator />;
+  return (
+    <>
+      <AppNavigator />
+      <OtherAccountPrompt />
+    </>
+  );
 }
