@@ -1,4 +1,4 @@
-import { createChange, type Change, type ChangeSummary, type PlanContext } from './change';
+import type { Change, ChangeSummary } from './change';
 import { filterNewerRecords, findCurrentRecords, type Library } from './library';
 import { countRecords, type LibraryRecord, type RecordSet } from './records';
 import { findRecord, type RecordTable } from './recordTable';
@@ -62,17 +62,20 @@ export interface UndoPlan {
   readonly skippedCount: number;
 }
 
+/** A change is undone at most once, so the result is unique. It lets sync pair a change with its undo. */
+export function getUndoChangeId(changeId: string): string {
+  return `${changeId}-undo`;
+}
+
 /** Plans the inverse of `entry` as a new change, so that it is stored and synced like any other. */
-export function planUndo(library: Library, { summary, before, after }: UndoEntry, context: PlanContext): UndoPlan {
+export function planUndo(library: Library, { id, summary, before, after }: UndoEntry, now: number): UndoPlan {
   const records = {
-    sources: revertRecords(library.sources, before.sources, after.sources, context.now),
-    profiles: revertRecords(library.profiles, before.profiles, after.profiles, context.now),
-    folders: revertRecords(library.folders, before.folders, after.folders, context.now),
-    bookmarks: revertRecords(library.bookmarks, before.bookmarks, after.bookmarks, context.now),
+    sources: revertRecords(library.sources, before.sources, after.sources, now),
+    profiles: revertRecords(library.profiles, before.profiles, after.profiles, now),
+    folders: revertRecords(library.folders, before.folders, after.folders, now),
+    bookmarks: revertRecords(library.bookmarks, before.bookmarks, after.bookmarks, now),
   };
+  const change: Change = { id: getUndoChangeId(id), summary: { ...summary, operation: 'undo' }, records };
   const revertedCount = countRecords(records);
-  return {
-    change: revertedCount > 0 ? createChange(context, { ...summary, operation: 'undo' }, records) : undefined,
-    skippedCount: countRecords(after) - revertedCount,
-  };
+  return { change: revertedCount > 0 ? change : undefined, skippedCount: countRecords(after) - revertedCount };
 }

@@ -1,15 +1,24 @@
 import type { Change } from '../library/change';
 import { EMPTY_LIBRARY, mergeRecords, type Library } from '../library/library';
+import { parseRecordSet } from '../library/recordParsing';
+import { countRecords, type RecordSet } from '../library/records';
+
+export interface PartialUpload {
+  readonly changeId: string;
+  readonly acknowledgedPartCount: number;
+}
 
 export interface SyncState {
-  /** `merging`: the log is being read from its start. Changes are queued only while `active`. */
-  readonly phase: 'stopped' | 'merging' | 'active';
+  /** `active` once the whole log has been merged. Changes are queued only while `active`. */
+  readonly phase: 'stopped' | 'active';
   /** The account that this phone last synced with. */
   readonly accountId: string | null;
   /** The `sequence` of the last log entry that was merged. */
   readonly cursor: number;
-  /** The number of changes that are in `syncedLibrary` but were never sent. */
+  /** The number of changes that are in `syncedLibrary` but not in the log. The initial upload sends their records. */
   readonly unsentChangeCount: number;
+  /** Where the upload of the last large change resumes. */
+  readonly partialUpload: PartialUpload | null;
 }
 
 /** This phone's copy of the library. All of it is stored in one atomic batch. */
@@ -19,20 +28,53 @@ export interface Replica {
   /** What no rejection can take away. */
   readonly syncedLibrary: Library;
   readonly queue: readonly Change[];
-  /** A rejected change, followed by the changes that were queued behind it. */
+  /** A rejected change, followed by the changes that were queued behind it or rejected later. */
   readonly heldChanges: readonly Change[];
   readonly sync: SyncState;
 }
+
+/** What happens to this phone's library when another account signs in. */
+export type AccountChoice = 'add' | 'replace';
 
 export const EMPTY_REPLICA: Replica = {
   library: EMPTY_LIBRARY,
   syncedLibrary: EMPTY_LIBRARY,
   queue: [],
   heldChanges: [],
-  sync: { phase: 'stopped', accountId: null, cursor: 0, unsentChangeCount: 0 },
+  sync: { phase: 'stopped', accountId: null, cursor: 0, unsentChangeCount: 0, partialUpload: null },
 };
 
+export function createInitialUpload(id: string, records: RecordSet): Change {
+  return { id, summary: { operation: 'upload', subject: 'item', count: countRecords(records) }, records };
+}
+
+export function isInitialUpload(change: Change): boolean {
+  return change.summary.operation === 'upload';
+}
+
+function listUserChanges(changes: readonly Change[]): Change[] {
+  return changes.filter(change => !isInitialUpload(change));
+}
+
+export function listPendingChanges(replica: Replica): Change[] {
+  return [...replica.queue, ...replica.heldChanges];
+}
+
+/** Counts the user's changes that are neither in the log nor held. */
+export function countWaitingChanges(replica: Replica): number {
+  return replica.sync.unsentChangeCount + listUserChanges(replica.queue).length;
+}
+
+/** Counts the user's changes that are not in the log, held ones included. */
+export function countUnsentChanges(replica: Replica): number {
+  return countWaitingChanges(replica) + listUserChanges(replica.heldChanges).length;
+}
+
+/** Throws if `change` has a record that other phones, and this one at its next launch, would skip as malformed. */
 export function applyLocalChange(replica: Replica, change: Change): Replica {
+  if (parseRecordSet(change.records)?.invalidCount !== 0) {
+    throw new TypeError(`Change ${change.id} with operation ${change.summary.operation} has a malformed record`);
+  }
   const library = mergeRecords(replica.library, change.records);
   if (replica.sync.phase === 'active') {
     return { ...replica, library, queue: [...replica.queue, change] };
@@ -41,13 +83,29 @@ export function applyLocalChange(replica: Replica, change: Change): Replica {
   return { ...replica, library, syncedLibrary: library, sync };
 }
 
-/** Keeps the library, unsent changes included. The next start reads the log from its beginning. */
+/** Keeps the library, unsent changes included. The next start reads the whole log and plans a new initial upload. */
 export function stopSync(replica: Replica): Replica {
-  const unsentChangeCount = replica.sync.unsentChangeCount + replica.queue.length;
   return {
-    ...replica,
+    library: replica.library,
     syncedLibrary: replica.library,
     queue: [],
-    sync: { ...replica.sync, phase: 'stopped', cursor: 0, unsentChangeCount },
+    heldChanges: listUserChanges(replica.heldChanges),
+    sync: { ...EMPTY_REPLICA.sync, accountId: replica.sync.accountId, unsentChangeCount: countWaitingChanges(replica) },
   };
+}
+
+/** Queues `upload`, the local records that the log lacks, unless it is empty. */
+export function startSync(replica: Replica, accountId: string, upload: Change): Replica {
+  const queue = upload.summary.count > 0 ? [upload] : [];
+  const unsentChangeCount = queue.length > 0 ? Math.max(1, replica.sync.unsentChangeCount) : 0;
+  return { ...replica, queue, sync: { ...replica.sync, phase: 'active', accountId, unsentChangeCount } };
+}
+
+export function setPartialUpload(replica: Replica, partialUpload: PartialUpload): Replica {
+  return { ...replica, sync: { ...replica.sync, partialUpload } };
+}
+
+export function switchAccount(replica: Replica, accountId: string, choice: AccountChoice): Replica {
+  const kept = choice === 'add' ? stopSync(replica) : EMPTY_REPLICA;
+  return { ...kept, sync: { ...kept.sync, accountId } };
 }

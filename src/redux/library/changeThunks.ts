@@ -46,7 +46,7 @@ export function undoLastChange(): AppThunk<UndoOutcome | undefined> {
     if (!entry) {
       return undefined;
     }
-    const { change, skippedCount } = planUndo(selectLibrary(getState()), entry, createCurrentPlanContext());
+    const { change, skippedCount } = planUndo(selectLibrary(getState()), entry, Date.now());
     dispatch(changeUndone(change));
     return { summary: entry.summary, skippedCount, hasRevertedRecords: change !== undefined };
   };

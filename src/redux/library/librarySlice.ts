@@ -1,13 +1,26 @@
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 import type { Change } from '../../domain/library/change';
-import { pushUndoEntry, type UndoEntry } from '../../domain/library/undo';
-import { applyLocalChange, EMPTY_REPLICA, type Replica } from '../../domain/sync/replica';
+import { pushUndoEntry } from '../../domain/library/undo';
+import {
+  dropRejectedChange,
+  holdRejectedChange,
+  releaseAllHeldChanges,
+  type UndoableReplica,
+} from '../../domain/sync/heldChanges';
+import { applyLogMerge, type LogMerge } from '../../domain/sync/logMerge';
+import {
+  applyLocalChange,
+  EMPTY_REPLICA,
+  setPartialUpload,
+  startSync,
+  stopSync,
+  switchAccount,
+  type AccountChoice,
+  type PartialUpload,
+  type Replica,
+} from '../../domain/sync/replica';
 
-export interface LibraryState {
-  readonly replica: Replica;
-  /** Oldest first. It is never stored, so it ends when the app closes. */
-  readonly undoStack: readonly UndoEntry[];
-}
+export type LibraryState = UndoableReplica;
 
 const initialState: LibraryState = { replica: EMPTY_REPLICA, undoStack: [] };
 
@@ -15,6 +28,47 @@ export const replicaLoaded = createAction<Replica>('library/replicaLoaded');
 export const changeCommitted = createAction<Change>('library/changeCommitted');
 /** The payload is the inverse of the last undo entry, if any of its records can still be reverted. */
 export const changeUndone = createAction<Change | undefined>('library/changeUndone');
+
+export const syncStarted = createAction<{ accountId: string; merge: LogMerge; upload: Change }>('library/syncStarted');
+export const logMerged = createAction<LogMerge>('library/logMerged');
+export const partAcknowledged = createAction<PartialUpload>('library/partAcknowledged');
+/** The server refused the first change in the queue. */
+export const changeRejected = createAction('library/changeRejected');
+export const rejectedChangeRetried = createAction('library/rejectedChangeRetried');
+export const rejectedChangeDiscarded = createAction('library/rejectedChangeDiscarded');
+export const syncStopped = createAction('library/syncStopped');
+export const accountSwitched = createAction<{ accountId: string; choice: AccountChoice }>('library/accountSwitched');
+
+function reduceSyncAction(state: LibraryState, action: UnknownAction): LibraryState {
+  const { replica, undoStack } = state;
+  if (syncStarted.match(action)) {
+    const { accountId, merge, upload } = action.payload;
+    return applyLogMerge({ replica: startSync(replica, accountId, upload), undoStack }, merge);
+  }
+  if (logMerged.match(action)) {
+    return applyLogMerge(state, action.payload);
+  }
+  if (partAcknowledged.match(action)) {
+    return { replica: setPartialUpload(replica, action.payload), undoStack };
+  }
+  if (changeRejected.match(action)) {
+    return holdRejectedChange(state);
+  }
+  if (rejectedChangeRetried.match(action)) {
+    return releaseAllHeldChanges(state);
+  }
+  if (rejectedChangeDiscarded.match(action)) {
+    return dropRejectedChange(state);
+  }
+  if (syncStopped.match(action) && replica.sync.phase !== 'stopped') {
+    return { replica: stopSync(replica), undoStack };
+  }
+  if (accountSwitched.match(action)) {
+    const { accountId, choice } = action.payload;
+    return { replica: switchAccount(replica, accountId, choice), undoStack: choice === 'add' ? undoStack : [] };
+  }
+  return state;
+}
 
 /** A plain reducer, because Immer would draft and freeze every record of a large library. */
 export function libraryReducer(state = initialState, action: UnknownAction): LibraryState {
@@ -34,5 +88,5 @@ export function libraryReducer(state = initialState, action: UnknownAction): Lib
       undoStack: undoStack.slice(0, -1),
     };
   }
-  return state;
+  return reduceSyncAction(state, action);
 }

@@ -3,7 +3,7 @@ import { CHANGE_OPERATIONS, CHANGE_SUBJECTS, type Change } from '../../domain/li
 import { EMPTY_LIBRARY, mergeRecords } from '../../domain/library/library';
 import { parseRecordSet } from '../../domain/library/recordParsing';
 import { concatRecordSets, EMPTY_RECORD_SET, RECORD_KINDS, type RecordSet } from '../../domain/library/records';
-import { EMPTY_REPLICA, type Replica, type SyncState } from '../../domain/sync/replica';
+import { EMPTY_REPLICA, listPendingChanges, type Replica, type SyncState } from '../../domain/sync/replica';
 import type { Documents } from './documentStore';
 
 const MANIFEST_NAME = 'library/manifest';
@@ -11,10 +11,14 @@ const BUCKET_NAME_PREFIX = 'library/buckets/';
 const CHANGE_NAME_PREFIX = 'library/changes/';
 
 const syncStateSchema: z.ZodType<SyncState> = z.object({
-  phase: z.enum(['stopped', 'merging', 'active']),
+  phase: z.enum(['stopped', 'active']),
   accountId: z.string().nullable(),
   cursor: z.int().nonnegative(),
   unsentChangeCount: z.int().nonnegative(),
+  partialUpload: z
+    .object({ changeId: z.string(), acknowledgedPartCount: z.int().nonnegative() })
+    .nullable()
+    .default(null),
 });
 
 const manifestSchema = z.object({
@@ -28,10 +32,6 @@ const changeSchema = z.object({
   summary: z.object({ operation: z.enum(CHANGE_OPERATIONS), subject: z.enum(CHANGE_SUBJECTS), count: z.int() }),
   records: z.unknown(),
 });
-
-function listPendingChanges(replica: Replica): Change[] {
-  return [...replica.queue, ...replica.heldChanges];
-}
 
 /** Returns the documents to write so that storage which holds `stored` holds `replica`. */
 export function diffReplicaDocuments(stored: Replica, replica: Replica): Documents {

@@ -1,0 +1,14 @@
+import type { CloudServices } from '../../src/services/Services';
+import { createMemoryAuth } from './memoryAuth';
+import type { MemoryNetwork } from './memoryNetwork';
+import type { MemoryServer } from './memoryServer';
+import { createMemoryTransport, type MemoryTransport } from './memoryTransport';
+
+export interface MemoryCloud extends CloudServices {
+  readonly libraryTransport: MemoryTransport;
+}
+
+/** Returns the cloud services of one phone, which reaches `server` while its `network` is online. */
+export function createMemoryCloud(server: MemoryServer, network: MemoryNetwork): MemoryCloud {
+  return { auth: createMemoryAuth(server, network), libraryTransport: createMemoryTransport(server, network) };
+}

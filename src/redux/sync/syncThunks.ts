@@ -1,0 +1,39 @@
+import type { AccountChoice } from '../../domain/sync/replica';
+import { selectAccount } from '../account/accountSlice';
+import { accountSwitched, rejectedChangeDiscarded, rejectedChangeRetried } from '../library/librarySlice';
+import { saveRequested } from '../persistence/persistenceSlice';
+import type { AppThunk } from '../types';
+import { selectIsAccountChoicePending } from './syncSelectors';
+import { reconnectRequested } from './syncSlice';
+
+/** Applies and sends the rejected change again, with the changes that were held behind it. */
+export function retryRejectedChange(): AppThunk {
+  return dispatch => {
+    dispatch(rejectedChangeRetried());
+  };
+}
+
+/** Drops the rejected change, then applies and sends the changes that were held behind it. */
+export function discardRejectedChange(): AppThunk {
+  return dispatch => {
+    dispatch(rejectedChangeDiscarded());
+  };
+}
+
+/** Ends a pause for `serverUnreachable` or `saveFailed` if its cause has gone, without waiting for the backoff. */
+export function retrySyncNow(): AppThunk {
+  return dispatch => {
+    dispatch(saveRequested());
+    dispatch(reconnectRequested());
+  };
+}
+
+/** Does nothing unless the choice is pending, so a repeated `replace` cannot erase a library that already syncs. */
+export function resolveAccountChoice(choice: AccountChoice): AppThunk {
+  return (dispatch, getState) => {
+    const account = selectAccount(getState());
+    if (account && selectIsAccountChoicePending(getState())) {
+      dispatch(accountSwitched({ accountId: account.uid, choice }));
+    }
+  };
+}
