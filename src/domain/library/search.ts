@@ -1,4 +1,6 @@
 import { memoizeByIdentity } from '../memoizeByIdentity';
+import { visitInBatches, type Task } from '../task';
+import { decodeUrl } from './addressExcerpt';
 import { getContentLocation, listChildFolders } from './folderTree';
 import type { Library } from './library';
 import { getRootLocation } from './profiles';
@@ -12,24 +14,37 @@ interface SearchEntry {
   readonly titleAndUrl: string;
 }
 
+const MAX_SMALL_GROUP_SIZE = 200;
+
 /** Returns `url` followed by its decoded form, so that a word in a percent-encoded path is found too. */
 export function appendDecodedUrl(url: string): string {
-  try {
-    return url.includes('%') ? `${url} ${decodeURIComponent(url)}` : url;
-  } catch {
-    // The escapes are not UTF-8, so the URL has no decoded form.
-    return url;
-  }
+  return url.includes('%') ? `${url} ${decodeUrl(url)}` : url;
+}
+
+function createSearchEntry(item: Item): SearchEntry {
+  const title = normalizeSearchText(item.title);
+  const titleAndUrl = isBookmark(item) ? `${title} ${normalizeSearchText(appendDecodedUrl(item.url))}` : title;
+  return { item, title, titleAndUrl };
+}
+
+/** The entries of a large group are also cached singly, so that they can be prepared in batches and outlast an edit. */
+const getCachedSearchEntry = memoizeByIdentity(createSearchEntry);
+
+function isLargeGroup(siblings: readonly Item[]): boolean {
+  return siblings.length > MAX_SMALL_GROUP_SIZE;
 }
 
 /** An edit replaces only its own group of siblings, so all other normalized text stays cached. */
-const getSearchEntries = memoizeByIdentity((siblings: readonly Item[]): SearchEntry[] =>
-  siblings.map(item => {
-    const title = normalizeSearchText(item.title);
-    const titleAndUrl = isBookmark(item) ? `${title} ${normalizeSearchText(appendDecodedUrl(item.url))}` : title;
-    return { item, title, titleAndUrl };
-  }),
-);
+const entriesByGroup = new WeakMap<readonly Item[], SearchEntry[]>();
+
+function getSearchEntries(siblings: readonly Item[]): SearchEntry[] {
+  let entries = entriesByGroup.get(siblings);
+  if (!entries) {
+    entries = siblings.map(isLargeGroup(siblings) ? getCachedSearchEntry : createSearchEntry);
+    entriesByGroup.set(siblings, entries);
+  }
+  return entries;
+}
 
 function listSiblingGroups(library: Library, location: FolderLocation): (readonly Item[])[] {
   const folders = listChildFolders(library, location);
@@ -50,11 +65,16 @@ function listProfileSiblingGroups(library: Library, profileIds: readonly string[
   });
 }
 
-/** Normalizes the text of the profiles ahead of the first keystroke, one group of siblings for each iteration. */
-export function* prepareSearch(library: Library, profileIds: readonly string[]): Generator<void, void> {
-  for (const siblings of listProfileSiblingGroups(library, profileIds)) {
+/** Normalizes the text of the profiles ahead of the first keystroke. */
+export function* prepareSearch(library: Library, profileIds: readonly string[]): Task<void> {
+  const groups = listProfileSiblingGroups(library, profileIds).filter(siblings => !entriesByGroup.has(siblings));
+  for (const [index, siblings] of groups.entries()) {
+    const progress = index / groups.length;
+    yield progress;
+    if (isLargeGroup(siblings)) {
+      yield* visitInBatches(siblings, getCachedSearchEntry, progress, progress + 1 / groups.length);
+    }
     getSearchEntries(siblings);
-    yield;
   }
 }
 

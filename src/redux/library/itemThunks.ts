@@ -1,10 +1,16 @@
+import { getItemLocation } from '../../domain/library/folderTree';
 import { planAddBookmark, planAddFolder } from '../../domain/library/planners/planAdd';
 import { planDeleteItems } from '../../domain/library/planners/planDelete';
 import { planEditBookmark, planRenameFolder } from '../../domain/library/planners/planEdit';
 import { planReorder } from '../../domain/library/planners/planReorder';
 import { planRestore } from '../../domain/library/planners/planRestore';
 import { planCopy, planMove } from '../../domain/library/planners/planTransfer';
+import type { PlanResult } from '../../domain/library/planResult';
+import type { Item } from '../../domain/library/records';
+import { listChildren } from '../../domain/library/tree';
+import type { AppThunk } from '../types';
 import { createLibraryThunk } from './changeThunks';
+import { selectLibrary } from './librarySelectors';
 
 export const addBookmark = createLibraryThunk(planAddBookmark);
 export const editBookmark = createLibraryThunk(planEditBookmark);
@@ -15,3 +21,12 @@ export const copyItems = createLibraryThunk(planCopy);
 export const reorderItems = createLibraryThunk(planReorder);
 export const deleteItems = createLibraryThunk(planDeleteItems);
 export const restoreRecords = createLibraryThunk(planRestore);
+
+/** Moves `item` by `indexOffset` positions within its folder. A negative offset moves it up. */
+export function reorderItemBy(item: Item, indexOffset: number): AppThunk<PlanResult> {
+  return (dispatch, getState) => {
+    const library = selectLibrary(getState());
+    const index = listChildren(library, getItemLocation(library, item)).findIndex(({ id }) => id === item.id);
+    return dispatch(reorderItems({ itemIds: [item.id], position: index + indexOffset }));
+  };
+}

@@ -11,7 +11,7 @@ export const selectCurrentLocation = createSelector(
   [selectLibrary, (state: RootState) => state.libraryLocation],
   (library, location): FolderLocation | undefined => {
     if (location && hasLocation(library, location)) {
-      return location;
+      return { profileId: location.profileId, folderId: location.folderId };
     }
     const profile = (location && findProfile(library, location.profileId)) ?? listProfiles(library).at(0);
     return profile && getRootLocation(profile.id);
@@ -22,3 +22,7 @@ export const selectCurrentLocation = createSelector(
 export const selectCurrentItems = createSelector([selectLibrary, selectCurrentLocation], (library, location) =>
   location ? listChildren(library, location) : [],
 );
+
+export function selectRevealedItemId(state: RootState): string | undefined {
+  return state.libraryLocation?.revealedItemId;
+}

@@ -4,18 +4,23 @@ import LibraryBig from 'lucide-react-native/icons/library-big';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
+import { Screen } from '../../../components/Screen';
+import { StorageBanner } from '../../../components/StorageBanner';
+import { SyncBanners } from '../../../components/sync/SyncBanners';
+import { HeaderActions } from './HeaderActions';
 
+/** The whole screen while the library has no profile. */
 export function EmptyLibrary() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { navigate } = useNavigation();
   return (
-    <EmptyState icon={LibraryBig} title={t('library.empty.title')} message={t('library.empty.message')}>
-      <Button label={t('library.empty.import')} icon={Download} onPress={() => navigation.navigate('Import')} />
-      <Button
-        label={t('library.empty.add')}
-        variant="outline"
-        onPress={() => navigation.navigate('BookmarkEditor', {})}
-      />
-    </EmptyState>
+    <Screen title={t('library.title')} actions={<HeaderActions />}>
+      <StorageBanner />
+      <SyncBanners />
+      <EmptyState icon={LibraryBig} title={t('library.empty.title')} message={t('library.empty.message')}>
+        <Button label={t('library.empty.import')} icon={Download} onPress={() => navigate('Import')} />
+        <Button label={t('library.empty.add')} variant="outline" onPress={() => navigate('BookmarkEditor', {})} />
+      </EmptyState>
+    </Screen>
   );
 }

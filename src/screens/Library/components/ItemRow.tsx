@@ -1,0 +1,74 @@
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Folder from 'lucide-react-native/icons/folder';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CheckMark } from '../../../components/CheckMark';
+import { HighlightedText } from '../../../components/HighlightedText';
+import { IconButton } from '../../../components/IconButton';
+import { IconTile } from '../../../components/IconTile';
+import { ListRow } from '../../../components/ListRow';
+import type { RowPosition } from '../../../components/rowPosition';
+import { SiteTile } from '../../../components/SiteTile';
+import { isBookmark, type Item } from '../../../domain/library/records';
+import { getDisplayHost } from '../../../domain/url';
+import { getItemTitle } from '../../../i18n/libraryNames';
+import { DragHandle } from './DragHandle';
+
+/** The object must keep its identity between renders, or every row renders again. */
+export interface RowHandlers {
+  onOpen(item: Item): void;
+  onToggle(item: Item): void;
+  onShowMenu(item: Item): void;
+}
+
+interface ItemRowProps {
+  item: Item;
+  subtitle: string;
+  position: RowPosition;
+  /** `undefined` outside multi-select. */
+  isChecked: boolean | undefined;
+  isHighlighted?: boolean;
+  /** The normalized search words to highlight. */
+  words?: readonly string[];
+  handlers: RowHandlers;
+  /** If given, the row has a drag handle in multi-select. */
+  onMoveBy?: (item: Item, rowOffset: number) => void;
+}
+
+export const ItemRow = memo(function ItemRowContent(props: ItemRowProps) {
+  const { item, subtitle, position, isChecked, isHighlighted, words = [], handlers, onMoveBy } = props;
+  const { t } = useTranslation();
+  const title = getItemTitle(item);
+  const isSelecting = isChecked !== undefined;
+  const dragHandle = onMoveBy && <DragHandle name={title} onMoveBy={rowOffset => onMoveBy(item, rowOffset)} />;
+  const menuButton = (
+    <IconButton
+      icon={EllipsisVertical}
+      label={t('library.itemOptions', { name: title })}
+      variant="plain"
+      onPress={() => handlers.onShowMenu(item)}
+    />
+  );
+  return (
+    <ListRow
+      role={isSelecting ? 'checkbox' : 'button'}
+      accessibilityLabel={title}
+      accessibilityHint={subtitle}
+      leading={
+        <>
+          {isSelecting && <CheckMark isChecked={isChecked} />}
+          {isBookmark(item) ? <SiteTile host={getDisplayHost(item.url)} /> : <IconTile icon={Folder} />}
+        </>
+      }
+      title={<HighlightedText text={title} words={words} />}
+      subtitle={<HighlightedText text={subtitle} words={words} />}
+      trailing={isSelecting ? dragHandle : menuButton}
+      isSingleLine
+      position={position}
+      isChecked={isChecked}
+      isSelected={isChecked ?? isHighlighted}
+      onPress={() => (isSelecting ? handlers.onToggle(item) : handlers.onOpen(item))}
+      onLongPress={() => handlers.onToggle(item)}
+    />
+  );
+});

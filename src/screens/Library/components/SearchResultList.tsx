@@ -1,0 +1,119 @@
+import Search from 'lucide-react-native/icons/search';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, SectionList, StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { getRowPosition } from '../../../components/rowPosition';
+import { SectionTitle } from '../../../components/SectionTitle';
+import { groupBy } from '../../../domain/groupBy';
+import type { SearchResults } from '../../../domain/library/search';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useLibraryNames } from '../../../hooks/useLibraryNames';
+import { useAppSelector } from '../../../hooks/useStore';
+import { selectLibrary, selectProfiles } from '../../../redux/library/librarySelectors';
+import { useTheme } from '../../../theme/ThemeContext';
+import { SPACING } from '../../../theme/tokens';
+import { describeSearchResult } from '../itemSubtitles';
+import { ITEM_LIST_PROPS } from '../listProps';
+import type { LibrarySearch } from '../useLibrarySearch';
+import { ItemRow, type RowHandlers } from './ItemRow';
+import { ListEmptyState } from './ListEmptyState';
+
+const MATCH_KINDS = ['titleMatches', 'urlMatches'] as const;
+
+interface SearchResultListProps {
+  search: LibrarySearch;
+  checkedIds: ReadonlySet<string> | undefined;
+  handlers: RowHandlers;
+}
+
+/** Returns one section for the title matches of each profile, followed by one for the URL matches of each. */
+function createSections(results: SearchResults) {
+  return MATCH_KINDS.flatMap(kind => {
+    const itemsByProfileId = groupBy(results[kind], item => item.profileId);
+    return Array.from(itemsByProfileId, ([profileId, data]) => ({
+      key: `${kind}/${profileId}`,
+      kind,
+      profileId,
+      data,
+    }));
+  });
+}
+
+export function SearchResultList({ search, checkedIds, handlers }: SearchResultListProps) {
+  const { isPreparing, results, items, words, scope } = search;
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const library = useAppSelector(selectLibrary);
+  const names = useLibraryNames();
+  const sections = useMemo(() => createSections(results), [results]);
+  useAnnouncement(isPreparing ? undefined : t('library.search.resultCount', { count: items.length }));
+
+  if (isPreparing) {
+    return (
+      <ListEmptyState icon={Search} title={t('library.search.preparing')}>
+        <ActivityIndicator aria-hidden color={colors.accent} />
+      </ListEmptyState>
+    );
+  }
+  if (items.length === 0) {
+    return <NoResults search={search} />;
+  }
+  return (
+    <SectionList
+      // A new search starts at the top.
+      key={[scope, ...words].join(' ')}
+      {...ITEM_LIST_PROPS}
+      sections={sections}
+      stickySectionHeadersEnabled={false}
+      renderSectionHeader={({ section: { kind, profileId, data } }) => (
+        <View style={styles.sectionHeader}>
+          <View style={styles.sectionTitle}>
+            <SectionTitle title={names.getProfileLabel(profileId)} />
+          </View>
+          <AppText variant="secondary" color="textMuted" style={styles.sectionCount}>
+            {kind === 'titleMatches'
+              ? t('library.search.resultCount', { count: data.length })
+              : t('library.search.addressMatches', { total: data.length })}
+          </AppText>
+        </View>
+      )}
+      renderItem={({ item, index, section }) => (
+        <ItemRow
+          item={item}
+          subtitle={describeSearchResult(library, item, words)}
+          position={getRowPosition(index, section.data.length)}
+          isChecked={checkedIds?.has(item.id)}
+          words={words}
+          handlers={handlers}
+        />
+      )}
+      style={styles.list}
+    />
+  );
+}
+
+function NoResults({ search }: { search: LibrarySearch }) {
+  const { t } = useTranslation();
+  const canWidenScope = useAppSelector(selectProfiles).length > 1 && search.scope === 'thisProfile';
+  return (
+    <ListEmptyState icon={SearchX} title={t('library.search.emptyTitle')} message={t('library.search.emptyMessage')}>
+      {canWidenScope && (
+        <Button
+          label={t('library.search.searchAllProfiles')}
+          variant="tonal"
+          onPress={() => search.setScope('allProfiles')}
+        />
+      )}
+    </ListEmptyState>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { marginTop: 4 },
+  sectionHeader: { flexDirection: 'row', paddingTop: SPACING.gap },
+  sectionTitle: { flex: 1 },
+  sectionCount: { paddingTop: 2, paddingHorizontal: 4 },
+});
