@@ -8,7 +8,7 @@ import { createPlanContext } from '../../src/domain/library/change';
 import { EMPTY_LIBRARY } from '../../src/domain/library/library';
 import type { ImportOptions } from '../../src/domain/libraryImport/importPlan';
 import { planImport } from '../../src/domain/libraryImport/planImport';
-import { createFailure, type Result } from '../../src/domain/result';
+import { createFailure, createSuccess, type Result } from '../../src/domain/result';
 import { runTask } from '../../src/domain/task';
 import { i18n } from '../../src/i18n/i18n';
 import type { ImportFileFailure } from '../../src/redux/libraryImport/importSlice';
@@ -20,14 +20,25 @@ const OPTIONS: ImportOptions = {
   includesDuplicates: false,
 };
 
-function readBookmarkFile(path: string): Result<BookmarkFile, ImportFileFailure> {
-  const stats = statSync(path, { throwIfNoEntry: false });
-  if (!stats || stats.isDirectory()) {
+function readFileBytes(path: string): Result<Uint8Array, ImportFileFailure> {
+  try {
+    return statSync(path).size > MAX_FILE_BYTE_COUNT
+      ? createFailure('fileTooLarge')
+      : createSuccess(readFileSync(path));
+  } catch (error) {
+    console.error(String(error));
     return createFailure('unreadable');
   }
-  return stats.size > MAX_FILE_BYTE_COUNT
-    ? createFailure('fileTooLarge')
-    : runTask(parseBookmarkFile(readFileSync(path)));
+}
+
+/** Prints the preview's warnings about a damaged file to standard error. */
+function printWarnings(file: BookmarkFile): void {
+  if (file.isTruncated) {
+    console.error(i18n.t('importExport.preview.truncatedNotice'));
+  }
+  if (file.hasUndecodableText) {
+    console.error(i18n.t('importExport.preview.undecodableNotice'));
+  }
 }
 
 function printPlan(file: BookmarkFile): void {
@@ -54,12 +65,14 @@ function inspectImport(paths: readonly string[]): number {
     return 2;
   }
   // npm runs a script in the project's root, and passes the caller's directory as INIT_CWD.
-  const file = readBookmarkFile(resolve(process.env.INIT_CWD ?? '', paths[0]));
+  const bytes = readFileBytes(resolve(process.env.INIT_CWD ?? '', paths[0]));
+  const file = bytes.ok ? runTask(parseBookmarkFile(bytes.value)) : bytes;
   if (!file.ok) {
     const { title, message } = describeFileFailure(i18n.t, file.error);
     console.error(`${title}. ${message}`);
     return 1;
   }
+  printWarnings(file.value);
   printPlan(file.value);
   return 0;
 }

@@ -14,6 +14,10 @@ describe('parseWebUrl', () => {
   test.each(['example.com', '/path', 'ftp://example.com', 'https://', 'https://exa mple.com'])('rejects %s', text => {
     expect(parseWebUrl(text)).toBeUndefined();
   });
+
+  test('rejects a host that is far longer than DNS allows', () => {
+    expect(parseWebUrl(`https://${'東'.repeat(2_000)}.example/`)).toBeUndefined();
+  });
 });
 
 describe('completeWebAddress', () => {

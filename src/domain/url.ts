@@ -16,6 +16,8 @@ export interface WebUrl {
 export type WebAddressFailure = 'emptyUrl' | 'invalidUrl' | 'unsupportedScheme' | 'urlTooLong';
 
 const MAX_CACHED_HOST_COUNT = 5_000;
+/** DNS allows 253 characters in a host name; the rest is for credentials. */
+const MAX_AUTHORITY_LENGTH = 1_024;
 
 const SCHEME_PATTERN = /^[a-z][a-z\d+.-]*(?=:)/i;
 const WEB_SCHEME_PATTERN = /^https?:/i;
@@ -25,12 +27,19 @@ const LOCAL_AUTHORITY_PATTERN = /^(?:(?:[\w-]+\.)*localhost|\d+(?:\.\d+){3}|\[[\
 const INTRANET_AUTHORITY_PATTERN = /^(?!(?:javascript|sms|tel):)[a-z][\w-]*:\d{1,5}$/i;
 /** `example.com`, with an optional port. */
 const DOMAIN_AUTHORITY_PATTERN = /^(?:[^\s.:@\\]+\.)+[^\s.:@\\\d][^\s.:@\\]*\.?(?::\d+)?$/;
+/** A scheme and its slashes, then more than `MAX_AUTHORITY_LENGTH` characters before the path. */
+const OVERLONG_AUTHORITY_PATTERN = new RegExp(String.raw`^[^:]*:[/\\\s]*[^/\\?#]{${MAX_AUTHORITY_LENGTH + 1}}`);
 
 const displayHostsByUrl = new Map<string, string>();
 
+/** Rejects an overlong authority without parsing it, because converting a host to Punycode takes quadratic time. */
+function parseUrl(text: string): WhatwgUrl | null {
+  return text.length > MAX_AUTHORITY_LENGTH && OVERLONG_AUTHORITY_PATTERN.test(text) ? null : WhatwgUrl.parse(text);
+}
+
 /** Returns `undefined` unless `text` is an absolute http or https URL. */
 export function parseWebUrl(text: string): WebUrl | undefined {
-  const url = WhatwgUrl.parse(text);
+  const url = parseUrl(text);
   if (url === null || !WEB_SCHEME_PATTERN.test(url.protocol)) {
     return undefined;
   }
@@ -44,7 +53,7 @@ export function getScheme(text: string): string | undefined {
 
 /** Succeeds only if a bookmark can store `address` exactly as it is written. */
 function parseStorableUrl(address: string): Result<WhatwgUrl, WebAddressFailure> {
-  const url = isStorableUrl(address) ? WhatwgUrl.parse(address) : null;
+  const url = isStorableUrl(address) ? parseUrl(address) : null;
   return url === null ? createFailure(classifyRejectedAddress(address)) : createSuccess(url);
 }
 

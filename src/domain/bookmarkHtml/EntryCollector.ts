@@ -1,7 +1,14 @@
 import { decodeHTML, decodeHTMLAttribute } from 'entities/decode';
 import { MAX_FOLDER_DEPTH } from '../library/limits';
 import { cleanTitle } from '../library/titles';
-import { MAX_LINK_COUNT, type FileEntry, type FileFolder, type FileLimitFailure } from './bookmarkFile';
+import {
+  MAX_FOLDER_COUNT,
+  MAX_LINK_COUNT,
+  type FileEntry,
+  type FileFolder,
+  type FileLimitFailure,
+  type FileLink,
+} from './bookmarkFile';
 import { parseTimestamp } from './parseTimestamp';
 import type { Attributes, TagHandler } from './tagStream';
 
@@ -25,6 +32,7 @@ interface OpenEntry {
 export class EntryCollector implements TagHandler {
   readonly entries: FileEntry[] = [];
   linkCount = 0;
+  folderCount = 0;
   hasTagsOrNotes = false;
   exceededLimit: FileLimitFailure | undefined;
 
@@ -110,18 +118,28 @@ export class EntryCollector implements TagHandler {
     const addedAt = parseTimestamp(getDateAttribute(attributes) ?? '');
     this.openEntry = undefined;
     if (kind === 'folder') {
-      this.folderAwaitingList = { kind, parent, title, addedAt, depth: (parent?.depth ?? 0) + 1 };
-      this.entries.push(this.folderAwaitingList);
-      if (this.folderAwaitingList.depth > MAX_FOLDER_DEPTH) {
-        this.exceededLimit = 'tooDeep';
-      }
+      this.addFolder({ kind, parent, title, addedAt, depth: (parent?.depth ?? 0) + 1 });
     } else if (attributes.href !== SEPARATOR_URL) {
-      this.folderAwaitingList = undefined;
-      this.entries.push({ kind, parent, title, addedAt, url: decodeHTMLAttribute(attributes.href ?? '').trim() });
+      this.addLink({ kind, parent, title, addedAt, url: decodeHTMLAttribute(attributes.href ?? '').trim() });
       this.hasTagsOrNotes ||= Boolean(attributes.tags || attributes.description);
-      if (++this.linkCount > MAX_LINK_COUNT) {
-        this.exceededLimit = 'tooManyLinks';
-      }
+    }
+  }
+
+  private addFolder(folder: FileFolder): void {
+    this.entries.push(folder);
+    this.folderAwaitingList = folder;
+    if (++this.folderCount > MAX_FOLDER_COUNT) {
+      this.exceededLimit = 'tooManyFolders';
+    } else if (folder.depth > MAX_FOLDER_DEPTH) {
+      this.exceededLimit = 'tooDeep';
+    }
+  }
+
+  private addLink(link: FileLink): void {
+    this.entries.push(link);
+    this.folderAwaitingList = undefined;
+    if (++this.linkCount > MAX_LINK_COUNT) {
+      this.exceededLimit = 'tooManyLinks';
     }
   }
 

@@ -1,6 +1,7 @@
 export const MAX_FILE_SIZE_MB = 64;
 export const MAX_FILE_BYTE_COUNT = MAX_FILE_SIZE_MB * 1024 * 1024;
 export const MAX_LINK_COUNT = 100_000;
+export const MAX_FOLDER_COUNT = 100_000;
 
 interface EntryFields {
   /** `null` at the top level of the file. */
@@ -36,7 +37,7 @@ export interface BookmarkFile {
   readonly hasUndecodableText: boolean;
 }
 
-export type FileLimitFailure = 'fileTooLarge' | 'tooManyLinks' | 'tooDeep';
+export type FileLimitFailure = 'fileTooLarge' | 'tooManyLinks' | 'tooManyFolders' | 'tooDeep';
 
 export type UnrecognizedFileFailure = 'emptyFile' | 'webPage' | 'zipArchive' | 'jsonBackup' | 'unknownFormat';
 

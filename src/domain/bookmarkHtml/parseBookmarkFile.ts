@@ -69,11 +69,11 @@ export function* parseBookmarkFile(bytes: Uint8Array): Task<Result<BookmarkFile,
   if (collector.exceededLimit) {
     return createFailure(collector.exceededLimit);
   }
-  const { entries, linkCount, hasTagsOrNotes } = collector;
+  const { entries, linkCount, folderCount, hasTagsOrNotes } = collector;
   return createSuccess({
     entries,
     linkCount,
-    folderCount: entries.length - linkCount,
+    folderCount,
     hasTagsOrNotes,
     isTruncated: collector.hasOpenList(),
     hasUndecodableText,

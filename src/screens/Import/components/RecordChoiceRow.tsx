@@ -5,6 +5,7 @@ import { Button } from '../../../components/Button';
 import { ChoiceSheet, type Choice } from '../../../components/ChoiceSheet';
 import { ListRow } from '../../../components/ListRow';
 import { PromptDialog } from '../../../components/PromptDialog';
+import { MAX_TITLE_LENGTH } from '../../../domain/library/limits';
 import { parseUniqueName } from '../../../domain/library/planners/uniqueName';
 import type { RecordChoice } from '../../../domain/libraryImport/importPlan';
 
@@ -22,7 +23,10 @@ interface RecordChoiceRowProps {
   onChange(choice: RecordChoice): void;
 }
 
-/** Chooses an existing source or profile, or names a new one. Nothing is created before the import is confirmed. */
+/**
+ * Chooses an existing source or profile, or names a new one. Unlike the Library's pickers it creates nothing, so that a
+ * cancelled import changes nothing and a confirmed one is a single undo entry.
+ */
 export function RecordChoiceRow(props: RecordChoiceRowProps) {
   const { title, createLabel, nameLabel, duplicateNameError, existingOptions, choice, onChange } = props;
   const { t } = useTranslation();
@@ -72,6 +76,7 @@ export function RecordChoiceRow(props: RecordChoiceRowProps) {
         <PromptDialog
           title={createLabel}
           label={nameLabel}
+          maxLength={MAX_TITLE_LENGTH}
           submitLabel={t('general.done')}
           onSubmit={submitName}
           onCancel={closeOverlay}

@@ -25,18 +25,18 @@ export function TargetSection({ target, chooseSource, chooseProfile }: ImportTar
     <Section title={t('importExport.import.target')}>
       <RecordChoiceRow
         title={t('importExport.import.browser')}
-        createLabel={t('importExport.import.newBrowser')}
-        nameLabel={t('importExport.import.browserName')}
-        duplicateNameError={t('importExport.import.browserNameTaken')}
+        createLabel={t('profiles.newSource')}
+        nameLabel={t('profiles.source.name')}
+        duplicateNameError={t('profiles.source.nameTaken')}
         existingOptions={sourceOptions}
         choice={target.source}
         onChange={chooseSource}
       />
       <RecordChoiceRow
         title={t('importExport.import.profile')}
-        createLabel={t('importExport.import.newProfile')}
-        nameLabel={t('importExport.import.profileName')}
-        duplicateNameError={t('importExport.import.profileNameTaken')}
+        createLabel={t('profiles.newProfile')}
+        nameLabel={t('profiles.profile.name')}
+        duplicateNameError={t('profiles.profile.nameTaken')}
         existingOptions={profileOptions}
         choice={target.profile}
         onChange={chooseProfile}
