@@ -30,6 +30,7 @@ module.exports = {
   root: true,
   extends: ['@react-native', 'plugin:import/typescript'],
   plugins: ['import'],
+  settings: { 'import/ignore': ['node_modules'] },
   ignorePatterns: ['build/', 'coverage/', 'functions/lib/', 'vendor/', 'ios/', 'android/'],
   rules: {
     curly: 'error',
