@@ -32,10 +32,11 @@ function AccountChoiceSheet({ email }: { email: string }) {
     <>
       <BottomSheet
         title={t('sync.accountChoice.title')}
+        subtitle={isolateLeftToRight(email)}
         footer={<Button label={t('sync.accountChoice.defer')} variant="outline" onPress={deferChoice} />}
         onClose={deferChoice}
       >
-        <AppText color="textMuted">{t('sync.accountChoice.message', { email: isolateLeftToRight(email) })}</AppText>
+        <AppText color="textMuted">{t('sync.accountChoice.message')}</AppText>
         <Card>
           <ListRow
             icon={Merge}

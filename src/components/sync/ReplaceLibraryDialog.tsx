@@ -5,7 +5,7 @@ import { listProfiles } from '../../domain/library/profiles';
 import { useExport } from '../../hooks/useExport';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectLibrary } from '../../redux/library/librarySelectors';
-import { selectUnsentChangeCount } from '../../redux/sync/syncSelectors';
+import { selectRejection, selectUnsentChangeCount } from '../../redux/sync/syncSelectors';
 import { resolveAccountChoice } from '../../redux/sync/syncThunks';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
@@ -16,6 +16,7 @@ export function ReplaceLibraryDialog({ onCancel }: { onCancel(): void }) {
   const dispatch = useAppDispatch();
   const library = useAppSelector(selectLibrary);
   const unsentCount = useAppSelector(selectUnsentChangeCount);
+  const rejection = useAppSelector(selectRejection);
   const { progress, hasFailed, startExport } = useExport();
   const { bookmarkCount } = countProfileContent(library, listProfiles(library));
   const isExporting = progress !== undefined;
@@ -40,7 +41,11 @@ export function ReplaceLibraryDialog({ onCancel }: { onCancel(): void }) {
       }
     >
       {unsentCount > 0 ? (
-        <Banner tone="warning" message={t('sync.accountChoice.neverSent', { count: unsentCount })} />
+        <Banner
+          tone="warning"
+          title={t('sync.accountChoice.neverSent', { count: unsentCount })}
+          message={rejection && t('sync.accountChoice.rejectedNotExported')}
+        />
       ) : (
         <Banner tone="neutral" message={t('sync.accountChoice.allSent')} />
       )}

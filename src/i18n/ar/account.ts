@@ -30,7 +30,7 @@ export const account = {
   signIn: {
     title: 'تسجيل الدخول',
     introTitle: 'مرحبًا بعودتك',
-    introMessage: 'احتفظ بالإشارات نفسها على كل هواتفك.',
+    introMessage: 'احصل على مكتبتك على هذا الهاتف.',
     forgotPassword: 'نسيت كلمة المرور؟',
     noAccount: 'ليس لديك حساب؟',
     done: 'تم تسجيل الدخول بحساب {{email}}',

@@ -31,7 +31,7 @@ export const account = {
   signIn: {
     title: 'Sign in',
     introTitle: 'Welcome back',
-    introMessage: 'Keep your bookmarks the same on all your phones.',
+    introMessage: 'Get your library on this phone.',
     forgotPassword: 'Forgot password?',
     noAccount: 'New to Peekmark?',
     done: 'Signed in as {{email}}',
@@ -47,7 +47,7 @@ export const account = {
   resetPassword: {
     title: 'Reset password',
     introTitle: 'Forgot your password?',
-    introMessage: 'We will email you a link to choose a new one.',
+    introMessage: 'We will email you a reset link.',
     submit: 'Send reset link',
     sentTitle: 'Check your email',
     sentMessage: 'If {{email}} has an account, a link is on its way. Look in your spam folder too.',
