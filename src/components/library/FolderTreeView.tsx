@@ -13,7 +13,7 @@ import { getRowHeight } from './FolderTreeRow.styles';
 import type { FolderTree } from './useFolderTree';
 
 /** The half row shows that the list continues above. */
-const ROW_COUNT_ABOVE_SELECTION = 2.5;
+const ROW_COUNT_ABOVE_SELECTION = 1.5;
 const RENDERED_VIEWPORT_COUNT = 7;
 
 interface FolderTreeViewProps {
