@@ -1,6 +1,9 @@
+import { truncateText } from '../unicode';
 import { getDisplayHost } from '../url';
 import type { Bookmark } from './records';
 import { normalizeSearchText } from './searchText';
+
+const MAX_SEGMENT_LENGTH = 200;
 
 /** Returns `url` with its percent-escapes decoded, or unchanged if they are not UTF-8. */
 export function decodeUrl(url: string): string {
@@ -23,5 +26,5 @@ export function getAddressExcerpt({ title, url }: Bookmark, words: readonly stri
     .split(/[/?&#]+/)
     .slice(2);
   const matchingSegment = segmentsAfterHost.find(segment => normalizeSearchText(segment).includes(hiddenWord));
-  return matchingSegment ? `…/${matchingSegment}` : host;
+  return matchingSegment ? `…/${truncateText(matchingSegment, MAX_SEGMENT_LENGTH)}` : host;
 }

@@ -1,5 +1,7 @@
 import { useCallback, useMemo, useState } from 'react';
 import { View } from 'react-native';
+import { StorageBanner } from '../../components/StorageBanner';
+import { SyncBanners } from '../../components/sync/SyncBanners';
 import { getContentLocation } from '../../domain/library/folderTree';
 import { getLocationId, isBookmark, type FolderLocation, type Item } from '../../domain/library/records';
 import { useOpenBookmark } from '../../hooks/useOpenBookmark';
@@ -70,7 +72,11 @@ function LibraryContent({ location }: { location: FolderLocation }) {
       commands={commands}
     >
       <View style={styles.content}>
-        {!selection.isActive && <LibraryControls profileId={location.profileId} search={search} />}
+        <View style={styles.controls}>
+          <StorageBanner />
+          <SyncBanners />
+          {!selection.isActive && <LibraryControls profileId={location.profileId} search={search} />}
+        </View>
         {search.isActive ? (
           <SearchResultList search={search} checkedIds={checkedIds} handlers={rowHandlers} />
         ) : (

@@ -32,7 +32,14 @@ export function Breadcrumbs({ location, onSelect }: BreadcrumbsProps) {
 
   function renderLink(target: FolderLocation) {
     const name = getLocationName(target);
-    return <BreadcrumbLink text={name} label={t('library.goToFolder', { name })} onPress={() => onSelect(target)} />;
+    return (
+      <BreadcrumbLink
+        text={name}
+        label={t('library.goToFolder', { name })}
+        isRoot={target.folderId === null}
+        onPress={() => onSelect(target)}
+      />
+    );
   }
 
   return (
@@ -57,10 +64,10 @@ export function Breadcrumbs({ location, onSelect }: BreadcrumbsProps) {
   );
 }
 
-function BreadcrumbLink({ text, label, onPress }: Action & { text: string }) {
+function BreadcrumbLink({ text, label, isRoot, onPress }: Action & { text: string; isRoot?: boolean }) {
   return (
-    <Touchable aria-label={label} onPress={onPress} style={styles.link}>
-      <AppText variant="bodyStrong" color="accent" numberOfLines={1} style={styles.linkText}>
+    <Touchable aria-label={label} onPress={onPress} style={[styles.link, isRoot ? styles.rootLink : styles.middleLink]}>
+      <AppText variant="bodyStrong" color="accent" isCentered numberOfLines={1} style={styles.linkText}>
         {text}
       </AppText>
       <Icon icon={ChevronRight} size={16} color="textMuted" />
@@ -71,13 +78,14 @@ function BreadcrumbLink({ text, label, onPress }: Action & { text: string }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingEnd: 4, paddingTop: 2 },
   link: {
-    flexShrink: 2,
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
     minWidth: SIZE.touchTarget,
     minHeight: SIZE.touchTarget,
   },
-  linkText: { flexShrink: 1, paddingHorizontal: 4, fontSize: 14 },
-  current: { flexGrow: 1, flexShrink: 1, minWidth: '25%', paddingHorizontal: 4, fontSize: 14 },
+  rootLink: { maxWidth: '32%' },
+  // Shrinks to its minimum before the current folder's name is truncated.
+  middleLink: { flexShrink: 10_000 },
+  linkText: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 4, fontSize: 14 },
+  current: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 4, fontSize: 14 },
 });

@@ -6,6 +6,7 @@ import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { Screen } from '../../../components/Screen';
 import { StorageBanner } from '../../../components/StorageBanner';
+import { EmptyLibrarySyncStatus } from '../../../components/sync/EmptyLibrarySyncStatus';
 import { SyncBanners } from '../../../components/sync/SyncBanners';
 import { HeaderActions } from './HeaderActions';
 
@@ -20,6 +21,7 @@ export function EmptyLibrary() {
       <EmptyState icon={LibraryBig} title={t('library.empty.title')} message={t('library.empty.message')}>
         <Button label={t('library.empty.import')} icon={Download} onPress={() => navigate('Import')} />
         <Button label={t('library.empty.add')} variant="outline" onPress={() => navigate('BookmarkEditor', {})} />
+        <EmptyLibrarySyncStatus />
       </EmptyState>
     </Screen>
   );

@@ -30,7 +30,7 @@ export function FolderList({ location, items, checkedIds, handlers, scrollOffset
   const dispatch = useAppDispatch();
   const library = useAppSelector(selectLibrary);
   const { showResult } = useChangeFeedback();
-  const { scrollProps, revealedItemId } = useFolderScroll(getLocationId(location), items, scrollOffsets);
+  const { scrollProps, rowHeight, revealedItemId } = useFolderScroll(getLocationId(location), items, scrollOffsets);
   const data = useMemo(() => items.slice(), [items]);
   const isSelecting = checkedIds !== undefined;
   // Outside multi-select, the drag gesture would compete with the swipe that goes back.
@@ -53,6 +53,7 @@ export function FolderList({ location, items, checkedIds, handlers, scrollOffset
           item={item}
           subtitle={describeItem(library, item)}
           position={getRowPosition(index, items.length)}
+          height={rowHeight}
           isChecked={checkedIds?.has(item.id)}
           isHighlighted={item.id === revealedItemId}
           handlers={handlers}

@@ -8,6 +8,7 @@ import Link from 'lucide-react-native/icons/link';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share2 from 'lucide-react-native/icons/share-2';
 import Trash from 'lucide-react-native/icons/trash';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MenuSheet, type MenuItem } from '../../../components/MenuSheet';
 import { getItemLocation } from '../../../domain/library/folderTree';
@@ -36,8 +37,13 @@ export function ItemMenu({ itemId, commands, onShowInFolder, onClose }: ItemMenu
   const { copyLink, shareLink } = useLinkSharing();
   const library = useAppSelector(selectLibrary);
   const item = findItem(library, itemId);
+  // Another phone can delete the item while its menu is open.
+  useEffect(() => {
+    if (!item) {
+      onClose();
+    }
+  }, [item, onClose]);
   if (!item) {
-    // Another phone deleted the item while its menu was open.
     return null;
   }
 

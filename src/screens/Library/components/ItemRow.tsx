@@ -25,6 +25,7 @@ interface ItemRowProps {
   item: Item;
   subtitle: string;
   position: RowPosition;
+  height?: number;
   /** `undefined` outside multi-select. */
   isChecked: boolean | undefined;
   isHighlighted?: boolean;
@@ -36,7 +37,7 @@ interface ItemRowProps {
 }
 
 export const ItemRow = memo(function ItemRowContent(props: ItemRowProps) {
-  const { item, subtitle, position, isChecked, isHighlighted, words = [], handlers, onMoveBy } = props;
+  const { item, subtitle, position, height, isChecked, isHighlighted, words = [], handlers, onMoveBy } = props;
   const { t } = useTranslation();
   const title = getItemTitle(item);
   const isSelecting = isChecked !== undefined;
@@ -65,6 +66,7 @@ export const ItemRow = memo(function ItemRowContent(props: ItemRowProps) {
       trailing={isSelecting ? dragHandle : menuButton}
       isSingleLine
       position={position}
+      height={height}
       isChecked={isChecked}
       isSelected={isChecked ?? isHighlighted}
       onPress={() => (isSelecting ? handlers.onToggle(item) : handlers.onOpen(item))}

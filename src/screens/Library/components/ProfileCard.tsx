@@ -18,11 +18,13 @@ import { joinDetails } from '../../../i18n/bidi';
 import { selectLibrary } from '../../../redux/library/librarySelectors';
 import { openLocation } from '../../../redux/libraryLocation/libraryLocationSlice';
 import { SIZE, SPACING } from '../../../theme/tokens';
+import { useIsNarrowWindow } from '../useIsNarrowWindow';
 
 /** Names the current profile, and opens the profile picker. */
 export function ProfileCard({ profileId }: { profileId: string }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const isNarrow = useIsNarrowWindow();
   const names = useLibraryNames();
   const count = useAppSelector(state => countBookmarks(selectLibrary(state), getRootLocation(profileId)));
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -36,7 +38,7 @@ export function ProfileCard({ profileId }: { profileId: string }) {
           onPress={() => setIsPickerOpen(true)}
           style={styles.button}
         >
-          <IconTile icon={Globe} />
+          {!isNarrow && <IconTile icon={Globe} />}
           <View style={styles.text}>
             <View style={styles.name}>
               <AppText variant="label" numberOfLines={1} style={styles.text}>
@@ -44,7 +46,7 @@ export function ProfileCard({ profileId }: { profileId: string }) {
               </AppText>
               <Icon icon={ChevronDown} size={18} />
             </View>
-            <AppText variant="secondary" color="textMuted" numberOfLines={2}>
+            <AppText variant="secondary" color="textMuted" numberOfLines={1}>
               {joinDetails(details)}
             </AppText>
           </View>
@@ -63,7 +65,7 @@ export function ProfileCard({ profileId }: { profileId: string }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingHorizontal: SPACING.cardPadding },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 4, paddingStart: SPACING.cardPadding, paddingEnd: 12 },
   button: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: SIZE.row, paddingVertical: 10 },
   name: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   text: { flexShrink: 1 },
