@@ -6,5 +6,5 @@ import { ListRow } from '../ListRow';
 
 export function AccountRow({ account }: { account: Account }) {
   const { t } = useTranslation();
-  return <ListRow icon={UserRound} title={isolateLeftToRight(account.email)} subtitle={t('account.signedIn')} />;
+  return <ListRow icon={UserRound} title={t('account.signedIn')} subtitle={isolateLeftToRight(account.email)} />;
 }

@@ -3,7 +3,7 @@ export const account = {
   settingsRow: 'الحساب والمزامنة',
   email: 'البريد الإلكتروني',
   password: 'كلمة المرور',
-  signedIn: 'مسجَّل الدخول على هذا الهاتف',
+  signedIn: 'مسجَّل الدخول',
   unavailable: {
     summary: 'غير متاحة في هذا الإصدار',
     title: 'لا حسابات في هذا الإصدار',

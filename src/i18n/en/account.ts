@@ -3,7 +3,7 @@ export const account = {
   settingsRow: 'Account and sync',
   email: 'Email',
   password: 'Password',
-  signedIn: 'Signed in on this phone',
+  signedIn: 'Signed in',
   unavailable: {
     summary: 'Not available in this version',
     title: 'This version has no accounts',

@@ -43,7 +43,8 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
     </ButtonRow>
   );
   return (
-    <Screen title={t('account.title')} footer={account === null && signedOutFooter}>
+    // The key resets the scroll position when the session changes.
+    <Screen key={account?.uid} title={t('account.title')} footer={account === null && signedOutFooter}>
       <SignInBanner />
       {account === undefined && (
         <EmptyState icon={UserRound} title={t('account.restoring.title')} message={t('account.restoring.message')}>
