@@ -13,8 +13,8 @@ import { createServer, listLogEntries, TestPhone } from './testPhones';
 
 /** One for each phone: correct, a minute behind, and a year ahead. */
 const CLOCK_OFFSETS_MS = [0, -60_000, 365 * 24 * 60 * 60 * 1000];
-/** Each reading advances the clock, so that merges pause between time slices and events fall into those pauses. */
-const CLOCK_STEP_MS = 25;
+/** Each reading advances the clock by a time slice, so that merges pause and events fall into those pauses. */
+const CLOCK_STEP_MS = 50;
 const TRANSPORT_REQUESTS = ['readHeadSequence', 'uploadPart', 'publishChange', 'readPart'];
 
 export function listPhoneRecords(phone) {
@@ -116,7 +116,7 @@ const eventArbitrary = fc.record({
   name: fc.oneof(...Object.entries(EVENTS).map(([name, [weight]]) => ({ weight, arbitrary: fc.constant(name) }))),
   phoneIndex: fc.nat(CLOCK_OFFSETS_MS.length - 1),
   operation: operationArbitrary,
-  delayMs: fc.nat(30),
+  delayMs: fc.oneof(fc.nat(10), fc.nat(80)),
 });
 
 export const scenarioArbitrary = fc.record({
