@@ -24,3 +24,11 @@
 .phone * {
   scrollbar-width: none;
 }
+
+/*
+ * A native view reports its layout when it moves, a web view only when it resizes. This resizes the Library's rows
+ * when multi-select starts, so that a drag knows their offsets.
+ */
+.phone div:has(> div > [role='checkbox']) {
+  margin-inline-end: 0.1px;
+}
