@@ -1,5 +1,5 @@
+import { countAccountDocuments } from '../../dev/firebase/accountDocuments';
 import { waitUntil } from '../support/waitUntil';
-import { countAccountDocuments } from './emulatorAdmin';
 import { createRecordSet } from './recordFixtures';
 import { createClientWithAccount, createSignedInClient, PASSWORD, readAccount } from './testClients';
 
