@@ -1,9 +1,12 @@
-/**
- * @format
- */
-
 import { AppRegistry } from 'react-native';
-import App from './App';
+import { App } from './App';
 import { name as appName } from './app.json';
+import { createDeviceServices } from './src/services/device/createDeviceServices';
 
-AppRegistry.registerComponent(appName, () => App);
+const services = createDeviceServices();
+
+function ReleaseApp() {
+  return <App services={services} />;
+}
+
+AppRegistry.registerComponent(appName, () => ReleaseApp);

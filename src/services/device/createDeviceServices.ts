@@ -1,0 +1,27 @@
+import Config from 'react-native-config';
+import { createFirebaseServices } from '../firebase/createFirebaseServices';
+import { createFirebaseClient } from '../firebase/firebaseClient';
+import type { Services } from '../Services';
+import { createAuthPersistence } from './authPersistence';
+import { parseBuildSettings, type BuildSettings } from './buildSettings';
+import { createCrashReporter } from './crashReporter';
+import { createDeviceLinks } from './deviceLinks';
+import { createDeviceNetwork } from './deviceNetwork';
+import { createDeviceSharing } from './deviceSharing';
+import { createDeviceStorage } from './deviceStorage';
+import { pickFile } from './pickFile';
+import { shareFile } from './shareFile';
+
+export function createDeviceServices(settings: BuildSettings = parseBuildSettings(Config)): Services {
+  const { firebaseOptions, sentryDsn } = settings;
+  return {
+    // Created first, so that it reports a crash in the others.
+    crashReporter: createCrashReporter(sentryDsn),
+    storage: createDeviceStorage(),
+    files: { pickFile, shareFile },
+    sharing: createDeviceSharing(),
+    links: createDeviceLinks(),
+    network: createDeviceNetwork(),
+    cloud: firebaseOptions && createFirebaseServices(createFirebaseClient(firebaseOptions, createAuthPersistence())),
+  };
+}
