@@ -82,8 +82,8 @@ export const importExport = {
     addedFolders: 'المجلدات المضافة: {{total, number}}',
     removedFolders: 'المجلدات المحذوفة: {{total, number}}',
     includeDuplicates: 'استيراد المكرر أيضًا',
-    duplicateOrigin: { profile: 'موجودة لديك', file: 'متكررة' },
-    notInFile: 'ليست في الملف',
+    duplicateOrigin: { profile: 'موجودة', file: 'متكررة' },
+    notInFile: 'غير واردة',
     untitled: 'بلا عنوان',
     skipReason: {
       bookmarklet: 'نص برمجي ({{scheme}}) وليس صفحة ويب',

@@ -1,6 +1,7 @@
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -39,6 +40,9 @@ export function ExportScreen({ navigation }: ScreenProps<'Export'>) {
   const footer =
     isExporting && progress < 1 ? (
       <>
+        <AppText variant="secondary" color="textMuted" isCentered>
+          {t('importExport.export.writing')}
+        </AppText>
         <ProgressBar label={t('importExport.export.writing')} progress={progress} />
         <Button label={t('general.cancel')} variant="outline" onPress={cancelExport} />
       </>

@@ -52,6 +52,7 @@ export function FileCard() {
             t('general.bookmarkCount', { count: linkCount }),
             folderCount > 0 ? t('general.folderCount', { count: folderCount }) : '',
           ])}
+          isSingleLine
           trailing={
             <Button
               label={t('importExport.import.change')}

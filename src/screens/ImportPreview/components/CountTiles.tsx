@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
+import { Touchable } from '../../../components/Touchable';
 import type { ImportPlan } from '../../../domain/libraryImport/importPlan';
 import { formatNumber } from '../../../i18n/formatting';
 import { useTheme } from '../../../theme/ThemeContext';
 import { TONE_COLOR_NAMES } from '../../../theme/tones';
 import { styles } from '../ImportPreviewScreen.styles';
+import type { PlanListName } from '../planLists';
 
 const TILES = [
   { listName: 'added', ...TONE_COLOR_NAMES.accent },
@@ -13,7 +15,12 @@ const TILES = [
   { listName: 'removed', ...TONE_COLOR_NAMES.error },
 ] as const;
 
-export function CountTiles({ plan }: { plan: ImportPlan }) {
+interface CountTilesProps {
+  plan: ImportPlan;
+  onShowList(listName: PlanListName): void;
+}
+
+export function CountTiles({ plan, onShowList }: CountTilesProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
@@ -23,9 +30,9 @@ export function CountTiles({ plan }: { plan: ImportPlan }) {
         const total = plan[tile.listName].length;
         const { background, foreground } = total > 0 ? tile : TONE_COLOR_NAMES.neutral;
         return (
-          <View
+          <Touchable
             key={tile.listName}
-            accessible
+            onPress={() => onShowList(tile.listName)}
             aria-label={t('importExport.preview.listCount', { list, total })}
             style={[styles.tile, { backgroundColor: colors[background] }]}
           >
@@ -35,7 +42,7 @@ export function CountTiles({ plan }: { plan: ImportPlan }) {
             <AppText variant="secondaryStrong" color={foreground}>
               {list}
             </AppText>
-          </View>
+          </Touchable>
         );
       })}
     </View>

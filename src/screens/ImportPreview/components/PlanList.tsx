@@ -42,7 +42,7 @@ function PlanListView({ plan, options, fileName, file, hasLibraryChanged }: Plan
   const header = (
     <View style={styles.header}>
       <PlanSummary plan={plan} mode={options.mode} fileName={fileName} />
-      <CountTiles plan={plan} />
+      <CountTiles plan={plan} onShowList={revealList} />
       <PlanNotices plan={plan} file={file} hasLibraryChanged={hasLibraryChanged} onShowList={revealList} />
       {plan.duplicates.length > 0 && (
         <Card>
