@@ -2,6 +2,8 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { FolderLocation } from '../domain/library/records';
 
 export type RouteParams = {
+  Browser: undefined;
+  Tabs: undefined;
   Library: undefined;
   /** Edits `bookmarkId`, or adds a bookmark whose form starts with the given values. */
   BookmarkEditor: { bookmarkId: string } | { location?: FolderLocation; title?: string; url?: string };
@@ -9,7 +11,18 @@ export type RouteParams = {
   Import: undefined;
   ImportPreview: undefined;
   Export: undefined;
+  Workflows: undefined;
+  /** Edits `workflowId`, or creates a workflow. */
+  WorkflowEditor: { workflowId?: string };
+  WorkflowRun: { runId: string };
+  WorkflowHistory: { workflowId: string };
   Settings: undefined;
+  RoutingRules: undefined;
+  Emulations: undefined;
+  Extensions: undefined;
+  Shortcuts: undefined;
+  Displays: undefined;
+  AgentSettings: undefined;
   Account: undefined;
   /** `SignIn` and `CreateAccount` return to the screen that opened them once a session starts. */
   SignIn: { email: string } | undefined;
