@@ -1,0 +1,35 @@
+/** In the order in which a combo lists them. `Meta` is the Command key on an Apple keyboard. */
+export const MODIFIERS = ['Ctrl', 'Alt', 'Shift', 'Meta'] as const;
+
+export type Modifier = (typeof MODIFIERS)[number];
+
+export const FUNCTION_KEYS = Array.from({ length: 12 }, (_, index) => `F${index + 1}`);
+
+/**
+ * The keys that a shortcut can use, by their W3C `KeyboardEvent.code` names. A name does not depend on the character
+ * that the key types, so a shortcut also works with an Arabic layout.
+ */
+export const KEYS: readonly string[] = [
+  ...Array.from('ABCDEFGHIJKLMNOPQRSTUVWXYZ', letter => `Key${letter}`),
+  ...Array.from('1234567890', digit => `Digit${digit}`),
+  ...['Comma', 'Period', 'Slash', 'Minus', 'Equal', 'BracketLeft', 'BracketRight'],
+  ...['Tab', 'PageUp', 'PageDown', 'ArrowLeft', 'ArrowRight', 'ArrowUp', 'ArrowDown'],
+  ...FUNCTION_KEYS,
+];
+
+export interface KeyCombo {
+  readonly modifiers: readonly Modifier[];
+  readonly key: string;
+}
+
+/** Returns the canonical string of a combo, such as `Ctrl+Shift+KeyT`. Combos are stored and compared in this form. */
+export function formatCombo({ modifiers, key }: KeyCombo): string {
+  return [...MODIFIERS.filter(modifier => modifiers.includes(modifier)), key].join('+');
+}
+
+/** Returns `undefined` unless `text` is the canonical string of a combo whose key is in `KEYS`. */
+export function parseCombo(text: string): KeyCombo | undefined {
+  const names = text.split('+');
+  const combo = { modifiers: MODIFIERS.filter(modifier => names.includes(modifier)), key: names[names.length - 1] };
+  return KEYS.includes(combo.key) && formatCombo(combo) === text ? combo : undefined;
+}
