@@ -5,30 +5,30 @@ import { getContentLocation, listChildFolders } from './folderTree';
 import type { Library } from './library';
 import { getRootLocation } from './profiles';
 import { isBookmark, type FolderLocation, type Item } from './records';
-import { containsAllWords, normalizeSearchText, splitQuery } from './searchText';
+import { normalizeSearchText, splitQuery } from './searchText';
 import { listChildBookmarks } from './tree';
 
 interface SearchEntry {
   readonly item: Item;
-  readonly title: string;
   readonly titleAndUrl: string;
+  readonly titleLength: number;
 }
 
 const MAX_SMALL_GROUP_SIZE = 200;
 
 /** Returns `url` followed by its decoded form, so that a word in a percent-encoded path is found too. */
-export function appendDecodedUrl(url: string): string {
+function appendDecodedUrl(url: string): string {
   return url.includes('%') ? `${url} ${decodeUrl(url)}` : url;
 }
 
 function createSearchEntry(item: Item): SearchEntry {
   const title = normalizeSearchText(item.title);
   const titleAndUrl = isBookmark(item) ? `${title} ${normalizeSearchText(appendDecodedUrl(item.url))}` : title;
-  return { item, title, titleAndUrl };
+  return { item, titleAndUrl, titleLength: title.length };
 }
 
 /** The entries of a large group are also cached singly, so that they can be prepared in batches and outlast an edit. */
-const getCachedSearchEntry = memoizeByIdentity(createSearchEntry);
+export const getCachedSearchEntry = memoizeByIdentity(createSearchEntry);
 
 function isLargeGroup(siblings: readonly Item[]): boolean {
   return siblings.length > MAX_SMALL_GROUP_SIZE;
@@ -86,18 +86,32 @@ export interface SearchResults {
   readonly urlMatches: Item[];
 }
 
+/** Adds the `entries` that have all `words` to `results`. Without a JIT, indexed loops are much faster than callbacks. */
+function collectMatches(entries: readonly SearchEntry[], words: readonly string[], results: SearchResults): void {
+  const { titleMatches, urlMatches } = results;
+  for (let entryIndex = 0; entryIndex < entries.length; entryIndex++) {
+    const entry = entries[entryIndex];
+    let matches: Item[] | undefined = titleMatches;
+    for (let wordIndex = 0; matches && wordIndex < words.length; wordIndex++) {
+      const offset = entry.titleAndUrl.indexOf(words[wordIndex]);
+      if (offset < 0) {
+        matches = undefined;
+      } else if (offset >= entry.titleLength) {
+        matches = urlMatches;
+      }
+    }
+    matches?.push(entry.item);
+  }
+}
+
 /** Returns all items of the profiles that have every word of `query` somewhere in their title or URL. */
 export function searchLibrary(library: Library, query: string, profileIds: readonly string[]): SearchResults {
   const words = splitQuery(query);
-  const titleMatches: Item[] = [];
-  const urlMatches: Item[] = [];
-  function matchEntry(entry: SearchEntry): void {
-    if (containsAllWords(entry.titleAndUrl, words)) {
-      (containsAllWords(entry.title, words) ? titleMatches : urlMatches).push(entry.item);
+  const results: SearchResults = { titleMatches: [], urlMatches: [] };
+  if (words.length > 0) {
+    for (const siblings of listProfileSiblingGroups(library, profileIds)) {
+      collectMatches(getSearchEntries(siblings), words, results);
     }
   }
-  if (words.length > 0) {
-    listProfileSiblingGroups(library, profileIds).forEach(siblings => getSearchEntries(siblings).forEach(matchEntry));
-  }
-  return { titleMatches, urlMatches };
+  return results;
 }
