@@ -2,14 +2,10 @@
 import { randomUUID } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
 import { deleteApp, getApps } from 'firebase/app';
-import { setLogLevel } from 'firebase/firestore';
 import { createEmulatorClient, type EmulatorClientOptions } from '../../dev/firebase/emulatorServices';
 import { createFirebaseServices } from '../../src/services/firebase/createFirebaseServices';
 
 export const PASSWORD = 'test-password';
-
-// The SDK logs each denied request, and these tests cause many on purpose.
-setLogLevel('silent');
 
 // Loading a test file can block the event loop for longer than the emulator keeps an idle connection. One turn of the
 // loop lets `fetch` discard the closed socket before a test reuses it.

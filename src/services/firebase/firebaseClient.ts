@@ -1,6 +1,6 @@
 import { initializeApp, type FirebaseApp, type FirebaseOptions } from 'firebase/app';
 import { initializeAuth, type Auth, type Persistence } from 'firebase/auth';
-import { initializeFirestore, type Firestore } from 'firebase/firestore';
+import { initializeFirestore, setLogLevel, type Firestore } from 'firebase/firestore';
 
 export interface FirebaseClient {
   readonly app: FirebaseApp;
@@ -14,6 +14,8 @@ export function createFirebaseClient(
   persistence: Persistence,
   appName?: string,
 ): FirebaseClient {
+  // The SDK's warning about a failed request holds the whole request, so it would put URLs into the device log.
+  setLogLevel('error');
   const app = initializeApp(options, appName);
   return {
     app,
