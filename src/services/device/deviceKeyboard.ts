@@ -1,0 +1,81 @@
+import { Platform } from 'react-native';
+import { parseCombo, type Modifier } from '../../domain/shortcuts/keyCombo';
+import type { KeyboardService } from '../platform/KeyboardService';
+import NativeKeyboard, { type KeyBinding } from './specs/NativeKeyboard';
+
+interface KeyEncoding {
+  readonly modifierMasks: Readonly<Record<Modifier, number>>;
+  /** The keys whose native name `encodeName` cannot derive. */
+  readonly specialKeys: Readonly<Record<string, string | undefined>>;
+  /** `name` is an uppercase letter, a digit or a function key. */
+  encodeName(name: string): string;
+}
+
+const ANDROID_ENCODING: KeyEncoding = {
+  modifierMasks: { Shift: 0x1, Alt: 0x2, Ctrl: 0x1000, Meta: 0x10000 },
+  specialKeys: {
+    Comma: 'KEYCODE_COMMA',
+    Period: 'KEYCODE_PERIOD',
+    Slash: 'KEYCODE_SLASH',
+    Minus: 'KEYCODE_MINUS',
+    Equal: 'KEYCODE_EQUALS',
+    BracketLeft: 'KEYCODE_LEFT_BRACKET',
+    BracketRight: 'KEYCODE_RIGHT_BRACKET',
+    Tab: 'KEYCODE_TAB',
+    PageUp: 'KEYCODE_PAGE_UP',
+    PageDown: 'KEYCODE_PAGE_DOWN',
+    ArrowLeft: 'KEYCODE_DPAD_LEFT',
+    ArrowRight: 'KEYCODE_DPAD_RIGHT',
+    ArrowUp: 'KEYCODE_DPAD_UP',
+    ArrowDown: 'KEYCODE_DPAD_DOWN',
+  },
+  encodeName: name => `KEYCODE_${name}`,
+};
+
+const IOS_ENCODING: KeyEncoding = {
+  modifierMasks: { Shift: 0x20000, Ctrl: 0x40000, Alt: 0x80000, Meta: 0x100000 },
+  specialKeys: {
+    Comma: ',',
+    Period: '.',
+    Slash: '/',
+    Minus: '-',
+    Equal: '=',
+    BracketLeft: '[',
+    BracketRight: ']',
+    Tab: '\t',
+    PageUp: 'UIKeyInputPageUp',
+    PageDown: 'UIKeyInputPageDown',
+    ArrowLeft: 'UIKeyInputLeftArrow',
+    ArrowRight: 'UIKeyInputRightArrow',
+    ArrowUp: 'UIKeyInputUpArrow',
+    ArrowDown: 'UIKeyInputDownArrow',
+  },
+  encodeName: name => (name.length === 1 ? name.toLowerCase() : `UIKeyInput${name}`),
+};
+
+function encodeCombo(combo: string, { modifierMasks, specialKeys, encodeName }: KeyEncoding): KeyBinding {
+  const keyCombo = parseCombo(combo);
+  if (keyCombo === undefined) {
+    throw new RangeError(`combo "${combo}" is not in the format of formatCombo`);
+  }
+  return {
+    combo,
+    key: specialKeys[keyCombo.key] ?? encodeName(keyCombo.key.replace(/^(Key|Digit)/, '')),
+    modifierMask: keyCombo.modifiers.reduce((mask, modifier) => mask + modifierMasks[modifier], 0),
+  };
+}
+
+export function createDeviceKeyboard(): KeyboardService {
+  const encoding = Platform.OS === 'android' ? ANDROID_ENCODING : IOS_ENCODING;
+  return {
+    bindCombos: combos => NativeKeyboard.setKeyBindings(combos.map(combo => encodeCombo(combo, encoding))),
+    watchCombos(listener) {
+      const subscription = NativeKeyboard.onCombo(listener);
+      return () => subscription.remove();
+    },
+    watchKeyActivity(listener) {
+      const subscription = NativeKeyboard.onKeyActivity(listener);
+      return () => subscription.remove();
+    },
+  };
+}
