@@ -46,7 +46,7 @@ async function showOnAndroid(kind: NotificationKind, text: NotificationText): Pr
     id: kind,
     title: escapeText(text.title),
     body: escapeText(text.body),
-    android: { ...options, channelId, pressAction, actions, smallIcon: 'ic_notification' },
+    android: { ...options, channelId, pressAction, actions, smallIcon: 'ic_logo' },
   });
 }
 
