@@ -2,8 +2,10 @@ import { useEffect, useState } from 'react';
 import { AppProviders } from './src/components/AppProviders';
 import { FullScreenError } from './src/components/FullScreenError';
 import { OtherAccountPrompt } from './src/components/sync/OtherAccountPrompt';
+import { UpgradePrompt } from './src/components/upgrade/UpgradePrompt';
 import { useAccountSession } from './src/hooks/root/useAccountSession';
 import { useAppStatus } from './src/hooks/root/useAppStatus';
+import { useEntitlement } from './src/hooks/root/useEntitlement';
 import { useLibrarySync } from './src/hooks/root/useLibrarySync';
 import { useSaveFailureToast } from './src/hooks/root/useSaveFailureToast';
 import { useAppDispatch, useAppSelector } from './src/hooks/useStore';
@@ -42,11 +44,13 @@ function StartedApp() {
   useAppStatus();
   useAccountSession();
   useLibrarySync();
+  useEntitlement();
   useSaveFailureToast();
   return (
     <>
       <AppNavigator />
       <OtherAccountPrompt />
+      <UpgradePrompt />
     </>
   );
 }

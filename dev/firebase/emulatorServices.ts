@@ -1,9 +1,13 @@
 import { connectAuthEmulator, inMemoryPersistence, type Persistence } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
 import { createFirebaseServices } from '../../src/services/firebase/createFirebaseServices';
-import { createFirebaseClient, type FirebaseClient } from '../../src/services/firebase/firebaseClient';
+import {
+  createFirebaseClient,
+  FUNCTIONS_REGION,
+  type FirebaseClient,
+} from '../../src/services/firebase/firebaseClient';
 import type { CloudServices } from '../../src/services/Services';
-import { AUTH_PORT, EMULATOR_HOST, EMULATOR_PROJECT_ID, FIRESTORE_PORT } from './emulatorSettings';
+import { AUTH_PORT, EMULATOR_HOST, EMULATOR_PROJECT_ID, FIRESTORE_PORT, FUNCTIONS_PORT } from './emulatorSettings';
 
 export interface EmulatorClientOptions {
   /** The development computer's address as the client sees it. */
@@ -21,7 +25,7 @@ export function createEmulatorClient({
   const client = createFirebaseClient({ projectId: EMULATOR_PROJECT_ID, apiKey: 'emulator' }, persistence, appName);
   connectAuthEmulator(client.auth, `http://${host}:${AUTH_PORT}`, { disableWarnings: true });
   connectFirestoreEmulator(client.firestore, host, FIRESTORE_PORT);
-  return client;
+  return { ...client, functionsUrl: `http://${host}:${FUNCTIONS_PORT}/${EMULATOR_PROJECT_ID}/${FUNCTIONS_REGION}` };
 }
 
 export function createEmulatorServices(options: EmulatorClientOptions): CloudServices {

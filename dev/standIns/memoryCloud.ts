@@ -10,5 +10,10 @@ export interface MemoryCloud extends CloudServices {
 
 /** Returns the cloud services of one phone, which reaches `server` while its `network` is online. */
 export function createMemoryCloud(server: MemoryServer, network: MemoryNetwork): MemoryCloud {
-  return { auth: createMemoryAuth(server, network), libraryTransport: createMemoryTransport(server, network) };
+  const auth = createMemoryAuth(server, network);
+  return {
+    auth,
+    libraryTransport: createMemoryTransport(server, network),
+    entitlements: server.entitlements.createService(auth, network),
+  };
 }

@@ -1,5 +1,6 @@
 import type { Account } from '../../src/services/auth/AuthService';
 import type { LogEntry } from '../../src/services/sync/LibraryTransport';
+import { createMemoryEntitlements, type MemoryEntitlements } from './memoryEntitlements';
 
 export interface MemoryLog {
   readonly entries: LogEntry[];
@@ -14,6 +15,7 @@ export interface MemoryServer {
   readonly accountsByEmail: Map<string, { account: Account; password: string }>;
   /** The documents that the phones have written, and the entries and parts that they have read. */
   readonly usage: { writeCount: number; entryReadCount: number; partReadCount: number };
+  readonly entitlements: MemoryEntitlements;
   addAccount(email: string, password: string): Account;
   /** Erases the log too. As with Firebase, other phones stay signed in until they refresh their session. */
   deleteAccount(account: Account): void;
@@ -46,6 +48,7 @@ export function createMemoryServer(): MemoryServer {
   return {
     accountsByEmail,
     usage: { writeCount: 0, entryReadCount: 0, partReadCount: 0 },
+    entitlements: createMemoryEntitlements(),
     getLog,
     truncateLog,
     addAccount(email, password) {

@@ -17,6 +17,7 @@ import { ThemeContext } from '../theme/ThemeContext';
 import { ErrorBoundary } from './ErrorBoundary';
 import { FullScreenError } from './FullScreenError';
 import { OverlayHost } from './overlay/OverlayHost';
+import { PrivacyBoundary } from './privacy/PrivacyBoundary';
 
 /** Provides everything that screens and overlays depend on. An app-wide context belongs above the `OverlayHost`. */
 export function AppProviders({
@@ -53,7 +54,9 @@ function ThemedRoot({ children }: PropsWithChildren) {
           renderFallback={retry => <FullScreenError reason="renderFailed" onRetry={retry} />}
         >
           <NavigationContainer direction={direction} theme={navigationTheme}>
-            <OverlayHost>{children}</OverlayHost>
+            <PrivacyBoundary>
+              <OverlayHost>{children}</OverlayHost>
+            </PrivacyBoundary>
           </NavigationContainer>
         </ErrorBoundary>
       </GestureHandlerRootView>

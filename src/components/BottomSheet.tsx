@@ -19,6 +19,7 @@ const HANDLE_HIT_SLOP = { bottom: 20 };
 interface BottomSheetProps {
   title: string;
   subtitle?: string;
+  headerLeading?: ReactNode;
   headerAction?: ReactNode;
   /** Stays below the content and above the keyboard. */
   footer?: ReactNode;
@@ -40,6 +41,7 @@ export function BottomSheet(props: BottomSheetProps) {
 function SheetPanel({
   title,
   subtitle,
+  headerLeading,
   headerAction,
   footer,
   isScrollable = true,
@@ -67,6 +69,7 @@ function SheetPanel({
                 <View style={styles.handle} />
               </Touchable>
               <View style={styles.header}>
+                {headerLeading}
                 <View style={styles.fill}>
                   <AppText role="heading" variant="sheetTitle" numberOfLines={2}>
                     {title}

@@ -18,7 +18,11 @@ export type RouteParams = {
   WorkflowHistory: { workflowId: string };
   Settings: undefined;
   RoutingRules: undefined;
+  /** Edits `ruleId`, or adds a rule. */
+  RoutingRuleEditor: { ruleId?: string };
   Emulations: undefined;
+  /** Edits `emulationId`, or adds an emulation. Saving turns it on in the tab `tabId`. */
+  EmulationEditor: { emulationId?: string; tabId?: string };
   Extensions: undefined;
   Shortcuts: undefined;
   Displays: undefined;

@@ -1,11 +1,15 @@
 import { combineReducers } from '@reduxjs/toolkit';
 import { accountSlice } from './account/accountSlice';
 import { appStateSlice } from './appState/appStateSlice';
+import { browserSlice } from './browser/browserSlice';
+import { emulationsSlice } from './emulations/emulationsSlice';
 import { entitlementSlice } from './entitlement/entitlementSlice';
 import { libraryReducer } from './library/librarySlice';
 import { importReducer } from './libraryImport/importSlice';
 import { libraryLocationSlice } from './libraryLocation/libraryLocationSlice';
+import { pageBriefSlice } from './pageBrief/pageBriefSlice';
 import { persistenceSlice } from './persistence/persistenceSlice';
+import { privacySlice } from './privacy/privacySlice';
 import { promptsSlice } from './prompts/promptsSlice';
 import { routingSlice } from './routing/routingSlice';
 import { settingsSlice } from './settings/settingsSlice';
@@ -18,11 +22,15 @@ import { upgradeSlice } from './upgrade/upgradeSlice';
 export const rootReducer = combineReducers({
   account: accountSlice.reducer,
   appState: appStateSlice.reducer,
+  browser: browserSlice.reducer,
+  emulations: emulationsSlice.reducer,
   entitlement: entitlementSlice.reducer,
   library: libraryReducer,
   libraryImport: importReducer,
   libraryLocation: libraryLocationSlice.reducer,
+  pageBrief: pageBriefSlice.reducer,
   persistence: persistenceSlice.reducer,
+  privacy: privacySlice.reducer,
   prompts: promptsSlice.reducer,
   routing: routingSlice.reducer,
   settings: settingsSlice.reducer,

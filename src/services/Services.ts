@@ -1,4 +1,7 @@
 import type { AuthService } from './auth/AuthService';
+import type { Billing } from './billing/Billing';
+import type { EntitlementService } from './billing/EntitlementService';
+import type { PlatformServices } from './platform/PlatformServices';
 import type { KeyValueStorage } from './storage/KeyValueStorage';
 import type { LibraryTransport } from './sync/LibraryTransport';
 
@@ -20,11 +23,6 @@ export interface SharingService {
   shareText(text: string): Promise<void>;
 }
 
-export interface LinkService {
-  /** Opens an http or https `url` in another browser. Resolves to `false` if there is none. */
-  openInExternalBrowser(url: string): Promise<boolean>;
-}
-
 export interface NetworkService {
   /** Calls `listener` with the current state and after each change. Returns the unsubscribe function. */
   watchConnection(listener: (isOnline: boolean) => void): () => void;
@@ -37,16 +35,20 @@ export interface CrashReporter {
 export interface CloudServices {
   readonly auth: AuthService;
   readonly libraryTransport: LibraryTransport;
+  readonly entitlements: EntitlementService;
 }
 
 /** Everything outside the app. An entry point passes it to `App`, and thunks receive it as their extra argument. */
-export interface Services {
+export interface Services extends PlatformServices {
   readonly storage: KeyValueStorage;
   readonly files: FileService;
   readonly sharing: SharingService;
-  readonly links: LinkService;
   readonly network: NetworkService;
   readonly crashReporter: CrashReporter;
+  /** `null` in a build without a store adapter. */
+  readonly billing: Billing | null;
+  /** The address of priority support, or `null` in a build without one. */
+  readonly supportEmail: string | null;
   /** `null` in a build without Firebase settings. */
   readonly cloud: CloudServices | null;
 }

@@ -1,16 +1,17 @@
-import { createMemoryNetwork } from '../../dev/standIns/memoryNetwork';
-import { createMemoryStorage } from '../../dev/standIns/memoryStorage';
+import { createMemoryLinks } from '../../dev/standIns/memoryLinks';
+import { createMemoryServices } from '../../dev/standIns/memoryServices';
 
-/** Returns in-memory `Services` for a phone that is online, in a build without Firebase settings. */
+/** Returns in-memory `Services` whose outgoing calls are Jest mocks. */
 export function createTestServices(overrides = {}) {
   return {
-    storage: createMemoryStorage(),
+    ...createMemoryServices(),
     files: { pickFile: jest.fn(async () => null), shareFile: jest.fn(async () => true) },
     sharing: { copyText: jest.fn(), shareText: jest.fn(async () => {}) },
-    links: { openInExternalBrowser: jest.fn(async () => true) },
-    network: createMemoryNetwork(),
+    links: createMemoryLinks({
+      openInExternalBrowser: jest.fn(async () => true),
+      openInApp: jest.fn(async () => true),
+    }),
     crashReporter: { reportError: jest.fn() },
-    cloud: null,
     ...overrides,
   };
 }

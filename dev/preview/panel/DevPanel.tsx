@@ -1,5 +1,6 @@
 import { ConnectionSection } from './ConnectionSection';
 import { SampleFileSection } from './SampleFileSection';
+import { StoreSection } from './StoreSection';
 import { TestLoginsSection } from './TestLoginsSection';
 
 export function DevPanel() {
@@ -8,6 +9,7 @@ export function DevPanel() {
       <SampleFileSection />
       <TestLoginsSection />
       <ConnectionSection />
+      <StoreSection />
     </aside>
   );
 }

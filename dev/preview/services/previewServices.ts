@@ -4,8 +4,10 @@ import type { Services } from '../../../src/services/Services';
 import { createEmulatorServices } from '../../firebase/emulatorServices';
 import { createOfflineTransport } from '../../firebase/offlineTransport';
 import { createRejectingTransport } from '../../firebase/rejectingTransport';
+import { createFakeBilling } from '../../standIns/fakeBilling';
 import { createBrowserFiles } from './browserFiles';
 import { createBrowserNetwork } from './browserNetwork';
+import { createBrowserPlatform } from './browserPlatform';
 
 const network = createBrowserNetwork();
 const cloud = createEmulatorServices({ persistence: browserLocalPersistence });
@@ -19,14 +21,11 @@ export const previewServices = {
     // Most desktop browsers have no share sheet.
     shareText: text => navigator.clipboard.writeText(text),
   },
-  links: {
-    async openInExternalBrowser(url) {
-      window.open(url, '_blank', 'noopener,noreferrer');
-      return true;
-    },
-  },
+  ...createBrowserPlatform(),
   network,
   crashReporter: { reportError: error => console.error(error) },
+  billing: createFakeBilling(createAsyncStorage('fake-store')),
+  supportEmail: 'support@example.com',
   cloud: {
     ...cloud,
     libraryTransport: createRejectingTransport(createOfflineTransport(cloud.libraryTransport, network)),

@@ -1,23 +1,41 @@
 import { account } from './account';
+import { ai } from './ai';
+import { browser } from './browser';
+import { browsing } from './browsing';
 import { changes } from './changes';
+import { emulations } from './emulations';
 import { folderTree } from './folderTree';
 import { general } from './general';
 import { importExport } from './importExport';
 import { library } from './library';
+import { pageBrief } from './pageBrief';
+import { privacy } from './privacy';
+import { pro } from './pro';
 import { profiles } from './profiles';
 import { recentlyDeleted } from './recentlyDeleted';
+import { routing } from './routing';
 import { settings } from './settings';
+import { shortcuts } from './shortcuts';
 import { sync } from './sync';
 
 export const englishTexts = {
   account,
+  ai,
+  browser,
+  browsing,
   changes,
+  emulations,
   folderTree,
   general,
   importExport,
   library,
+  pageBrief,
+  privacy,
+  pro,
   profiles,
   recentlyDeleted,
+  routing,
   settings,
+  shortcuts,
   sync,
 };

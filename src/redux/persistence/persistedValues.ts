@@ -1,3 +1,5 @@
+import { emulationsLoaded, emulationsStateSchema } from '../emulations/emulationsSlice';
+import { entitlementLoaded, entitlementStateSchema } from '../entitlement/entitlementSlice';
 import { libraryLocationSchema, openLocation } from '../libraryLocation/libraryLocationSlice';
 import { routingStateSchema, rulesLoaded } from '../routing/routingSlice';
 import { settingsLoaded, settingsStateSchema } from '../settings/settingsSlice';
@@ -15,4 +17,6 @@ export const PERSISTED_VALUES: readonly PersistedValue[] = [
   ),
   definePersistedValue('tabs', tabsStateSchema, state => state.tabs, tabsLoaded),
   definePersistedValue('routing', routingStateSchema, state => state.routing, rulesLoaded),
+  definePersistedValue('emulations', emulationsStateSchema, state => state.emulations, emulationsLoaded),
+  definePersistedValue('entitlement', entitlementStateSchema, state => state.entitlement, entitlementLoaded),
 ];

@@ -90,3 +90,7 @@ function getSyncStatus(state: RootState): SyncStatus {
 
 /** Returns the same object for as long as its fields are the same. */
 export const selectSyncStatus = lruMemoize(getSyncStatus, { resultEqualityCheck: shallowEqual });
+
+export function selectIsAccountPromptOpen(state: RootState): boolean {
+  return selectIsAccountChoicePending(state) && selectSettings(state).syncLibrary;
+}

@@ -4,14 +4,16 @@ import { AboutSection } from './components/AboutSection';
 import { AccountSection } from './components/AccountSection';
 import { GeneralSection } from './components/GeneralSection';
 import { LibrarySection } from './components/LibrarySection';
+import { ProSection } from './components/ProSection';
 
 export function SettingsScreen() {
   const { t } = useTranslation();
   return (
     <Screen title={t('settings.title')}>
       <AccountSection />
-      <GeneralSection />
+      <ProSection />
       <LibrarySection />
+      <GeneralSection />
       <AboutSection />
     </Screen>
   );

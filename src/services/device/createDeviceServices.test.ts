@@ -10,6 +10,7 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({}));
 jest.mock('@sentry/react-native', () => ({}));
 jest.mock('react-native-share', () => ({}));
 jest.mock('firebase/auth', () => ({ getReactNativePersistence: storage => ({ storage }) }));
+jest.mock('./createPlatformServices', () => ({ createPlatformServices: () => ({}) }));
 jest.mock('../firebase/firebaseClient', () => ({ createFirebaseClient: jest.fn() }));
 jest.mock('../firebase/createFirebaseServices', () => ({ createFirebaseServices: () => ({}) }));
 

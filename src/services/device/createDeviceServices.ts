@@ -5,7 +5,7 @@ import type { Services } from '../Services';
 import { createAuthPersistence } from './authPersistence';
 import { parseBuildSettings, type BuildSettings } from './buildSettings';
 import { createCrashReporter } from './crashReporter';
-import { createDeviceLinks } from './deviceLinks';
+import { createPlatformServices } from './createPlatformServices';
 import { createDeviceNetwork } from './deviceNetwork';
 import { createDeviceSharing } from './deviceSharing';
 import { createDeviceStorage } from './deviceStorage';
@@ -13,15 +13,17 @@ import { pickFile } from './pickFile';
 import { shareFile } from './shareFile';
 
 export function createDeviceServices(settings: BuildSettings = parseBuildSettings(Config)): Services {
-  const { firebaseOptions, sentryDsn } = settings;
+  const { firebaseOptions, sentryDsn, supportEmail } = settings;
   return {
     // Created first, so that it reports a crash in the others.
     crashReporter: createCrashReporter(sentryDsn),
     storage: createDeviceStorage(),
     files: { pickFile, shareFile },
     sharing: createDeviceSharing(),
-    links: createDeviceLinks(),
+    ...createPlatformServices(),
     network: createDeviceNetwork(),
+    billing: null,
+    supportEmail,
     cloud: firebaseOptions && createFirebaseServices(createFirebaseClient(firebaseOptions, createAuthPersistence())),
   };
 }

@@ -1,4 +1,5 @@
 import type { CloudServices } from '../Services';
+import { createEntitlementService } from './entitlementService';
 import { createFirebaseAuthService } from './firebaseAuthService';
 import type { FirebaseClient } from './firebaseClient';
 import { createFirestoreTransport } from './firestoreTransport';
@@ -7,5 +8,6 @@ export function createFirebaseServices(client: FirebaseClient): CloudServices {
   return {
     auth: createFirebaseAuthService(client.auth),
     libraryTransport: createFirestoreTransport(client),
+    entitlements: createEntitlementService(client),
   };
 }

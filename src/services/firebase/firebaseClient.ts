@@ -2,10 +2,14 @@ import { initializeApp, type FirebaseApp, type FirebaseOptions } from 'firebase/
 import { initializeAuth, type Auth, type Persistence } from 'firebase/auth';
 import { initializeFirestore, setLogLevel, type Firestore } from 'firebase/firestore';
 
+export const FUNCTIONS_REGION = 'us-central1';
+
 export interface FirebaseClient {
   readonly app: FirebaseApp;
   readonly auth: Auth;
   readonly firestore: Firestore;
+  /** A Cloud Function's URL is this, a slash and its name. */
+  readonly functionsUrl: string;
 }
 
 /** Returns without waiting for the network. Clients in one process each need their own `appName`. */
@@ -22,5 +26,6 @@ export function createFirebaseClient(
     auth: initializeAuth(app, { persistence }),
     // Local storage is JSON, which omits a key whose value is `undefined`. Firestore must store the same record.
     firestore: initializeFirestore(app, { ignoreUndefinedProperties: true }),
+    functionsUrl: `https://${FUNCTIONS_REGION}-${options.projectId}.cloudfunctions.net`,
   };
 }

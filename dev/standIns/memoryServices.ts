@@ -1,0 +1,22 @@
+import type { Services } from '../../src/services/Services';
+import { createMemoryKeyboard } from './memoryKeyboard';
+import { createMemoryLinks } from './memoryLinks';
+import { createMemoryNetwork } from './memoryNetwork';
+import { createMemoryNotifications } from './memoryNotifications';
+import { createMemoryStorage } from './memoryStorage';
+import { createMemoryWindow } from './memoryWindow';
+
+/** Returns the in-memory services that tests and benchmarks share: an online phone without Firebase settings. */
+export function createMemoryServices() {
+  return {
+    storage: createMemoryStorage(),
+    network: createMemoryNetwork(),
+    links: createMemoryLinks({ openInExternalBrowser: async () => false, openInApp: async () => false }),
+    window: createMemoryWindow(),
+    keyboard: createMemoryKeyboard(),
+    notifications: createMemoryNotifications(),
+    billing: null,
+    supportEmail: null,
+    cloud: null,
+  } satisfies Omit<Services, 'files' | 'sharing' | 'crashReporter'>;
+}
