@@ -1,0 +1,53 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CircleSlash from 'lucide-react-native/icons/circle-slash';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import SearchX from 'lucide-react-native/icons/search-x';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import type { LoadFailure } from '../../domain/page/pageLoad';
+import { getDisplayHost } from '../../domain/url';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { isolateLeftToRight } from '../../i18n/bidi';
+import { selectPage } from '../../redux/pages/pageSelectors';
+import { goBack, reloadTab } from '../../redux/pages/pageThunks';
+import { SPACING } from '../../theme/tokens';
+import type { Tone } from '../../theme/tones';
+import { Button } from '../Button';
+import { EmptyState } from '../EmptyState';
+
+const FAILURE_TILES: Record<LoadFailure, { icon: LucideIcon; tone: Tone }> = {
+  offline: { icon: WifiOff, tone: 'warning' },
+  hostNotFound: { icon: SearchX, tone: 'warning' },
+  certificate: { icon: ShieldAlert, tone: 'error' },
+  timeout: { icon: Hourglass, tone: 'warning' },
+  network: { icon: CloudOff, tone: 'warning' },
+  stopped: { icon: CircleSlash, tone: 'neutral' },
+  blocked: { icon: ShieldAlert, tone: 'error' },
+  crashed: { icon: TriangleAlert, tone: 'warning' },
+};
+
+export function ErrorPage({ tabId, failure }: { tabId: string; failure: LoadFailure }) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { url, canGoBack } = useAppSelector(state => selectPage(state, tabId));
+  return (
+    <ScrollView contentContainerStyle={styles.content}>
+      <EmptyState
+        {...FAILURE_TILES[failure]}
+        title={t(`page.failures.${failure}.title`)}
+        message={t(`page.failures.${failure}.message`, { host: isolateLeftToRight(getDisplayHost(url)) })}
+      >
+        <Button label={t('general.retry')} onPress={() => dispatch(reloadTab(tabId))} />
+        {canGoBack && <Button label={t('page.goBack')} variant="outline" onPress={() => dispatch(goBack(tabId))} />}
+      </EmptyState>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: SPACING.gutter },
+});

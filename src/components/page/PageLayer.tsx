@@ -1,0 +1,35 @@
+import { memo } from 'react';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectLivePage } from '../../redux/pages/pagesSlice';
+import { ConnectedPageView } from './ConnectedPageView';
+import { EmulationFrame } from './EmulationFrame';
+import { ErrorPage } from './ErrorPage';
+import { HideableLayer } from './HideableLayer';
+
+interface PageLayerProps {
+  tabId: string;
+  isActive: boolean;
+}
+
+/** One live page: its view, and the error page in its place after a failure. */
+export const PageLayer = memo(({ tabId, isActive }: PageLayerProps) => {
+  const page = useAppSelector(state => selectLivePage(state, tabId));
+  if (!page) {
+    return null;
+  }
+  const { viewId, load } = page;
+  return (
+    <HideableLayer isHidden={!isActive}>
+      <HideableLayer isHidden={load.failure !== null}>
+        <EmulationFrame tabId={tabId}>
+          <HideableLayer isHidden={!load.isCommitted}>
+            {load.failure !== 'crashed' && (
+              <ConnectedPageView key={viewId} tabId={tabId} viewId={viewId} initialUrl={load.url} />
+            )}
+          </HideableLayer>
+        </EmulationFrame>
+      </HideableLayer>
+      {isActive && load.failure && <ErrorPage tabId={tabId} failure={load.failure} />}
+    </HideableLayer>
+  );
+});

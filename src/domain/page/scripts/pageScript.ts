@@ -1,0 +1,59 @@
+import { BACKGROUND_LINK_SCRIPT } from './backgroundLinkScript';
+import { MEDIA_LISTENER_SCRIPT } from './mediaScripts';
+import { wrapInScope } from './scriptScope';
+import { SELECTION_SCRIPT } from './selectionScript';
+
+/**
+ * Posted when a document appears or its title changes, for which react-native-webview has no event. It carries no
+ * data: the app reads the URL and title that the platform attaches to each message, which a page cannot forge.
+ */
+export const DOCUMENT_SIGNAL = 'peekmark:document';
+
+const KEY_REPORT_INTERVAL_MS = 1_000;
+const TITLE_POLL_INTERVAL_MS = 1_000;
+
+const DOCUMENT_SIGNAL_SCRIPT = `
+  let reportedTitle;
+
+  function reportDocument() {
+    reportedTitle = document.title;
+    window.ReactNativeWebView.postMessage('${DOCUMENT_SIGNAL}');
+  }
+
+  reportDocument();
+  addEventListener('pageshow', event => event.persisted && reportDocument());
+  setInterval(() => document.title !== reportedTitle && reportDocument(), ${TITLE_POLL_INTERVAL_MS});
+`;
+
+/** Touches need no script, because React Native sees them. */
+const KEY_ACTIVITY_SCRIPT = `
+  let keyReportedAt = -Infinity;
+
+  function reportKey(event) {
+    if (!event.isTrusted || event.timeStamp - keyReportedAt < ${KEY_REPORT_INTERVAL_MS}) return;
+    keyReportedAt = event.timeStamp;
+    sendMessage({ type: 'keyPressed' });
+  }
+
+  addEventListener('keydown', reportKey, true);
+  addEventListener('input', reportKey, true);
+`;
+
+/** Returns the script that every document gets. A second run does nothing, and a subframe only listens for a pause. */
+export function createPageScript(channelId: string): string {
+  return wrapInScope(
+    channelId,
+    `
+    const installedKey = Symbol.for('peekmark.installed');
+    if (window[installedKey]) return;
+    window[installedKey] = true;
+    ${MEDIA_LISTENER_SCRIPT}
+    // iOS, the only platform that injects into subframes, defines the bridge in the top frame only.
+    if (!window.ReactNativeWebView?.postMessage) return;
+    ${DOCUMENT_SIGNAL_SCRIPT}
+    ${KEY_ACTIVITY_SCRIPT}
+    ${BACKGROUND_LINK_SCRIPT}
+    ${SELECTION_SCRIPT}
+    `,
+  );
+}

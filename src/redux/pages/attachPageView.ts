@@ -1,0 +1,107 @@
+import { shallowEqual } from 'react-redux';
+import { PAUSE_MEDIA_SCRIPT, RELEASE_FOCUS_SCRIPT } from '../../domain/page/scripts/mediaScripts';
+import type { PageViewHandle } from '../../services/browser/PageView';
+import { createId } from '../../services/createId';
+import { NETWORK_TIMEOUT_MS } from '../../services/timeout';
+import { selectIsAppHidden } from '../appState/appStateSlice';
+import { selectIsPrivacyCoverShown } from '../privacy/privacySlice';
+import type { RootState } from '../rootReducer';
+import { selectSettings } from '../settings/settingsSlice';
+import { selectActiveTab, selectTab, tabUpdated } from '../tabs/tabsSlice';
+import type { AppThunk } from '../types';
+import { watchState } from '../watchState';
+import { selectIsTabInForeground, selectPageLoad } from './pageSelectors';
+import { loadEventReceived, pageDiscarded, selectLivePage, viewAttached, viewReplaced } from './pagesSlice';
+
+type Watcher = AppThunk<() => void>;
+
+/** Makes the newly mounted `view` follow the store. Returns the function to call when it unmounts. */
+export function attachPageView(tabId: string, view: PageViewHandle): Watcher {
+  return dispatch => {
+    const shouldPauseMedia = (state: RootState) =>
+      selectSettings(state).pauseMediaOnHide && !selectIsTabInForeground(state, tabId);
+    const shouldReleaseFocus = (state: RootState) =>
+      selectActiveTab(state).id !== tabId || selectIsPrivacyCoverShown(state);
+    // Configuration sync closes a tab without a `tabRemoved` action.
+    const isTabClosed = (state: RootState) => !selectTab(state, tabId);
+
+    dispatch(viewAttached({ tabId, view }));
+    const unsubscribers = [
+      watchLoadRequests(tabId, view),
+      watchResponseTimeout(tabId, view),
+      watchAddressAndTitle(tabId),
+      watchCondition(shouldPauseMedia, () => view.injectScript(PAUSE_MEDIA_SCRIPT)),
+      watchCondition(shouldReleaseFocus, () => view.injectScript(RELEASE_FOCUS_SCRIPT)),
+      watchCondition(isTabClosed, () => dispatch(pageDiscarded(tabId))),
+    ].map(watcher => dispatch(watcher));
+    return () => unsubscribers.forEach(unsubscribe => unsubscribe());
+  };
+}
+
+function watchCondition(selectCondition: (state: RootState) => boolean, onTrue: () => void): Watcher {
+  return watchState(selectCondition, isTrue => isTrue && onTrue());
+}
+
+function watchLoadRequests(tabId: string, view: PageViewHandle): Watcher {
+  return (dispatch, getState) => {
+    function sendRequest(): void {
+      const page = selectLivePage(getState(), tabId);
+      if (page?.view !== view) {
+        return;
+      }
+      const { url, documentUrl } = page.load;
+      if (documentUrl === null) {
+        // A WebView whose first load was stopped ignores that URL afterwards. It has no page to lose.
+        dispatch(viewReplaced({ tabId, viewId: createId() }));
+      } else if (url === documentUrl) {
+        view.reload();
+      } else {
+        view.loadUrl(url);
+      }
+    }
+    return dispatch(watchState(state => selectLivePage(state, tabId)?.requestCount, sendRequest));
+  };
+}
+
+/** The time that the app is hidden does not count, because the system may suspend the request. */
+function watchResponseTimeout(tabId: string, view: PageViewHandle): Watcher {
+  return (dispatch, getState) => {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    function selectPendingRequest(state: RootState) {
+      const page = selectLivePage(state, tabId);
+      return { url: selectIsAppHidden(state) ? null : page?.load.pendingUrl, requestCount: page?.requestCount };
+    }
+    function restartTimer({ url }: ReturnType<typeof selectPendingRequest>): void {
+      clearTimeout(timer);
+      if (url) {
+        timer = setTimeout(() => {
+          dispatch(loadEventReceived({ tabId, event: { type: 'failed', failure: 'timeout', url } }));
+          view.stopLoading();
+        }, NETWORK_TIMEOUT_MS);
+      }
+    }
+    restartTimer(selectPendingRequest(getState()));
+    const unsubscribe = dispatch(watchState(selectPendingRequest, restartTimer, shallowEqual));
+    return () => {
+      unsubscribe();
+      clearTimeout(timer);
+    };
+  };
+}
+
+/** Writes to the tab only when the page changes, so that two phones that show one tab do not overwrite it in turn. */
+function watchAddressAndTitle(tabId: string): Watcher {
+  return (dispatch, getState) => {
+    function selectAddressAndTitle(state: RootState) {
+      const load = selectPageLoad(state, tabId);
+      return { url: load?.url, title: load?.isCommitted ? load.title : '' };
+    }
+    function updateTab({ url, title }: ReturnType<typeof selectAddressAndTitle>): void {
+      // The tab keeps the title of its bookmark or link until the page has one.
+      if (url !== undefined && (title !== '' || url !== selectTab(getState(), tabId)?.url)) {
+        dispatch(tabUpdated({ tabId, url, title }));
+      }
+    }
+    return dispatch(watchState(selectAddressAndTitle, updateTab, shallowEqual));
+  };
+}

@@ -1,0 +1,53 @@
+import { isExternalAppUrl, parsePageUrl } from '../../domain/page/navigationPolicy';
+import { getDisplayHost } from '../../domain/url';
+import { requestPermission } from '../prompts/requestPermission';
+import type { AppThunk } from '../types';
+import { watchState } from '../watchState';
+import { selectIsTabShown, selectPage } from './pageSelectors';
+import { gestureChanged, selectLivePage } from './pagesSlice';
+
+/** A link that a page wants opened outside itself: in a new tab, another browser or another app. */
+export interface OutgoingLink {
+  readonly url: string;
+  readonly title?: string;
+  readonly source: 'navigation' | 'newWindow' | 'backgroundLink';
+}
+
+/**
+ * Decides whether the page may open `link`. One touch allows one link, and a load that the app requested allows one
+ * redirect, so a page cannot flood tabs, prompts or other apps. The user may still open a `blocked` link.
+ */
+export function authorizeLink(tabId: string, link: OutgoingLink): AppThunk<'allowed' | 'blocked' | 'ignored'> {
+  return (dispatch, getState) => {
+    const isOpenable = parsePageUrl(link.url) !== undefined || isExternalAppUrl(link.url);
+    if (!isOpenable || !selectIsTabShown(getState(), tabId)) {
+      return 'ignored';
+    }
+    const gesture = selectLivePage(getState(), tabId)?.gesture;
+    if (gesture === 'touch' || (gesture === 'loadRequest' && link.source === 'navigation')) {
+      dispatch(gestureChanged({ tabId, gesture: null }));
+      return 'allowed';
+    }
+    return link.source === 'backgroundLink' ? 'ignored' : 'blocked';
+  };
+}
+
+/** Asks the user, and then passes `url` to the app that handles it. Leaving the tab withdraws the prompt. */
+export function openExternalApp(tabId: string, url: string): AppThunk<Promise<'opened' | 'denied' | 'noApp'>> {
+  return async (dispatch, getState, { links }) => {
+    const controller = new AbortController();
+    const unsubscribe = dispatch(
+      watchState(
+        state => selectIsTabShown(state, tabId),
+        () => controller.abort(),
+      ),
+    );
+    const pageHost = getDisplayHost(selectPage(getState(), tabId).url);
+    const isAllowed = await dispatch(requestPermission({ kind: 'externalApp', url, pageHost }, controller.signal));
+    unsubscribe();
+    if (!isAllowed) {
+      return 'denied';
+    }
+    return (await links.openInApp(url)) ? 'opened' : 'noApp';
+  };
+}
