@@ -1,0 +1,13 @@
+import { redeemReceipt, STORE_TIMEOUT_MS } from './verification';
+
+jest.mock('firebase-functions/logger');
+
+test('a store that never answers counts as unavailable after the timeout', async () => {
+  jest.useFakeTimers();
+  const verifier = { readSubscriptionId: () => new Promise(() => {}) };
+
+  const verdict = redeemReceipt(() => verifier, 'uid', { store: 'appStore', token: 'token', isRestore: false });
+  jest.advanceTimersByTime(STORE_TIMEOUT_MS);
+
+  await expect(verdict).rejects.toMatchObject({ code: 'unavailable' });
+});
