@@ -1,19 +1,56 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { Tier } from '../../domain/tier';
+import { z } from 'zod';
+import { applyExpiry, entitlementSchema } from '../../domain/tier';
+import { accountChanged } from '../account/accountSlice';
+import { addTimestamp } from '../addTimestamp';
 
-const initialState: { tier: Tier } = { tier: 'free' };
+export const entitlementStateSchema = z.object({
+  /** The last entitlement document that the server confirmed, with its expiry applied. `null` if there is none. */
+  current: entitlementSchema.extend({ uid: z.string() }).nullable(),
+  /** The account that last bought or restored on this phone. No other account is given the phone's receipt unasked. */
+  purchaserUid: z.string().nullable(),
+});
+
+type EntitlementState = z.infer<typeof entitlementStateSchema>;
+
+const initialState: EntitlementState = { current: null, purchaserUid: null };
 
 export const entitlementSlice = createSlice({
   name: 'entitlement',
   initialState,
-  reducers: {
-    entitlementChanged: (_state, action: PayloadAction<{ tier: Tier }>) => action.payload,
-  },
+  reducers: create => ({
+    entitlementLoaded: create.preparedReducer(addTimestamp<EntitlementState>, (_state, { payload, meta }) => ({
+      ...payload,
+      current: payload.current && applyExpiry(payload.current, meta.now),
+    })),
+    entitlementChanged: create.preparedReducer(
+      addTimestamp<EntitlementState['current']>,
+      (state, { payload, meta }) => {
+        state.current = payload && applyExpiry(payload, meta.now);
+      },
+    ),
+    entitlementExpired: create.reducer(state => {
+      if (state.current) {
+        state.current.tier = 'free';
+      }
+    }),
+    purchaserChanged: create.reducer((state, { payload: uid }: PayloadAction<string>) => {
+      state.purchaserUid = uid;
+    }),
+  }),
+  extraReducers: builder =>
+    builder.addCase(accountChanged, (state, { payload: account }) => {
+      if (state.current?.uid !== account?.uid) {
+        state.current = null;
+      }
+    }),
   selectors: {
-    selectTier: state => state.tier,
-    selectIsPro: state => state.tier === 'pro',
+    selectEntitlement: state => state.current,
+    selectPurchaserUid: state => state.purchaserUid,
+    selectTier: state => state.current?.tier ?? 'free',
+    selectIsPro: state => state.current?.tier === 'pro',
   },
 });
 
-export const { entitlementChanged } = entitlementSlice.actions;
-export const { selectTier, selectIsPro } = entitlementSlice.selectors;
+export const { entitlementLoaded, entitlementChanged, entitlementExpired, purchaserChanged } = entitlementSlice.actions;
+export const { selectEntitlement, selectPurchaserUid, selectTier, selectIsPro } = entitlementSlice.selectors;

@@ -1,4 +1,5 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import CreditCard from 'lucide-react-native/icons/credit-card';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -36,6 +37,11 @@ export function DeleteAccountScreen() {
           leading={<IconTile icon={CloudOff} tone="error" />}
           title={t('account.deleteAccount.erasedTitle')}
           subtitle={t('account.deleteAccount.erasedMessage')}
+        />
+        <ListRow
+          leading={<IconTile icon={CreditCard} tone="warning" />}
+          title={t('pro.deleteAccount.title')}
+          subtitle={t('pro.deleteAccount.message')}
         />
         <ListRow
           icon={Smartphone}
