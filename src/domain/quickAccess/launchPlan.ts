@@ -39,3 +39,14 @@ export function planLaunch(level: WindowLevel, { preferredDisplayId, frames }: D
     targets: [...displayIds].map(displayId => ({ displayId, frame: isAdjacent ? undefined : frames[displayId] })),
   };
 }
+
+/** Returns `level` if this device supports it. The setting may have been made on another device. */
+export function resolveWindowLevel(level: WindowLevel, supportedLevels: readonly WindowLevel[]): WindowLevel {
+  return supportedLevels.includes(level) ? level : 'normal';
+}
+
+/** Returns the main display, the other connected displays, and then the disconnected ones that `settings` mention. */
+export function listKnownDisplayIds(connectedDisplays: readonly Display[], settings: DisplaySettings): string[] {
+  const connectedIds = connectedDisplays.map(display => display.id);
+  return [...new Set([MAIN_DISPLAY_ID, ...connectedIds, settings.preferredDisplayId, ...Object.keys(settings.frames)])];
+}

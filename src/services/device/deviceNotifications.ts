@@ -62,29 +62,40 @@ function isAuthorized({ authorizationStatus }: NotificationSettings): boolean {
   return authorizationStatus >= AuthorizationStatus.AUTHORIZED;
 }
 
+/** React Native runs timers in the background for as long as the service's headless task is pending. */
+function createForegroundService() {
+  let task = Promise.resolve();
+  let finishTask: (() => void) | undefined;
+  notifee.registerForegroundService(() => task);
+  return {
+    start(text: NotificationText): Promise<void> {
+      if (finishTask === undefined) {
+        task = new Promise(resolve => {
+          finishTask = resolve;
+        });
+      }
+      return showOnAndroid('agentService', text);
+    },
+    stop(): Promise<void> {
+      finishTask?.();
+      finishTask = undefined;
+      return notifee.stopForegroundService();
+    },
+  };
+}
+
 export function createDeviceNotifications(): NotificationService {
   const isAndroid = Platform.OS === 'android';
+  const showNotification = isAndroid ? showOnAndroid : showOnIos;
+  const service = createForegroundService();
   let lastOperation = Promise.resolve();
-  let finishServiceTask: (() => void) | undefined;
 
   /** Keeps a `hide` from overtaking the `show` before it, which takes two native calls. */
-  function enqueue(operation: () => Promise<void>): Promise<void> {
+  function enqueueOperation(operation: () => Promise<void>): Promise<void> {
     lastOperation = lastOperation.then(operation, operation);
     return lastOperation;
   }
 
-  async function stopService(): Promise<void> {
-    finishServiceTask?.();
-    await notifee.stopForegroundService();
-  }
-
-  // React Native runs timers in the background for as long as this headless task is pending.
-  notifee.registerForegroundService(
-    () =>
-      new Promise(resolve => {
-        finishServiceTask = resolve;
-      }),
-  );
   // Every press opens the app natively, but Notifee warns unless there is a handler.
   notifee.onBackgroundEvent(async () => {});
 
@@ -93,7 +104,9 @@ export function createDeviceNotifications(): NotificationService {
     hasPermission: async () => isAuthorized(await notifee.getNotificationSettings()),
     requestPermission: async () => isAuthorized(await notifee.requestPermission()),
     openSystemSettings: () => (isAndroid ? notifee.openNotificationSettings() : Linking.openSettings()),
-    show: (kind, text) => enqueue(() => (isAndroid ? showOnAndroid(kind, text) : showOnIos(kind, text))),
-    hide: kind => enqueue(() => (kind === 'agentService' ? stopService() : notifee.cancelDisplayedNotification(kind))),
+    show: (kind, text) =>
+      enqueueOperation(() => (kind === 'agentService' ? service.start(text) : showNotification(kind, text))),
+    hide: kind =>
+      enqueueOperation(() => (kind === 'agentService' ? service.stop() : notifee.cancelDisplayedNotification(kind))),
   };
 }

@@ -1,0 +1,50 @@
+export const quickAccess = {
+  title: 'Quick access',
+  toggleHint:
+    'To show or hide Peekmark from anywhere, add its widget to your home screen, or assign {{toggleUrl}} to a key or gesture in a launcher or automation app.',
+  shortcutsAppHint: 'To open Peekmark from anywhere, add its shortcut to a Shortcuts widget or to the Action button.',
+  linkFailures: {
+    noUrl: 'What was sent to Peekmark has no web address to open.',
+    routingLoop: 'The other browser sent this link back. Change its routing rule to open it here.',
+  },
+  notification: {
+    setting: 'Notification button',
+    title: 'Your pages, one tap away',
+    showOrHide: { body: 'Tap to show or hide Peekmark.', action: 'Show or hide' },
+    showOnly: { body: 'Tap to show Peekmark.', action: 'Show Peekmark' },
+    blockedTitle: 'Notifications are off',
+    blockedMessage: 'The button is a notification. Allow notifications for Peekmark, then switch it on again.',
+    openSettings: 'Open settings',
+    notNow: 'Not now',
+  },
+  window: 'Window',
+  windowLevels: {
+    normal: { label: 'Normal', hint: 'Fills the screen, like any other app' },
+    floating: { label: 'Floating', hint: 'Stays above other apps in a small window when you leave' },
+    split: { label: 'Split screen', hint: 'The notification button opens it beside the app you are using' },
+  },
+  displays: {
+    title: 'Display and position',
+    openOn: 'Open on',
+    openOnHint:
+      'The widget and the notification button open Peekmark here. If this display is not connected, they use the main one.',
+    singleDisplayHint: 'Connect another display to choose where the widget and the notification button open Peekmark.',
+    main: 'Main display',
+    disconnected: 'Not connected',
+    position: 'Position',
+    positions: {
+      automatic: 'Automatic',
+      center: 'Center',
+      leftHalf: 'Left half',
+      rightHalf: 'Right half',
+      topHalf: 'Top half',
+      bottomHalf: 'Bottom half',
+      custom: 'Saved position',
+    },
+    savePosition: 'Save current position',
+    positionSaved: 'Position saved',
+    notOnDisplay: 'Move Peekmark to {{name, isolate}} first, then save its position.',
+    positionHint: 'A position applies where windows can move freely, such as in desktop mode.',
+    splitHint: 'Positions are not used while Window is set to Split screen.',
+  },
+};
