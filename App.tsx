@@ -1,13 +1,19 @@
 import { useEffect, useState } from 'react';
 import { AppProviders } from './src/components/AppProviders';
 import { FullScreenError } from './src/components/FullScreenError';
+import { OffscreenPages } from './src/components/page/OffscreenPages';
+import { PageBriefSheet } from './src/components/pageBrief/PageBriefSheet';
+import { PromptHost } from './src/components/prompts/PromptHost';
 import { OtherAccountPrompt } from './src/components/sync/OtherAccountPrompt';
 import { UpgradePrompt } from './src/components/upgrade/UpgradePrompt';
 import { useAccountSession } from './src/hooks/root/useAccountSession';
 import { useAppStatus } from './src/hooks/root/useAppStatus';
 import { useEntitlement } from './src/hooks/root/useEntitlement';
+import { useIncomingLinks } from './src/hooks/root/useIncomingLinks';
 import { useLibrarySync } from './src/hooks/root/useLibrarySync';
 import { useSaveFailureToast } from './src/hooks/root/useSaveFailureToast';
+import { useToggleNotification } from './src/hooks/root/useToggleNotification';
+import { useWindowControl } from './src/hooks/root/useWindowControl';
 import { useAppDispatch, useAppSelector } from './src/hooks/useStore';
 import { AppNavigator } from './src/navigation/AppNavigator';
 import { createStore } from './src/redux/createStore';
@@ -39,18 +45,30 @@ function Startup() {
   return <FullScreenError reason={status} onRetry={() => dispatch(loadStoredState())} />;
 }
 
-/** Mounts once the stored state is loaded, so its root hooks can rely on it. */
+/** Mounts once the stored state is loaded, so everything in it can rely on that state. */
 function StartedApp() {
+  return (
+    <>
+      <OffscreenPages />
+      <AppNavigator />
+      <RootEffects />
+      <PageBriefSheet />
+      <OtherAccountPrompt />
+      <UpgradePrompt />
+      <PromptHost />
+    </>
+  );
+}
+
+/** A component of its own, so that the state these hooks select re-renders no screen. */
+function RootEffects() {
   useAppStatus();
   useAccountSession();
   useLibrarySync();
   useEntitlement();
+  useIncomingLinks();
+  useToggleNotification();
+  useWindowControl();
   useSaveFailureToast();
-  return (
-    <>
-      <AppNavigator />
-      <OtherAccountPrompt />
-      <UpgradePrompt />
-    </>
-  );
+  return null;
 }

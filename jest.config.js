@@ -12,7 +12,6 @@ const ES_MODULE_PACKAGES = [
   'immer',
   'lucide-react-native',
   'react-redux',
-  'webext-patterns',
 ];
 
 const transformOptions = {

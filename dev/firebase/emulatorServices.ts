@@ -1,4 +1,4 @@
-import { connectAuthEmulator, inMemoryPersistence, type Persistence } from 'firebase/auth';
+import { connectAuthEmulator, inMemoryPersistence, type Auth, type Persistence } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
 import { createFirebaseServices } from '../../src/services/firebase/createFirebaseServices';
 import {
@@ -17,15 +17,24 @@ export interface EmulatorClientOptions {
   readonly appName?: string;
 }
 
+function connectAuth(auth: Auth, host: string): Auth {
+  connectAuthEmulator(auth, `http://${host}:${AUTH_PORT}`, { disableWarnings: true });
+  return auth;
+}
+
 export function createEmulatorClient({
   host = EMULATOR_HOST,
   persistence = inMemoryPersistence,
   appName,
 }: EmulatorClientOptions): FirebaseClient {
   const client = createFirebaseClient({ projectId: EMULATOR_PROJECT_ID, apiKey: 'emulator' }, persistence, appName);
-  connectAuthEmulator(client.auth, `http://${host}:${AUTH_PORT}`, { disableWarnings: true });
+  connectAuth(client.auth, host);
   connectFirestoreEmulator(client.firestore, host, FIRESTORE_PORT);
-  return { ...client, functionsUrl: `http://${host}:${FUNCTIONS_PORT}/${EMULATOR_PROJECT_ID}/${FUNCTIONS_REGION}` };
+  return {
+    ...client,
+    functionsUrl: `http://${host}:${FUNCTIONS_PORT}/${EMULATOR_PROJECT_ID}/${FUNCTIONS_REGION}`,
+    getAnonymousAuth: () => connectAuth(client.getAnonymousAuth(), host),
+  };
 }
 
 export function createEmulatorServices(options: EmulatorClientOptions): CloudServices {

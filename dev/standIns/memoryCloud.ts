@@ -1,11 +1,13 @@
 import type { CloudServices } from '../../src/services/Services';
 import { createMemoryAuth } from './memoryAuth';
+import { createMemoryCloudModel, type MemoryCloudModel } from './memoryModels';
 import type { MemoryNetwork } from './memoryNetwork';
 import type { MemoryServer } from './memoryServer';
 import { createMemoryTransport, type MemoryTransport } from './memoryTransport';
 
 export interface MemoryCloud extends CloudServices {
   readonly libraryTransport: MemoryTransport;
+  readonly languageModel: MemoryCloudModel;
 }
 
 /** Returns the cloud services of one phone, which reaches `server` while its `network` is online. */
@@ -15,5 +17,6 @@ export function createMemoryCloud(server: MemoryServer, network: MemoryNetwork):
     auth,
     libraryTransport: createMemoryTransport(server, network),
     entitlements: server.entitlements.createService(auth, network),
+    languageModel: createMemoryCloudModel(),
   };
 }

@@ -1,8 +1,10 @@
 import type { Services } from '../../src/services/Services';
 import { createMemoryKeyboard } from './memoryKeyboard';
 import { createMemoryLinks } from './memoryLinks';
+import { createMemorySystemModel } from './memoryModels';
 import { createMemoryNetwork } from './memoryNetwork';
 import { createMemoryNotifications } from './memoryNotifications';
+import { createMemoryPages } from './memoryPageView';
 import { createMemoryStorage } from './memoryStorage';
 import { createMemoryWindow } from './memoryWindow';
 
@@ -15,6 +17,8 @@ export function createMemoryServices() {
     window: createMemoryWindow(),
     keyboard: createMemoryKeyboard(),
     notifications: createMemoryNotifications(),
+    PageView: createMemoryPages().PageView,
+    systemModel: createMemorySystemModel(),
     billing: null,
     supportEmail: null,
     cloud: null,

@@ -4,5 +4,6 @@ import { getStoreVerifier, STORE_SECRETS } from './billing/getStoreVerifier';
 
 initializeApp();
 
+export { generateText } from './ai/generateText';
 export { eraseAccountData } from './eraseAccountData';
 export const { verifyReceipt, verifyEntitlement } = createBillingFunctions(getStoreVerifier, STORE_SECRETS);

@@ -2,6 +2,7 @@ import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { accountScreens } from './accountScreens';
 import { importExportScreens } from './importExportScreens';
 import { libraryScreens } from './libraryScreens';
+import { quickAccessScreens } from './quickAccessScreens';
 import { Stack } from './Stack';
 
 export function AppNavigator() {
@@ -11,6 +12,7 @@ export function AppNavigator() {
       <Stack.Screen name="Settings" component={SettingsScreen} />
       {importExportScreens}
       {accountScreens}
+      {quickAccessScreens}
     </Stack.Navigator>
   );
 }

@@ -4,13 +4,16 @@ import { appStateSlice } from './appState/appStateSlice';
 import { browserSlice } from './browser/browserSlice';
 import { emulationsSlice } from './emulations/emulationsSlice';
 import { entitlementSlice } from './entitlement/entitlementSlice';
+import { extensionsSlice } from './extensions/extensionsSlice';
 import { libraryReducer } from './library/librarySlice';
 import { importReducer } from './libraryImport/importSlice';
 import { libraryLocationSlice } from './libraryLocation/libraryLocationSlice';
 import { pageBriefSlice } from './pageBrief/pageBriefSlice';
+import { pagesSlice } from './pages/pagesSlice';
 import { persistenceSlice } from './persistence/persistenceSlice';
 import { privacySlice } from './privacy/privacySlice';
 import { promptsSlice } from './prompts/promptsSlice';
+import { quickAccessSlice } from './quickAccess/quickAccessSlice';
 import { routingSlice } from './routing/routingSlice';
 import { settingsSlice } from './settings/settingsSlice';
 import { startupSlice } from './startup/startupSlice';
@@ -25,13 +28,16 @@ export const rootReducer = combineReducers({
   browser: browserSlice.reducer,
   emulations: emulationsSlice.reducer,
   entitlement: entitlementSlice.reducer,
+  extensions: extensionsSlice.reducer,
   library: libraryReducer,
   libraryImport: importReducer,
   libraryLocation: libraryLocationSlice.reducer,
   pageBrief: pageBriefSlice.reducer,
+  pages: pagesSlice.reducer,
   persistence: persistenceSlice.reducer,
   privacy: privacySlice.reducer,
   prompts: promptsSlice.reducer,
+  quickAccess: quickAccessSlice.reducer,
   routing: routingSlice.reducer,
   settings: settingsSlice.reducer,
   startup: startupSlice.reducer,

@@ -1,6 +1,8 @@
+import type { LanguageModel, SystemModel } from './ai/LanguageModel';
 import type { AuthService } from './auth/AuthService';
 import type { Billing } from './billing/Billing';
 import type { EntitlementService } from './billing/EntitlementService';
+import type { PageViewComponent } from './browser/PageView';
 import type { PlatformServices } from './platform/PlatformServices';
 import type { KeyValueStorage } from './storage/KeyValueStorage';
 import type { LibraryTransport } from './sync/LibraryTransport';
@@ -36,6 +38,7 @@ export interface CloudServices {
   readonly auth: AuthService;
   readonly libraryTransport: LibraryTransport;
   readonly entitlements: EntitlementService;
+  readonly languageModel: LanguageModel;
 }
 
 /** Everything outside the app. An entry point passes it to `App`, and thunks receive it as their extra argument. */
@@ -44,6 +47,8 @@ export interface Services extends PlatformServices {
   readonly files: FileService;
   readonly sharing: SharingService;
   readonly network: NetworkService;
+  readonly PageView: PageViewComponent;
+  readonly systemModel: SystemModel;
   readonly crashReporter: CrashReporter;
   /** `null` in a build without a store adapter. */
   readonly billing: Billing | null;

@@ -5,9 +5,11 @@ import { createEmulatorServices } from '../../firebase/emulatorServices';
 import { createOfflineTransport } from '../../firebase/offlineTransport';
 import { createRejectingTransport } from '../../firebase/rejectingTransport';
 import { createFakeBilling } from '../../standIns/fakeBilling';
+import { createMemorySystemModel } from '../../standIns/memoryModels';
 import { createBrowserFiles } from './browserFiles';
 import { createBrowserNetwork } from './browserNetwork';
 import { createBrowserPlatform } from './browserPlatform';
+import { IframePageView } from './IframePageView';
 
 const network = createBrowserNetwork();
 const cloud = createEmulatorServices({ persistence: browserLocalPersistence });
@@ -24,6 +26,8 @@ export const previewServices = {
   ...createBrowserPlatform(),
   network,
   crashReporter: { reportError: error => console.error(error) },
+  PageView: IframePageView,
+  systemModel: createMemorySystemModel(),
   billing: createFakeBilling(createAsyncStorage('fake-store')),
   supportEmail: 'support@example.com',
   cloud: {

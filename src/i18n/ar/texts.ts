@@ -8,10 +8,12 @@ import { folderTree } from './folderTree';
 import { general } from './general';
 import { importExport } from './importExport';
 import { library } from './library';
+import { page } from './page';
 import { pageBrief } from './pageBrief';
 import { privacy } from './privacy';
 import { pro } from './pro';
 import { profiles } from './profiles';
+import { quickAccess } from './quickAccess';
 import { recentlyDeleted } from './recentlyDeleted';
 import { routing } from './routing';
 import { settings } from './settings';
@@ -29,10 +31,12 @@ export const arabicTexts = {
   general,
   importExport,
   library,
+  page,
   pageBrief,
   privacy,
   pro,
   profiles,
+  quickAccess,
   recentlyDeleted,
   routing,
   settings,

@@ -1,6 +1,8 @@
+import { displaySettingsSchema } from '../../domain/quickAccess/launchPlan';
 import { emulationsLoaded, emulationsStateSchema } from '../emulations/emulationsSlice';
 import { entitlementLoaded, entitlementStateSchema } from '../entitlement/entitlementSlice';
 import { libraryLocationSchema, openLocation } from '../libraryLocation/libraryLocationSlice';
+import { displaySettingsLoaded, selectDisplaySettings } from '../quickAccess/quickAccessSlice';
 import { routingStateSchema, rulesLoaded } from '../routing/routingSlice';
 import { settingsLoaded, settingsStateSchema } from '../settings/settingsSlice';
 import { tabsLoaded, tabsStateSchema } from '../tabs/tabsSlice';
@@ -19,4 +21,5 @@ export const PERSISTED_VALUES: readonly PersistedValue[] = [
   definePersistedValue('routing', routingStateSchema, state => state.routing, rulesLoaded),
   definePersistedValue('emulations', emulationsStateSchema, state => state.emulations, emulationsLoaded),
   definePersistedValue('entitlement', entitlementStateSchema, state => state.entitlement, entitlementLoaded),
+  definePersistedValue('displays', displaySettingsSchema, selectDisplaySettings, displaySettingsLoaded),
 ];

@@ -1,7 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { CloudConsent } from '../../domain/ai/modelInput';
 
 /** A question that work in progress waits on. */
-export type Prompt = { kind: 'externalApp'; url: string; pageHost: string };
+export type Prompt = { kind: 'externalApp'; url: string; pageHost: string } | ({ kind: 'cloudConsent' } & CloudConsent);
 
 export interface QueuedPrompt {
   readonly id: string;

@@ -5,6 +5,7 @@ import { AccountSection } from './components/AccountSection';
 import { GeneralSection } from './components/GeneralSection';
 import { LibrarySection } from './components/LibrarySection';
 import { ProSection } from './components/ProSection';
+import { QuickAccessSection } from './components/QuickAccessSection';
 
 export function SettingsScreen() {
   const { t } = useTranslation();
@@ -12,6 +13,7 @@ export function SettingsScreen() {
     <Screen title={t('settings.title')}>
       <AccountSection />
       <ProSection />
+      <QuickAccessSection />
       <LibrarySection />
       <GeneralSection />
       <AboutSection />

@@ -9,6 +9,7 @@ jest.mock('@react-native-documents/picker', () => ({}));
 jest.mock('@dr.pogodin/react-native-fs', () => ({}));
 jest.mock('@sentry/react-native', () => ({}));
 jest.mock('react-native-share', () => ({}));
+jest.mock('react-native-webview', () => ({}));
 jest.mock('firebase/auth', () => ({ getReactNativePersistence: storage => ({ storage }) }));
 jest.mock('./createPlatformServices', () => ({ createPlatformServices: () => ({}) }));
 jest.mock('../firebase/firebaseClient', () => ({ createFirebaseClient: jest.fn() }));

@@ -11,6 +11,8 @@ import { createDeviceSharing } from './deviceSharing';
 import { createDeviceStorage } from './deviceStorage';
 import { pickFile } from './pickFile';
 import { shareFile } from './shareFile';
+import { createSystemModel } from './systemModel';
+import { WebViewPage } from './WebViewPage';
 
 export function createDeviceServices(settings: BuildSettings = parseBuildSettings(Config)): Services {
   const { firebaseOptions, sentryDsn, supportEmail } = settings;
@@ -22,6 +24,8 @@ export function createDeviceServices(settings: BuildSettings = parseBuildSetting
     sharing: createDeviceSharing(),
     ...createPlatformServices(),
     network: createDeviceNetwork(),
+    PageView: WebViewPage,
+    systemModel: createSystemModel(),
     billing: null,
     supportEmail,
     cloud: firebaseOptions && createFirebaseServices(createFirebaseClient(firebaseOptions, createAuthPersistence())),

@@ -1,4 +1,5 @@
 import type { CloudServices } from '../Services';
+import { createCloudModel } from './cloudModel';
 import { createEntitlementService } from './entitlementService';
 import { createFirebaseAuthService } from './firebaseAuthService';
 import type { FirebaseClient } from './firebaseClient';
@@ -9,5 +10,6 @@ export function createFirebaseServices(client: FirebaseClient): CloudServices {
     auth: createFirebaseAuthService(client.auth),
     libraryTransport: createFirestoreTransport(client),
     entitlements: createEntitlementService(client),
+    languageModel: createCloudModel(client),
   };
 }

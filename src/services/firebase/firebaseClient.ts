@@ -10,6 +10,8 @@ export interface FirebaseClient {
   readonly firestore: Firestore;
   /** A Cloud Function's URL is this, a slash and its name. */
   readonly functionsUrl: string;
+  /** The anonymous user belongs to a second app, created on first use, so it cannot replace the account's session. */
+  getAnonymousAuth(): Auth;
 }
 
 /** Returns without waiting for the network. Clients in one process each need their own `appName`. */
@@ -27,5 +29,6 @@ export function createFirebaseClient(
     // Local storage is JSON, which omits a key whose value is `undefined`. Firestore must store the same record.
     firestore: initializeFirestore(app, { ignoreUndefinedProperties: true }),
     functionsUrl: `https://${FUNCTIONS_REGION}-${options.projectId}.cloudfunctions.net`,
+    getAnonymousAuth: () => initializeAuth(initializeApp(options, `${app.name}:anonymous`), { persistence }),
   };
 }
