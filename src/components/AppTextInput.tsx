@@ -1,5 +1,7 @@
 import { useLayoutEffect, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { useAppDispatch } from '../hooks/useStore';
+import { recordActivity } from '../redux/privacy/privacySlice';
 import type { Theme } from '../theme/theme';
 import { useTheme } from '../theme/ThemeContext';
 import { SIZE, SPACING } from '../theme/tokens';
@@ -31,6 +33,7 @@ export function AppTextInput({
 }: AppTextInputProps) {
   const styles = useStyles(createStyles);
   const { colors, isDark, isRtl } = useTheme();
+  const dispatch = useAppDispatch();
   const [isFocused, setIsFocused] = useState(false);
 
   // Inside an overlay, `value` arrives one render after the keystroke. TextInput would write the old value back to the
@@ -52,6 +55,8 @@ export function AppTextInput({
         onChangeText={text => {
           setPendingText(text);
           onChangeText(text);
+          // Touches on the software keyboard do not reach the app.
+          dispatch(recordActivity());
         }}
         onFocus={event => {
           setIsFocused(true);

@@ -27,9 +27,23 @@ export function formatCombo({ modifiers, key }: KeyCombo): string {
   return [...MODIFIERS.filter(modifier => modifiers.includes(modifier)), key].join('+');
 }
 
+/** Reverses `formatCombo`. */
+export function splitCombo(combo: string): KeyCombo {
+  const names = combo.split('+');
+  return { modifiers: MODIFIERS.filter(modifier => names.includes(modifier)), key: names[names.length - 1] };
+}
+
 /** Returns `undefined` unless `text` is the canonical string of a combo whose key is in `KEYS`. */
 export function parseCombo(text: string): KeyCombo | undefined {
-  const names = text.split('+');
-  const combo = { modifiers: MODIFIERS.filter(modifier => names.includes(modifier)), key: names[names.length - 1] };
+  const combo = splitCombo(text);
   return KEYS.includes(combo.key) && formatCombo(combo) === text ? combo : undefined;
+}
+
+/** Returns each key of `KEYS` with every subset of `MODIFIERS`. */
+export function listAllCombos(): string[] {
+  let prefixes = [''];
+  for (const modifier of MODIFIERS) {
+    prefixes = prefixes.flatMap(prefix => [prefix, `${prefix}${modifier}+`]);
+  }
+  return prefixes.flatMap(prefix => KEYS.map(key => prefix + key));
 }

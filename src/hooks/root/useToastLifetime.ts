@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { announceMessage } from '../../redux/privacy/announceMessage';
 import { hideToast, selectActiveToast } from '../../redux/toast/toastSlice';
 import { useAppDispatch, useAppSelector } from '../useStore';
 
@@ -14,7 +14,7 @@ export function useToastLifetime(): void {
     if (!toast) {
       return;
     }
-    AccessibilityInfo.announceForAccessibility(toast.message);
+    dispatch(announceMessage(toast.message));
     const timer = setTimeout(
       () => dispatch(hideToast()),
       toast.action ? TOAST_WITH_ACTION_TIMEOUT_MS : TOAST_TIMEOUT_MS,

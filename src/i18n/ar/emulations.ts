@@ -1,6 +1,6 @@
 export const emulations = {
   title: 'محاكاة الأجهزة',
-  pickerTitle: 'المحاكاة في علامة التبويب هذه',
+  pickerTitle: 'المحاكاة في هذا التبويب',
   off: 'بلا محاكاة',
   offSubtitle: 'عرض الصفحة كالمعتاد',
   presets: { phone: 'هاتف', tablet: 'جهاز لوحي', desktop: 'حاسوب' },
@@ -19,8 +19,7 @@ export const emulations = {
     height: 'الارتفاع بالبكسل',
     userAgent: 'وكيل المستخدم',
     userAgentHint: 'به يعرّف المتصفح نفسه للمواقع. اتركه فارغًا لاستخدام وكيل هذا الهاتف.',
-    copyUserAgent: 'نسخ من',
-    copyUserAgentFrom: 'نسخ وكيل المستخدم من {{name}}',
+    copyUserAgent: 'نسخ وكيل جهاز جاهز',
     delete: 'حذف الجهاز',
   },
   failures: {
@@ -29,5 +28,5 @@ export const emulations = {
     userAgent: 'اكتب سطرًا واحدًا من الحروف الإنجليزية والأرقام والرموز، لا يتجاوز {{max}} حرفًا.',
   },
   deleteTitle: 'هل تريد حذف «{{name, isolate}}»؟',
-  deleteMessage: 'ستعرض علامات التبويب التي تحاكيه صفحاتها كالمعتاد.',
+  deleteMessage: 'ستعرض التبويبات التي تحاكيه صفحاتها كالمعتاد.',
 };

@@ -19,8 +19,7 @@ export const emulations = {
     height: 'Height in pixels',
     userAgent: 'User agent',
     userAgentHint: 'How the browser introduces itself to sites. Leave it empty to keep this phone’s.',
-    copyUserAgent: 'Copy from',
-    copyUserAgentFrom: 'Copy the user agent from {{name}}',
+    copyUserAgent: 'Copy a built-in one',
     delete: 'Delete device',
   },
   failures: {

@@ -1,20 +1,22 @@
+import type { EmulationFields } from '../../domain/browser/emulation';
 import { parseEmulationForm, type EmulationFieldName, type EmulationForm } from '../../domain/browser/emulationForm';
-import { createSuccess, type Result } from '../../domain/result';
-import { createId } from '../../services/createId';
+import type { Result } from '../../domain/result';
 import { selectTabs, tabUpdated } from '../tabs/tabsSlice';
 import type { AppThunk } from '../types';
 import { emulationAdded, emulationRemoved, emulationUpdated, selectEmulation } from './emulationsSlice';
 
-/** Adds or updates the custom emulation `id`, and returns `id`. One that another phone has deleted is added again. */
-export function saveEmulation(form: EmulationForm, id = createId()): AppThunk<Result<string, EmulationFieldName[]>> {
+/** Adds or updates the custom emulation `id`. One that another phone has deleted is added again. */
+export function saveEmulation(
+  id: string,
+  form: EmulationForm,
+): AppThunk<Result<EmulationFields, EmulationFieldName[]>> {
   return (dispatch, getState) => {
     const fields = parseEmulationForm(form);
-    if (!fields.ok) {
-      return fields;
+    if (fields.ok) {
+      const emulation = { id, ...fields.value };
+      dispatch(selectEmulation(getState(), id) ? emulationUpdated(emulation) : emulationAdded(emulation));
     }
-    const emulation = { id, ...fields.value };
-    dispatch(selectEmulation(getState(), id) ? emulationUpdated(emulation) : emulationAdded(emulation));
-    return createSuccess(id);
+    return fields;
   };
 }
 

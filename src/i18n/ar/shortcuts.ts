@@ -1,0 +1,28 @@
+export const shortcuts = {
+  title: 'الاختصارات',
+  intro: 'للوحة المفاتيح الخارجية. المس اختصارًا لتغييره.',
+  actions: {
+    newTab: 'تبويب جديد',
+    closeTab: 'إغلاق التبويب',
+    nextTab: 'التبويب التالي',
+    previousTab: 'التبويب السابق',
+    addressBar: 'شريط العنوان',
+    reload: 'إعادة التحميل',
+    bookmark: 'حفظ إشارة للصفحة',
+    pageBrief: 'موجز الصفحة',
+    library: 'المكتبة',
+    hide: 'إخفاء Peekmark',
+  },
+  notSet: 'بلا اختصار',
+  changed: 'معدَّل',
+  reset: 'إعادة الضبط',
+  resetAll: 'إعادة ضبط الكل',
+  allReset: 'أُعيد ضبط الاختصارات',
+  instructions: 'اضغط المفاتيح، أو اخترها أدناه.',
+  failures: {
+    conflict: 'هذه المفاتيح مستخدمة في اختصار «{{action}}». غيّره أولًا.',
+    typing: 'هذه المفاتيح للكتابة. أضف {{modifier}}.',
+    textEditing: 'هذه المفاتيح لنسخ النص ولصقه وتحريره.',
+    system: 'يستخدم النظام هذه المفاتيح.',
+  },
+};

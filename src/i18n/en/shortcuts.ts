@@ -1,0 +1,28 @@
+export const shortcuts = {
+  title: 'Shortcuts',
+  intro: 'For a hardware keyboard. Tap a shortcut to change it.',
+  actions: {
+    newTab: 'New tab',
+    closeTab: 'Close tab',
+    nextTab: 'Next tab',
+    previousTab: 'Previous tab',
+    addressBar: 'Address bar',
+    reload: 'Reload',
+    bookmark: 'Bookmark page',
+    pageBrief: 'Page Brief',
+    library: 'Library',
+    hide: 'Hide Peekmark',
+  },
+  notSet: 'Not set',
+  changed: 'Changed',
+  reset: 'Reset',
+  resetAll: 'Reset all',
+  allReset: 'Shortcuts reset',
+  instructions: 'Press the keys, or choose them below.',
+  failures: {
+    conflict: '“{{action}}” already uses these keys. Change that shortcut first.',
+    typing: 'These keys are for typing. Add {{modifier}}.',
+    textEditing: 'These keys are for copying, pasting or editing text.',
+    system: 'The system uses these keys.',
+  },
+};

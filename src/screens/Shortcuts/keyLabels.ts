@@ -1,0 +1,32 @@
+import type { ShortcutPlatform } from '../../domain/shortcuts/shortcuts';
+import { getShortcutPlatform } from '../../redux/shortcuts/shortcutSelectors';
+
+const SHARED_LABELS = {
+  Comma: ',',
+  Period: '.',
+  Slash: '/',
+  Minus: '-',
+  Equal: '=',
+  BracketLeft: '[',
+  BracketRight: ']',
+  PageUp: 'PgUp',
+  PageDown: 'PgDn',
+  ArrowLeft: '←',
+  ArrowRight: '→',
+  ArrowUp: '↑',
+  ArrowDown: '↓',
+};
+
+const KEY_LABELS: Record<ShortcutPlatform, Partial<Record<string, string>>> = {
+  android: SHARED_LABELS,
+  ios: { ...SHARED_LABELS, Ctrl: '⌃', Alt: '⌥', Shift: '⇧', Meta: '⌘' },
+};
+
+/** Returns what is printed on the key or modifier `name`. */
+export function getKeyLabel(name: string): string {
+  return KEY_LABELS[getShortcutPlatform()][name] ?? name.replace(/^(?:Key|Digit)/, '');
+}
+
+export function listKeyLabels(combo: string): string[] {
+  return combo.split('+').map(getKeyLabel);
+}
