@@ -31,6 +31,13 @@ service cloud.firestore {
       return hasExactKeys(data, ['sequence']) && isIntegerAtLeast(data.sequence, 1);
     }
 
+    function isConfigDocument(data) {
+      return hasExactKeys(data, ['schemaVersion', 'entries', 'prunedAt'])
+        && isIntegerAtLeast(data.schemaVersion, 1)
+        && data.entries is list
+        && data.prunedAt is number;
+    }
+
     match /users/{uid} {
       function isOwner() {
         return request.auth != null
@@ -41,6 +48,14 @@ service cloud.firestore {
       // An ID token stays valid for up to an hour after its account is deleted.
       function canWrite() {
         return isOwner() && !exists(/databases/$(database)/documents/deletedAccounts/$(uid));
+      }
+
+      // `tier` stays `pro` after the expiry until a function verifies the purchase again.
+      function isPro() {
+        let entitlement = /databases/$(database)/documents/users/$(uid)/entitlement/current;
+        return exists(entitlement)
+          && get(entitlement).data.tier == 'pro'
+          && get(entitlement).data.expiresAt > request.time;
       }
 
       match /library/{changeId} {
@@ -60,6 +75,14 @@ service cloud.firestore {
         allow update: if canWrite()
           && isHead(request.resource.data)
           && request.resource.data.sequence > resource.data.sequence;
+      }
+
+      match /config/{name} {
+        allow read: if isOwner();
+        allow create, update: if canWrite()
+          && isPro()
+          && name.matches('settings|tabs|routing|emulations|extension-[0-9a-f]{32}')
+          && isConfigDocument(request.resource.data);
       }
 
       match /entitlement/current {

@@ -1,12 +1,25 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
-import { collectionGroup, deleteDoc, doc, getDoc, getDocs, setDoc, setLogLevel } from 'firebase/firestore';
+import {
+  collection,
+  collectionGroup,
+  deleteDoc,
+  doc,
+  getDoc,
+  getDocs,
+  query,
+  setDoc,
+  setLogLevel,
+  where,
+} from 'firebase/firestore';
 import { EMULATOR_HOST, EMULATOR_PROJECT_ID, FIRESTORE_PORT } from '../../dev/firebase/emulatorSettings';
 import { createRecordSet } from './recordFixtures';
 
 const PART = createRecordSet();
 const CHANGE = { ...PART, sequence: 1, schemaVersion: 1, partCount: 0 };
+const PRO_ENTITLEMENT = { tier: 'pro', expiresAt: new Date('2099-01-01'), restoredAt: null };
+const CONFIG = { schemaVersion: 1, entries: [], prunedAt: 0 };
 const PASSWORD_TOKEN = { firebase: { sign_in_provider: 'password' } };
 const ANONYMOUS_TOKEN = { firebase: { sign_in_provider: 'anonymous' } };
 
@@ -20,12 +33,14 @@ const DOCUMENTS = [
     update: { sequence: 2 },
     ownerOperations: ['create', 'get', 'update'],
   },
-  { path: 'users/{uid}/entitlement/current', data: { tier: 'pro' }, ownerOperations: ['get'] },
+  { path: 'users/{uid}/entitlement/current', data: PRO_ENTITLEMENT, ownerOperations: ['get'] },
+  { path: 'users/{uid}/config/tabs', data: CONFIG, ownerOperations: ['get', 'list'] },
   { path: 'users/{uid}', data: { role: 'admin' }, ownerOperations: [] },
   { path: 'users/{uid}/heads/unknown', data: { sequence: 1 }, update: { sequence: 2 }, ownerOperations: [] },
   { path: 'users/{uid}/entitlement/unknown', data: { tier: 'pro' }, ownerOperations: [] },
   { path: 'users/{uid}/unknown/change-1', data: CHANGE, ownerOperations: [] },
   { path: 'users/{uid}/library/change-1/unknown/0', data: PART, ownerOperations: [] },
+  { path: 'receipts/{uid}', data: { store: 'googlePlay', subscriptionId: 'token' }, ownerOperations: [] },
   { path: 'deletedAccounts/{uid}', data: { expiresAt: 0 }, ownerOperations: [] },
   { path: 'unknown/{uid}', data: CHANGE, ownerOperations: [] },
 ];
@@ -117,8 +132,21 @@ describe.each(DOCUMENTS)('$path', document => {
   });
 });
 
-test.each(['library', 'parts', 'heads', 'entitlement'])('refuses a query over every %s collection', async name => {
-  expect(await isAllowed(getDocs(collectionGroup(owner, name)))).toBe(false);
+test.each(['library', 'parts', 'heads', 'config', 'entitlement'])(
+  'refuses a query over every %s collection',
+  async name => {
+    expect(await isAllowed(getDocs(collectionGroup(owner, name)))).toBe(false);
+  },
+);
+
+test('refuses a query for the receipts of the own account', async () => {
+  await seedDocument('receipts/{uid}', { uid });
+
+  expect(await isAllowed(getDocs(query(collection(owner, 'receipts'), where('uid', '==', uid))))).toBe(false);
+});
+
+test('refuses a receipt that names the own account', async () => {
+  expect(await canOwnerWrite('receipts/{uid}', { uid, store: 'googlePlay', subscriptionId: 'token' })).toBe(false);
 });
 
 test.each([
@@ -164,4 +192,43 @@ test('refuses a head update from a deleted account', async () => {
   await seedDocument('deletedAccounts/{uid}', {});
 
   expect(await canOwnerWrite('users/{uid}/heads/library', { sequence: 6 })).toBe(false);
+});
+
+describe('configuration', () => {
+  const document = { path: 'users/{uid}/config/tabs', data: CONFIG };
+
+  beforeEach(() => seedDocument('users/{uid}/entitlement/current', PRO_ENTITLEMENT));
+
+  test('allows a Pro owner everything but delete', async () => {
+    expect(await listAllowedOperations(owner, document)).toEqual(['create', 'get', 'list', 'update']);
+  });
+
+  test.each([
+    ['a free', { ...PRO_ENTITLEMENT, tier: 'free' }],
+    ['an expired', { ...PRO_ENTITLEMENT, expiresAt: new Date('2020-01-01') }],
+  ])('is read-only with %s entitlement', async (_description, entitlement) => {
+    await seedDocument('users/{uid}/entitlement/current', entitlement);
+
+    expect(await listAllowedOperations(owner, document)).toEqual(['get', 'list']);
+  });
+
+  test('of a Pro account allows another user nothing', async () => {
+    const otherUser = environment.authenticatedContext(randomUUID(), PASSWORD_TOKEN).firestore();
+
+    expect(await listAllowedOperations(otherUser, document)).toEqual([]);
+  });
+
+  test('refuses a write from a deleted Pro account', async () => {
+    await seedDocument('deletedAccounts/{uid}', {});
+
+    expect(await canOwnerWrite(document.path, CONFIG)).toBe(false);
+  });
+
+  test.each([
+    ['an unknown name', 'tabs-2', CONFIG],
+    ['an unknown field', 'tabs', { ...CONFIG, unknownField: true }],
+    ['a map as entries', 'tabs', { ...CONFIG, entries: {} }],
+  ])('refuses a document with %s', async (_description, name, data) => {
+    expect(await canOwnerWrite(`users/{uid}/config/${name}`, data)).toBe(false);
+  });
 });

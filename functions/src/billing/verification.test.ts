@@ -1,9 +1,8 @@
 import { redeemReceipt, STORE_TIMEOUT_MS } from './verification';
 
-jest.mock('firebase-functions/logger');
-
 test('a store that never answers counts as unavailable after the timeout', async () => {
   jest.useFakeTimers();
+  jest.spyOn(console, 'error').mockImplementation();
   const verifier = { readSubscriptionId: () => new Promise(() => {}) };
 
   const verdict = redeemReceipt(() => verifier, 'uid', { store: 'appStore', token: 'token', isRestore: false });

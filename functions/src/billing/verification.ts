@@ -1,4 +1,4 @@
-import { error as logError } from 'firebase-functions/logger';
+import { inspect } from 'node:util';
 import { HttpsError } from 'firebase-functions/v2/https';
 import { findAccessEnd, listReceipts, saveReceipts, type CheckedReceipt } from './receiptRecords';
 import type { GetVerifier, Store } from './StoreVerifier';
@@ -17,7 +17,8 @@ async function queryStore<Value>(store: Store, sendRequests: () => Promise<Value
   try {
     return await Promise.race([sendRequests(), timeout]);
   } catch (error) {
-    logError(`The request to store ${store} failed`, error);
+    // Apple's errors have a status but no message. Deeper in Google's errors is the request, with the purchase token.
+    console.error(`The request to store ${store} failed`, inspect(error, { depth: 0 }));
     throw new HttpsError('unavailable', `The store ${store} gave no answer`);
   } finally {
     clearTimeout(timer);
