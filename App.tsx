@@ -4,13 +4,16 @@ import { FullScreenError } from './src/components/FullScreenError';
 import { OffscreenPages } from './src/components/page/OffscreenPages';
 import { PageBriefSheet } from './src/components/pageBrief/PageBriefSheet';
 import { PromptHost } from './src/components/prompts/PromptHost';
+import { KeyboardShortcuts } from './src/components/shortcuts/KeyboardShortcuts';
 import { OtherAccountPrompt } from './src/components/sync/OtherAccountPrompt';
 import { UpgradePrompt } from './src/components/upgrade/UpgradePrompt';
 import { useAccountSession } from './src/hooks/root/useAccountSession';
 import { useAppStatus } from './src/hooks/root/useAppStatus';
+import { useConfigSync } from './src/hooks/root/useConfigSync';
 import { useEntitlement } from './src/hooks/root/useEntitlement';
 import { useIncomingLinks } from './src/hooks/root/useIncomingLinks';
 import { useLibrarySync } from './src/hooks/root/useLibrarySync';
+import { usePrivacyMode } from './src/hooks/root/usePrivacyMode';
 import { useSaveFailureToast } from './src/hooks/root/useSaveFailureToast';
 import { useToggleNotification } from './src/hooks/root/useToggleNotification';
 import { useWindowControl } from './src/hooks/root/useWindowControl';
@@ -52,6 +55,7 @@ function StartedApp() {
       <OffscreenPages />
       <AppNavigator />
       <RootEffects />
+      <KeyboardShortcuts />
       <PageBriefSheet />
       <OtherAccountPrompt />
       <UpgradePrompt />
@@ -65,10 +69,12 @@ function RootEffects() {
   useAppStatus();
   useAccountSession();
   useLibrarySync();
+  useConfigSync();
   useEntitlement();
   useIncomingLinks();
   useToggleNotification();
   useWindowControl();
+  usePrivacyMode();
   useSaveFailureToast();
   return null;
 }

@@ -7,7 +7,6 @@ const ES_MODULE_PACKAGES = [
   '@sentry',
   'dom[a-z-]+',
   'entities',
-  'escape-string-regexp',
   'htmlparser2',
   'immer',
   'lucide-react-native',

@@ -16,6 +16,7 @@ export function createMemoryCloud(server: MemoryServer, network: MemoryNetwork):
   return {
     auth,
     libraryTransport: createMemoryTransport(server, network),
+    configTransport: server.config.createTransport(network),
     entitlements: server.entitlements.createService(auth, network),
     languageModel: createMemoryCloudModel(),
   };

@@ -1,5 +1,6 @@
 import type { Account } from '../../src/services/auth/AuthService';
 import type { LogEntry } from '../../src/services/sync/LibraryTransport';
+import { createMemoryConfig, type MemoryConfig } from './memoryConfig';
 import { createMemoryEntitlements, type MemoryEntitlements } from './memoryEntitlements';
 
 export interface MemoryLog {
@@ -16,6 +17,7 @@ export interface MemoryServer {
   /** The documents that the phones have written, and the entries and parts that they have read. */
   readonly usage: { writeCount: number; entryReadCount: number; partReadCount: number };
   readonly entitlements: MemoryEntitlements;
+  readonly config: MemoryConfig;
   addAccount(email: string, password: string): Account;
   /** Erases the log too. As with Firebase, other phones stay signed in until they refresh their session. */
   deleteAccount(account: Account): void;
@@ -29,6 +31,7 @@ export interface MemoryServer {
 export function createMemoryServer(): MemoryServer {
   const accountsByEmail: MemoryServer['accountsByEmail'] = new Map();
   const logsByUid = new Map<string, MemoryLog>();
+  const entitlements = createMemoryEntitlements();
   let createdAccountCount = 0;
 
   function getLog(uid: string): MemoryLog {
@@ -48,7 +51,8 @@ export function createMemoryServer(): MemoryServer {
   return {
     accountsByEmail,
     usage: { writeCount: 0, entryReadCount: 0, partReadCount: 0 },
-    entitlements: createMemoryEntitlements(),
+    entitlements,
+    config: createMemoryConfig(entitlements.isPro),
     getLog,
     truncateLog,
     addAccount(email, password) {

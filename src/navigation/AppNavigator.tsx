@@ -1,18 +1,20 @@
-import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { accountScreens } from './accountScreens';
+import { extensionScreens } from './extensionScreens';
 import { importExportScreens } from './importExportScreens';
 import { libraryScreens } from './libraryScreens';
 import { quickAccessScreens } from './quickAccessScreens';
+import { settingsScreens } from './settingsScreens';
 import { Stack } from './Stack';
 
 export function AppNavigator() {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       {libraryScreens}
-      <Stack.Screen name="Settings" component={SettingsScreen} />
       {importExportScreens}
       {accountScreens}
       {quickAccessScreens}
+      {settingsScreens}
+      {extensionScreens}
     </Stack.Navigator>
   );
 }

@@ -2,6 +2,7 @@ import { combineReducers } from '@reduxjs/toolkit';
 import { accountSlice } from './account/accountSlice';
 import { appStateSlice } from './appState/appStateSlice';
 import { browserSlice } from './browser/browserSlice';
+import { configSyncSlice } from './configSync/configSyncSlice';
 import { emulationsSlice } from './emulations/emulationsSlice';
 import { entitlementSlice } from './entitlement/entitlementSlice';
 import { extensionsSlice } from './extensions/extensionsSlice';
@@ -26,6 +27,7 @@ export const rootReducer = combineReducers({
   account: accountSlice.reducer,
   appState: appStateSlice.reducer,
   browser: browserSlice.reducer,
+  configSync: configSyncSlice.reducer,
   emulations: emulationsSlice.reducer,
   entitlement: entitlementSlice.reducer,
   extensions: extensionsSlice.reducer,

@@ -5,6 +5,7 @@ import type { EntitlementService } from './billing/EntitlementService';
 import type { PageViewComponent } from './browser/PageView';
 import type { PlatformServices } from './platform/PlatformServices';
 import type { KeyValueStorage } from './storage/KeyValueStorage';
+import type { ConfigTransport } from './sync/ConfigTransport';
 import type { LibraryTransport } from './sync/LibraryTransport';
 
 export interface PickedFile {
@@ -37,6 +38,7 @@ export interface CrashReporter {
 export interface CloudServices {
   readonly auth: AuthService;
   readonly libraryTransport: LibraryTransport;
+  readonly configTransport: ConfigTransport;
   readonly entitlements: EntitlementService;
   readonly languageModel: LanguageModel;
 }

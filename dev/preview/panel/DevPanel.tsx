@@ -1,5 +1,6 @@
 import { ConnectionSection } from './ConnectionSection';
 import { ModelSection } from './ModelSection';
+import { SampleExtensionSection } from './SampleExtensionSection';
 import { SampleFileSection } from './SampleFileSection';
 import { SampleSitesSection } from './SampleSitesSection';
 import { StoreSection } from './StoreSection';
@@ -16,6 +17,7 @@ export function DevPanel() {
       <StoreSection />
       <SystemSection />
       <ModelSection />
+      <SampleExtensionSection />
     </aside>
   );
 }

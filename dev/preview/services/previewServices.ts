@@ -2,7 +2,7 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { browserLocalPersistence } from 'firebase/auth';
 import type { Services } from '../../../src/services/Services';
 import { createEmulatorServices } from '../../firebase/emulatorServices';
-import { createOfflineTransport } from '../../firebase/offlineTransport';
+import { createOfflineConfigTransport, createOfflineTransport } from '../../firebase/offlineTransport';
 import { createRejectingTransport } from '../../firebase/rejectingTransport';
 import { createFakeBilling } from '../../standIns/fakeBilling';
 import { createMemorySystemModel } from '../../standIns/memoryModels';
@@ -32,6 +32,7 @@ export const previewServices = {
   supportEmail: 'support@example.com',
   cloud: {
     ...cloud,
+    configTransport: createOfflineConfigTransport(cloud.configTransport, network),
     libraryTransport: createRejectingTransport(createOfflineTransport(cloud.libraryTransport, network)),
   },
 } satisfies Services;

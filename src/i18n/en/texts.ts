@@ -4,6 +4,7 @@ import { browser } from './browser';
 import { browsing } from './browsing';
 import { changes } from './changes';
 import { emulations } from './emulations';
+import { extensions } from './extensions';
 import { folderTree } from './folderTree';
 import { general } from './general';
 import { importExport } from './importExport';
@@ -27,6 +28,7 @@ export const englishTexts = {
   browsing,
   changes,
   emulations,
+  extensions,
   folderTree,
   general,
   importExport,

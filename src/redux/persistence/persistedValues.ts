@@ -1,6 +1,7 @@
 import { displaySettingsSchema } from '../../domain/quickAccess/launchPlan';
 import { emulationsLoaded, emulationsStateSchema } from '../emulations/emulationsSlice';
 import { entitlementLoaded, entitlementStateSchema } from '../entitlement/entitlementSlice';
+import { extensionsLoaded, extensionsStateSchema } from '../extensions/extensionsSlice';
 import { libraryLocationSchema, openLocation } from '../libraryLocation/libraryLocationSlice';
 import { displaySettingsLoaded, selectDisplaySettings } from '../quickAccess/quickAccessSlice';
 import { routingStateSchema, rulesLoaded } from '../routing/routingSlice';
@@ -22,4 +23,5 @@ export const PERSISTED_VALUES: readonly PersistedValue[] = [
   definePersistedValue('emulations', emulationsStateSchema, state => state.emulations, emulationsLoaded),
   definePersistedValue('entitlement', entitlementStateSchema, state => state.entitlement, entitlementLoaded),
   definePersistedValue('displays', displaySettingsSchema, selectDisplaySettings, displaySettingsLoaded),
+  definePersistedValue('extensions', extensionsStateSchema, state => state.extensions, extensionsLoaded),
 ];

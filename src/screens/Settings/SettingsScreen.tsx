@@ -2,8 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/Screen';
 import { AboutSection } from './components/AboutSection';
 import { AccountSection } from './components/AccountSection';
+import { BrowsingSection } from './components/BrowsingSection';
 import { GeneralSection } from './components/GeneralSection';
 import { LibrarySection } from './components/LibrarySection';
+import { PrivacySection } from './components/PrivacySection';
 import { ProSection } from './components/ProSection';
 import { QuickAccessSection } from './components/QuickAccessSection';
 
@@ -13,6 +15,8 @@ export function SettingsScreen() {
     <Screen title={t('settings.title')}>
       <AccountSection />
       <ProSection />
+      <BrowsingSection />
+      <PrivacySection />
       <QuickAccessSection />
       <LibrarySection />
       <GeneralSection />
