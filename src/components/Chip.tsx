@@ -18,7 +18,13 @@ export function Chip({ label, tone = 'accent', icon }: ChipProps) {
   return (
     <View style={[styles.chip, { backgroundColor: colors[background] }]}>
       {icon && <Icon icon={icon} size={14} color={foreground} />}
-      <AppText variant="caption" color={foreground} numberOfLines={1} maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+      <AppText
+        variant="caption"
+        color={foreground}
+        numberOfLines={1}
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </View>
@@ -34,4 +40,5 @@ const styles = StyleSheet.create({
     paddingVertical: 5,
     borderRadius: RADIUS.pill,
   },
+  label: { flexShrink: 1 },
 });

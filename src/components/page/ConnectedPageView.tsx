@@ -3,6 +3,7 @@ import { createEmulationScript } from '../../domain/page/scripts/emulationScript
 import { createPageScript } from '../../domain/page/scripts/pageScript';
 import { useServices } from '../../hooks/useServices';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { selectExtensionScript } from '../../redux/extensions/extensionsSlice';
 import { attachPageView } from '../../redux/pages/attachPageView';
 import { selectTabEmulation } from '../../redux/pages/pageSelectors';
 import { reloadTab } from '../../redux/pages/pageThunks';
@@ -23,7 +24,7 @@ export const ConnectedPageView = memo(({ tabId, viewId, initialUrl }: ConnectedP
   const viewRef = useRef<PageViewHandle>(null);
   const context = { tabId, viewId, onOutgoingLink: useOutgoingLinks(tabId) };
   const emulation = useAppSelector(state => selectTabEmulation(state, tabId));
-  const extensionScript = '';
+  const extensionScript = useAppSelector(selectExtensionScript);
   const pageScript = useMemo(() => createPageScript(viewId), [viewId]);
   const emulationScript = emulation ? createEmulationScript(emulation) : '';
   const userAgent = emulation?.userAgent || undefined;

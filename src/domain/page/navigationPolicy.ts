@@ -32,6 +32,11 @@ export function parsePageUrl(url: string): WebUrl | undefined {
   return url.length <= MAX_URL_LENGTH ? parseWebUrl(url) : undefined;
 }
 
+export function hasSameOrigin(url: string, otherUrl: string | null): boolean {
+  const [first, second] = [url, otherUrl ?? ''].map(parsePageUrl);
+  return first !== undefined && first.host === second?.host && first.isSecure === second.isSecure;
+}
+
 /** Whether the page view itself may load the request. `rules` apply to the top frame only. */
 export function canLoadInPage({ url, isTopFrame }: NavigationRequest, rules: readonly RoutingRule[]): boolean {
   if (!isTopFrame) {

@@ -1,11 +1,11 @@
 import { cleanTitle } from '../library/titles';
 import { truncateText } from '../unicode';
-import { parsePageUrl } from './navigationPolicy';
+import { hasSameOrigin, parsePageUrl } from './navigationPolicy';
 
 export const MAX_PAGE_TITLE_LENGTH = 300;
 
 /** Both WebView engines report this progress until the server responds. */
-export const INITIAL_PROGRESS = 0.1;
+const INITIAL_PROGRESS = 0.1;
 
 export type NetworkFailure = 'offline' | 'hostNotFound' | 'certificate' | 'timeout' | 'network';
 
@@ -95,11 +95,18 @@ function commitDocument(load: PageLoad, committedUrl: string): PageLoad {
   if (url === undefined) {
     return failLoad({ ...load, documentUrl: null }, load.failure ?? 'blocked');
   }
-  // Android commits its own error page after a failure, and a covered document can still change its URL.
-  if (load.failure && load.failure !== 'stopped' && load.failure !== 'blocked') {
-    return { ...load, documentUrl: url };
+  // Android commits its own error page after a network failure.
+  const hasNetworkFailure = load.failure !== null && load.failure !== 'stopped' && load.failure !== 'blocked';
+  if (hasNetworkFailure || isFromOutgoingDocument(load, url)) {
+    return { ...load, documentUrl: url, url: load.isCommitted ? url : load.url };
   }
-  return { ...load, documentUrl: url, url, isCommitted: true, pendingUrl: null, failure: null };
+  const title = url === load.documentUrl ? load.title : '';
+  return { ...load, documentUrl: url, url, title, isCommitted: true, pendingUrl: null, failure: null };
+}
+
+/** Whether `url` comes from the History API of a document that a request to another host is about to replace. */
+function isFromOutgoingDocument({ documentUrl, pendingUrl }: PageLoad, url: string): boolean {
+  return pendingUrl !== null && hasSameOrigin(url, documentUrl) && !hasSameOrigin(url, pendingUrl);
 }
 
 function updateProgress(load: PageLoad, progress: number): PageLoad {

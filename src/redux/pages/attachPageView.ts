@@ -4,13 +4,14 @@ import type { PageViewHandle } from '../../services/browser/PageView';
 import { createId } from '../../services/createId';
 import { NETWORK_TIMEOUT_MS } from '../../services/timeout';
 import { selectIsAppHidden } from '../appState/appStateSlice';
+import { selectExtensionScript } from '../extensions/extensionsSlice';
 import { selectIsPrivacyCoverShown } from '../privacy/privacySlice';
 import type { RootState } from '../rootReducer';
 import { selectSettings } from '../settings/settingsSlice';
 import { selectActiveTab, selectTab, tabUpdated } from '../tabs/tabsSlice';
 import type { AppThunk } from '../types';
 import { watchState } from '../watchState';
-import { selectIsTabInForeground, selectPageLoad } from './pageSelectors';
+import { selectIsTabInForeground, selectPage, selectPageLoad } from './pageSelectors';
 import { loadEventReceived, pageDiscarded, selectLivePage, viewAttached, viewReplaced } from './pagesSlice';
 
 type Watcher = AppThunk<() => void>;
@@ -30,6 +31,7 @@ export function attachPageView(tabId: string, view: PageViewHandle): Watcher {
       watchLoadRequests(tabId, view),
       watchResponseTimeout(tabId, view),
       watchAddressAndTitle(tabId),
+      watchLoadEnd(tabId, view),
       watchCondition(shouldPauseMedia, () => view.injectScript(PAUSE_MEDIA_SCRIPT)),
       watchCondition(shouldReleaseFocus, () => view.injectScript(RELEASE_FOCUS_SCRIPT)),
       watchCondition(isTabClosed, () => dispatch(pageDiscarded(tabId))),
@@ -60,6 +62,19 @@ function watchLoadRequests(tabId: string, view: PageViewHandle): Watcher {
       }
     }
     return dispatch(watchState(state => selectLivePage(state, tabId)?.requestCount, sendRequest));
+  };
+}
+
+/** Android can miss the injection at document start, so this repeats it. An extension runs once per document. */
+function watchLoadEnd(tabId: string, view: PageViewHandle): Watcher {
+  return (dispatch, getState) => {
+    function injectExtensions(): void {
+      const script = selectExtensionScript(getState());
+      if (script !== '') {
+        view.injectScript(script);
+      }
+    }
+    return dispatch(watchCondition(state => selectPage(state, tabId).status === 'loaded', injectExtensions));
   };
 }
 

@@ -28,7 +28,7 @@ export function authorizeLink(tabId: string, link: OutgoingLink): AppThunk<'allo
       dispatch(gestureChanged({ tabId, gesture: null }));
       return 'allowed';
     }
-    return link.source === 'backgroundLink' ? 'ignored' : 'blocked';
+    return 'blocked';
   };
 }
 

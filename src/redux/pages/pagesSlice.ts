@@ -44,7 +44,7 @@ function requestLoad(page: LivePage, url: string): void {
   page.gesture = 'loadRequest';
 }
 
-function discardPage(state: PagesState, { payload: tabId }: PayloadAction<string>): void {
+function discardPage(state: PagesState, tabId: string): void {
   state.livePages = state.livePages.filter(page => page.tabId !== tabId);
 }
 
@@ -65,7 +65,7 @@ export const pagesSlice = createSlice({
         page.lastUseIndex = state.useCount;
         return;
       }
-      state.livePages = state.livePages.filter(otherPage => otherPage !== page);
+      discardPage(state, tabId);
       state.livePages.push({
         tabId,
         viewId,
@@ -78,7 +78,7 @@ export const pagesSlice = createSlice({
         gesture: 'loadRequest',
       });
     },
-    pageDiscarded: discardPage,
+    pageDiscarded: (state, { payload: tabId }: PayloadAction<string>) => discardPage(state, tabId),
     viewAttached: createPageReducer((page, { view }: { view: PageViewHandle }) => {
       page.view = view;
       page.load = createPageLoad(page.load.url);
@@ -105,10 +105,16 @@ export const pagesSlice = createSlice({
     }),
   },
   extraReducers: builder => {
-    builder.addCase(tabRemoved, discardPage).addCase(
-      navigationRequested,
-      createPageReducer((page, { url }: { url: string }) => requestLoad(page, url)),
-    );
+    builder
+      .addCase(tabRemoved, (state, { payload: tabId }) => discardPage(state, tabId))
+      .addCase(navigationRequested, (state, { payload: { tabId, url } }) => {
+        const page = findPage(state, tabId);
+        if (url === '') {
+          discardPage(state, tabId);
+        } else if (page) {
+          requestLoad(page, url);
+        }
+      });
   },
   selectors: {
     selectLivePages: state => state.livePages,

@@ -21,7 +21,7 @@ function classifyError({ code, description }: NativeError): NetworkFailure {
  * navigation that failed or was abandoned, with a URL that the view never displayed.
  */
 export function createAndroidTranslator({ canLoad, emitEvent, goBack }: TranslatorHost): EventTranslator {
-  let pendingUrl: string | undefined;
+  let allowedUrl: string | undefined;
   let refusedUrl: string | undefined;
 
   function reportError(error: NativeError): void {
@@ -35,7 +35,7 @@ export function createAndroidTranslator({ canLoad, emitEvent, goBack }: Translat
       const isAllowed = canLoad({ url, isTopFrame });
       refusedUrl = isAllowed ? undefined : url;
       if (isAllowed && isTopFrame) {
-        pendingUrl = url;
+        allowedUrl = url;
         emitEvent({ type: 'started', url });
       }
       return isAllowed;
@@ -44,7 +44,6 @@ export function createAndroidTranslator({ canLoad, emitEvent, goBack }: Translat
       // The load goes ahead if JavaScript has not answered within 250 ms.
       const wasRefused = event.url === refusedUrl;
       refusedUrl = undefined;
-      pendingUrl = undefined;
       emitEvent({ type: 'committed', url: event.url });
       emitEvent(createDetailsEvent(event));
       if (!event.loading) {
@@ -62,7 +61,7 @@ export function createAndroidTranslator({ canLoad, emitEvent, goBack }: Translat
     onError: reportError,
     onSubResourceError(error) {
       // A bad certificate behind a link or a redirect is reported as a subresource's.
-      if (error.url === pendingUrl) {
+      if (error.url === allowedUrl) {
         reportError(error);
       }
     },

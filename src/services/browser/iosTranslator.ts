@@ -1,5 +1,5 @@
+import { hasSameOrigin } from '../../domain/page/navigationPolicy';
 import type { NetworkFailure } from '../../domain/page/pageLoad';
-import { parseWebUrl } from '../../domain/url';
 import { createDetailsEvent, type EventTranslator, type NativeState, type TranslatorHost } from './webViewEvents';
 
 /** By the codes of `NSURLErrorDomain`. */
@@ -14,11 +14,6 @@ const FAILURES_BY_CODE = new Map<number, NetworkFailure>([
   [-1203, 'certificate'],
   [-1204, 'certificate'],
 ]);
-
-function hasSameOrigin(firstUrl: string, secondUrl: string): boolean {
-  const [first, second] = [firstUrl, secondUrl].map(parseWebUrl);
-  return first !== undefined && first.host === second?.host && first.isSecure === second.isSecure;
-}
 
 /**
  * iOS has no commit event, and while `loading` is true an event's URL may be that of a navigation that never commits.
@@ -50,8 +45,9 @@ export function createIosTranslator({ canLoad, emitEvent }: TranslatorHost): Eve
       const isAllowed = navigationType === 'backforward' || canLoad({ url, isTopFrame });
       if (isAllowed && isTopFrame) {
         pendingUrl = url;
-        // As on Android, a form gets no response timeout, because an upload can take minutes.
-        if (navigationType !== 'formsubmit') {
+        // `started` arms the response timeout. A form's upload can take minutes, and the library takes an iframe
+        // with the page's own URL for the top frame.
+        if (navigationType !== 'formsubmit' && url !== committedUrl) {
           emitEvent({ type: 'started', url });
         }
       }
@@ -80,12 +76,10 @@ export function createIosTranslator({ canLoad, emitEvent }: TranslatorHost): Eve
     },
     onDocumentSignal(event) {
       // The URL of a message is that of the frame that sent it.
-      if (pendingUrl !== undefined && hasSameOrigin(event.url, pendingUrl)) {
-        const isPreviousDocument = event.url === committedUrl && event.url !== pendingUrl;
-        if (!isPreviousDocument) {
-          pendingUrl = undefined;
-          reportCommit(event.url);
-        }
+      const isPreviousDocument = event.url === committedUrl && event.url !== pendingUrl;
+      if (!isPreviousDocument && hasSameOrigin(event.url, pendingUrl ?? null)) {
+        pendingUrl = undefined;
+        reportCommit(event.url);
       }
       emitEvent(createDetailsEvent(event));
     },

@@ -5,7 +5,7 @@ import { SAVED_RANGE } from './selectionScript';
 /** What the user may have typed or chosen, and elements whose child text is not displayed. */
 const UNREADABLE_SELECTOR =
   'input, textarea, select, datalist, output, [role=textbox], [role=searchbox], [role=combobox], [role=spinbutton], ' +
-  '[contenteditable]:not([contenteditable=false]), [aria-hidden=true], ' +
+  '[contenteditable]:not([contenteditable=false]), ' +
   'script, style, noscript, iframe, object, canvas, audio, video, svg';
 
 /** The parts of a site that surround its content. */
