@@ -2,6 +2,7 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { context } from 'esbuild';
 import functionsManifest from '../../functions/package.json';
+import { EMULATOR_SECRETS, EMULATOR_VARIABLES } from '../functions/emulatorEnvironment';
 import { FUNCTIONS_BUNDLE_DIRECTORY } from './emulatorSettings';
 
 /**
@@ -12,6 +13,8 @@ export async function watchFunctionsBundle(): Promise<() => Promise<void>> {
   const manifest = { main: 'index.js', dependencies: functionsManifest.dependencies };
   await mkdir(FUNCTIONS_BUNDLE_DIRECTORY, { recursive: true });
   await writeFile(path.join(FUNCTIONS_BUNDLE_DIRECTORY, 'package.json'), JSON.stringify(manifest));
+  await writeEnvironmentFile('.env.local', EMULATOR_VARIABLES);
+  await writeEnvironmentFile('.secret.local', EMULATOR_SECRETS);
 
   const bundler = await context({
     entryPoints: ['dev/functions/index.ts'],
@@ -28,4 +31,9 @@ export async function watchFunctionsBundle(): Promise<() => Promise<void>> {
     throw error;
   }
   return () => bundler.dispose();
+}
+
+function writeEnvironmentFile(fileName: string, variables: Record<string, string>): Promise<void> {
+  const lines = Object.entries(variables).map(([name, value]) => `${name}=${value}\n`);
+  return writeFile(path.join(FUNCTIONS_BUNDLE_DIRECTORY, fileName), lines.join(''));
 }

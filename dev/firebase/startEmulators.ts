@@ -2,6 +2,7 @@ import { spawn, spawnSync, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { closeSync, openSync, readFileSync } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { startModelEndpoint } from '../ai/modelEndpoint';
 import { EMULATOR_HOST, EMULATOR_PROJECT_ID, FUNCTIONS_PORT } from './emulatorSettings';
 import { watchFunctionsBundle } from './functionsBundle';
 
@@ -14,8 +15,9 @@ const START_TIMEOUT_MS = 300_000;
 const FUNCTIONS_DISCOVERY_TIMEOUT_SECONDS = 60;
 
 /**
- * Starts the Auth, Firestore and Functions emulators, and returns the function that stops them. Emulators that are
- * already running are reused and left running. Rejects with a message for the developer if they cannot start.
+ * Starts the Auth, Firestore and Functions emulators and the stand-in model endpoint, and returns the function that
+ * stops them. Emulators that are already running are reused and left running. Rejects with a message for the developer
+ * if they cannot start.
  */
 export async function startEmulators(abortSignal: AbortSignal): Promise<() => Promise<void>> {
   if (await areEmulatorsReady()) {
@@ -25,6 +27,7 @@ export async function startEmulators(abortSignal: AbortSignal): Promise<() => Pr
     throw new Error('The Firebase emulators need Java, and `java` is not on the PATH.');
   }
 
+  const stopModelEndpoint = await startModelEndpoint();
   const stopBundling = await watchFunctionsBundle();
   const cli = spawnFirebaseCli();
 
@@ -34,6 +37,7 @@ export async function startEmulators(abortSignal: AbortSignal): Promise<() => Pr
       await once(cli, 'exit');
     }
     await stopBundling();
+    stopModelEndpoint();
   }
 
   try {
