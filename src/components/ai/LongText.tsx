@@ -1,0 +1,20 @@
+import { useMemo } from 'react';
+import { View } from 'react-native';
+import { splitIntoChunks } from '../../domain/ai/chunks';
+import { AppText } from '../AppText';
+
+const MAX_BLOCK_TOKENS = 400;
+
+/** Shows all of `text`, in blocks: one native text view is drawn into one bitmap, whose height is limited. */
+export function LongText({ text }: { text: string }) {
+  const blocks = useMemo(() => splitIntoChunks(text, MAX_BLOCK_TOKENS), [text]);
+  return (
+    <View testID="longText">
+      {blocks.map((block, index) => (
+        <AppText key={index} color="textMuted">
+          {block.replace(/\n$/, '')}
+        </AppText>
+      ))}
+    </View>
+  );
+}

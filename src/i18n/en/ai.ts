@@ -1,0 +1,37 @@
+export const ai = {
+  backends: { device: 'Phone', cloud: 'Cloud' },
+  characterCount_one: '{{count, number}} character',
+  characterCount_other: '{{count, number}} characters',
+  consent: {
+    title: 'Send this to the cloud?',
+    purposes: {
+      summarize: 'Only the text below is sent, for this one summary. The page address is not.',
+      explain: 'Only the text below is sent, for this one explanation. The page address is not.',
+      extractFacts: 'Only the text below is sent, for this one list of facts. The page address is not.',
+      draftWorkflow: 'Only the text below is sent, for this one draft.',
+    },
+    sources: {
+      page: 'Page text',
+      selection: 'Your selection',
+      extractedText: 'Extracted text',
+      description: 'Your description',
+    },
+    deny: 'Don’t send',
+    allow: 'Send',
+  },
+  truncated: 'The text is long, so it was cut to its first {{limit, number}} characters.',
+  failures: {
+    cancelled: 'The request was cancelled, and nothing was kept.',
+    consentDenied: 'You chose not to send the text to the cloud.',
+    noText: 'There is no text to read.',
+    tooLong: 'This is too long for this phone’s model. Shorten it, or use the cloud.',
+    deviceUnavailable: 'AI unavailable on this device or model not ready.',
+    deviceRefused: 'This phone’s model could not answer. It may not support the language or the subject.',
+    cloudNotConfigured: 'Cloud AI is not set up in this version of Peekmark.',
+    cloudRefused: 'The cloud model declined this text. Peekmark kept none of it.',
+    quotaExceeded: 'Today’s cloud requests are used up. Try again tomorrow.',
+    timeout: 'The cloud took too long to answer. Try again.',
+    unreachable: 'The cloud could not be reached. Check your connection and try again.',
+    failed: 'The model cannot answer right now. Try again in a moment.',
+  },
+};
