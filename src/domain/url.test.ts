@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { MAX_URL_LENGTH } from './library/limits';
 import { completeWebAddress, getDisplayHost, getDuplicateKey, parseWebUrl } from './url';
 
@@ -81,6 +82,28 @@ describe('getDuplicateKey', () => {
     ['https://example.com:8443/', 'https://example.com/'],
   ])('differs for %s and %s', (first, second) => {
     expect(getKey(first)).not.toBe(getKey(second));
+  });
+
+  test('rejects a plain URL above the length limit', () => {
+    expect(getDuplicateKey(`https://example.com/${'a'.repeat(MAX_URL_LENGTH)}`).error).toBe('urlTooLong');
+  });
+
+  test('equals the fully parsed URL without its trailing slash', () => {
+    const origins = fc.constantFrom(
+      'https://a.example',
+      'HTTP://A.example:80',
+      'http://0x7f.1',
+      'http://a:99999',
+      'http://.',
+    );
+    const tails = fc.string({ unit: fc.constantFrom(...'aZ0_~/.?=&#+,-', '/', '..', '%2e', ' ', 'é') });
+    const property = fc.property(origins, tails, (origin, tail) => {
+      const address = `${origin}/${tail}`;
+
+      expect(getKey(address)).toBe(parseWebUrl(address)?.href.replace(/^([^?#]*)\/(?=[?#]|$)/, '$1'));
+    });
+
+    fc.assert(property, { seed: 1, numRuns: 2_000 });
   });
 });
 

@@ -29,6 +29,8 @@ const INTRANET_AUTHORITY_PATTERN = /^(?!(?:javascript|sms|tel):)[a-z][\w-]*:\d{1
 const DOMAIN_AUTHORITY_PATTERN = /^(?:[^\s.:@\\]+\.)+[^\s.:@\\\d][^\s.:@\\]*\.?(?::\d+)?$/;
 /** A scheme and its slashes, then more than `MAX_AUTHORITY_LENGTH` characters before the path. */
 const OVERLONG_AUTHORITY_PATTERN = new RegExp(String.raw`^[^:]*:[/\\\s]*[^/\\?#]{${MAX_AUTHORITY_LENGTH + 1}}`);
+/** An origin and its slash, then only characters that the URL Standard never rewrites in a path, query or fragment. */
+const PLAIN_URL_PATTERN = /^(https?:\/\/[\w.:-]+\/)([\w~/.?=&#+,-]*)$/i;
 
 const displayHostsByUrl = new Map<string, string>();
 
@@ -85,16 +87,27 @@ function addMissingScheme(text: string): string {
   return DOMAIN_AUTHORITY_PATTERN.test(authority) ? `https://${address}` : text;
 }
 
+/** Returns the `href` of `address`. Parsing takes half of an import's time, so of a plain URL only the origin is parsed. */
+function serializeStorableUrl(address: string): Result<string, WebAddressFailure> {
+  // The parser resolves the path segments `.` and `..`.
+  const needsFullParse = address.length > MAX_URL_LENGTH || address.includes('/.');
+  const match = needsFullParse ? null : PLAIN_URL_PATTERN.exec(address);
+  const parsedText = match ? match[1] : address;
+  const verbatimText = match ? match[2] : '';
+  const url = parseStorableUrl(parsedText);
+  return url.ok ? createSuccess(url.value.href + verbatimText) : url;
+}
+
 /**
  * Returns the value that duplicates share. It ignores the case of the scheme and host, a default port and one
  * trailing slash of the path. The case of the path, the query and the fragment count.
  */
 export function getDuplicateKey(address: string): Result<string, WebAddressFailure> {
-  const url = parseStorableUrl(address);
-  if (!url.ok) {
-    return url;
+  const result = serializeStorableUrl(address);
+  if (!result.ok) {
+    return result;
   }
-  const { href } = url.value;
+  const href = result.value;
   // Without a JIT, these three searches are several times faster than the regular expression.
   const mayHaveTrailingSlash = href.endsWith('/') || href.includes('/?') || href.includes('/#');
   return createSuccess(mayHaveTrailingSlash ? href.replace(/^([^?#]*)\/(?=[?#]|$)/, '$1') : href);
