@@ -1,9 +1,8 @@
 import { RECORD_KINDS, type LibraryRecord, type RecordSet } from '../library/records';
 import { visitInBatches, type Task } from '../task';
+import { estimateByteCount } from './byteCount';
 
 export const MAX_PART_BYTES = 256 * 1024;
-
-const PRINTABLE_ASCII = /[ -~]+/g;
 
 /** Slices `records` as if its four arrays were one. */
 export function sliceRecordSet(records: RecordSet, startIndex: number, endIndex: number): RecordSet {
@@ -19,12 +18,6 @@ export function sliceRecordSet(records: RecordSet, startIndex: number, endIndex:
   };
 }
 
-/** Returns an upper bound of the UTF-8 size of `record` in a JSON array. A UTF-16 code unit takes at most 3 bytes. */
-function estimateByteCount(record: LibraryRecord): number {
-  const json = `${JSON.stringify(record)},`;
-  return json.length + 2 * json.replace(PRINTABLE_ASCII, '').length;
-}
-
 /**
  * Splits `records` into parts of at most `MAX_PART_BYTES`, or of one record if that is larger.
  * Part of the storage format: a stored change resumes its upload, so it must always split at the same indexes.
@@ -36,7 +29,7 @@ export function* splitIntoParts(records: RecordSet): Task<RecordSet[]> {
   let partByteCount = 0;
 
   function addRecord(record: LibraryRecord): void {
-    const byteCount = estimateByteCount(record);
+    const byteCount = estimateByteCount(`${JSON.stringify(record)},`);
     if (partByteCount > 0 && partByteCount + byteCount > MAX_PART_BYTES) {
       parts.push(sliceRecordSet(records, startIndex, endIndex));
       startIndex = endIndex;
