@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { isolateLeftToRight } from '../../i18n/bidi';
 import { accountChoiceDeferred, selectAccount, selectIsAccountChoiceDeferred } from '../../redux/account/accountSlice';
-import { selectSyncStatus } from '../../redux/sync/syncSelectors';
+import { selectIsAccountPromptOpen } from '../../redux/sync/syncSelectors';
 import { resolveAccountChoice } from '../../redux/sync/syncThunks';
 import { AppText } from '../AppText';
 import { BottomSheet } from '../BottomSheet';
@@ -17,9 +17,8 @@ import { ReplaceLibraryDialog } from './ReplaceLibraryDialog';
 /** Asks, above any screen, what happens to a library that last synced with another account. */
 export function OtherAccountPrompt() {
   const account = useAppSelector(selectAccount);
-  const status = useAppSelector(selectSyncStatus);
+  const isPending = useAppSelector(selectIsAccountPromptOpen);
   const isDeferred = useAppSelector(selectIsAccountChoiceDeferred);
-  const isPending = status.kind === 'paused' && status.reason === 'otherAccount';
   return account && isPending && !isDeferred ? <AccountChoiceSheet email={account.email} /> : null;
 }
 

@@ -11,7 +11,7 @@ export const sync = {
     signedOut: { label: 'Not synced', title: 'Not signed in', message: 'Sign in to sync for free.' },
     off: {
       label: 'Sync off',
-      title: 'Sync is off',
+      title: 'Library sync is off',
       message: 'Changes stay on this phone until you turn it on again.',
     },
     synced: {
@@ -28,7 +28,25 @@ export const sync = {
     rejected: { label: 'Not sent', title: 'A change did not sync', message: 'New changes still sync.' },
     paused: { label: 'Paused', title: 'Sync is paused' },
   },
+  config: {
+    switchTitle: 'Sync setup',
+    footnote:
+      'Your setup is your tabs, extensions, shortcuts, routing rules and settings. Agent access, window and display settings stay on this phone.',
+    pausedTitle: 'Your setup is not syncing.',
+    statuses: {
+      needsPro: 'Tabs, extensions and settings, with Pro',
+      off: 'Tabs and settings stay on this phone',
+      otherAccount: 'Paused until you choose what to keep',
+      offline: 'Waiting for a connection',
+      serverUnreachable: 'The server is not answering',
+      rejected: 'Your latest changes were not sent',
+      needsUpdate: 'Update Peekmark to continue',
+      syncing: 'Syncing…',
+      synced: 'Up to date',
+    },
+  },
   pauseReasons: {
+    rejected: 'The server refused your latest changes. They are kept on this phone. Check that Pro is still active.',
     otherAccount: 'This phone last synced with a different account.',
     needsUpdate: 'Another phone uses a newer Peekmark. Update this app to continue.',
     serverUnreachable: 'The server is not answering. Your changes are kept, and Peekmark keeps trying.',
@@ -47,17 +65,20 @@ export const sync = {
   accountChoice: {
     open: 'Choose',
     title: 'A different account',
-    message: 'This phone’s library comes from another account. Nothing is sent until you choose what to do with it.',
+    message:
+      'This phone last synced with another account. Nothing is sent until you choose what to do with its library and setup.',
     addTitle: 'Add to this account',
-    addMessage: 'Keep the bookmarks of both',
-    replaceTitle: 'Replace this phone’s library',
-    replaceMessage: 'Keep only the account’s bookmarks',
+    addMessage: 'Keep the bookmarks, tabs and settings of both',
+    replaceTitle: 'Replace this phone’s data',
+    replaceMessage: 'Keep only what is in the account',
     defer: 'Decide later',
-    replaceQuestion: 'Replace this phone’s library?',
-    replaceWarning: 'The current library ({{bookmarks}}) will be removed from this phone. This cannot be undone.',
+    replaceQuestion: 'Replace this phone’s data?',
+    replaceWarning:
+      'The current library ({{bookmarks}}), tabs, extensions, rules and settings will be removed from this phone. This cannot be undone.',
     neverSent_one: '{{count, number}} change was never sent to the previous account.',
     neverSent_other: '{{count, number}} changes were never sent to the previous account.',
-    allSent: 'Every change was sent to the previous account. If you no longer have that account, export a copy first.',
+    allSent:
+      'Every library change was sent to the previous account. If you no longer have that account, export a copy first.',
     rejectedNotExported: 'To include a rejected change in the export, retry it first.',
     export: 'Export a copy first',
     replace: 'Replace',

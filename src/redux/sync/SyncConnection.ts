@@ -5,6 +5,7 @@ import { listChangedRecords, listUnsentRecords } from '../../domain/sync/library
 import { planLogMerge, type LogBatch } from '../../domain/sync/logMerge';
 import { createInitialUpload, type Replica } from '../../domain/sync/replica';
 import { createId } from '../../services/createId';
+import { ConditionWaiter } from '../../services/sync/conditionWaiter';
 import { openLogListener, type LogListener } from '../../services/sync/logListener';
 import { readLogBatch } from '../../services/sync/readLogBatch';
 import {
@@ -34,7 +35,7 @@ function selectSendableChange(state: RootState): Change | undefined {
  * Its steps run one at a time, so a rollback never overlaps a merge.
  */
 export class SyncConnection {
-  private recheckCondition = () => {};
+  private readonly waiter = new ConditionWaiter();
 
   constructor(
     private readonly session: SyncSession,
@@ -48,7 +49,7 @@ export class SyncConnection {
     if (headSequence < this.replica.sync.cursor) {
       await this.resetCursor();
     }
-    const handleUpdate = () => this.recheckCondition();
+    const handleUpdate = this.waiter.recheckCondition;
     const listener = openLogListener(this.session, this.replica.sync.cursor, handleUpdate);
     const stopWatchingQueue = this.store.dispatch(watchState(selectSendableChange, handleUpdate));
     this.session.signal.addEventListener('abort', handleUpdate);
@@ -72,7 +73,7 @@ export class SyncConnection {
   private async runNextStep(listener: LogListener): Promise<void> {
     const nextSequence = this.replica.sync.cursor + 1;
     const findChange = () => selectSendableChange(this.store.getState());
-    await this.waitUntil(() => listener.hasReached(nextSequence) || findChange() !== undefined);
+    await this.waiter.waitUntil(this.session, () => listener.hasReached(nextSequence) || findChange() !== undefined);
     const change = findChange();
     if (listener.hasReached(nextSequence)) {
       await this.mergeBatch(await this.receiveBatch(listener, nextSequence));
@@ -83,7 +84,7 @@ export class SyncConnection {
 
   /** Returns the entries after the cursor, once they reach at least `sequence`. */
   private async receiveBatch(listener: LogListener, sequence: number): Promise<LogBatch> {
-    const arrival = this.waitUntil(() => listener.hasReached(sequence));
+    const arrival = this.waiter.waitUntil(this.session, () => listener.hasReached(sequence));
     await applyTimeout(arrival, this.listenerTimeoutMs);
     const handleProgress = (progress: number) => this.dispatch(transferProgressed(progress));
     return readLogBatch(this.session, this.replica, listener.takeEntries(), handleProgress);
@@ -143,13 +144,6 @@ export class SyncConnection {
 
   private readHeadSequence(): Promise<number> {
     return sendRequest(this.session, () => this.session.libraryTransport.readHeadSequence(this.session.uid));
-  }
-
-  private async waitUntil(condition: () => boolean): Promise<void> {
-    while (!condition()) {
-      assertActive(this.session);
-      await new Promise<void>(resolve => (this.recheckCondition = resolve));
-    }
   }
 
   /** A request can be answered after its session has ended. Such an answer must not reach the store. */

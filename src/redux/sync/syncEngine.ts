@@ -1,7 +1,7 @@
 import { shallowEqual } from 'react-redux';
+import { keepConnected } from '../../services/sync/keepConnected';
 import { UnknownSchemaError } from '../../services/sync/readLogBatch';
-import { ConnectionError, type SyncSession } from '../../services/sync/syncSession';
-import { NETWORK_TIMEOUT_MS, TimeoutError } from '../../services/timeout';
+import type { SyncSession } from '../../services/sync/syncSession';
 import { selectAccount } from '../account/accountSlice';
 import { syncStopped } from '../library/librarySlice';
 import type { RootState } from '../rootReducer';
@@ -12,56 +12,28 @@ import { SyncConnection } from './SyncConnection';
 import { selectIsAccountChoicePending, selectReplica } from './syncSelectors';
 import { connectionChanged, networkChanged } from './syncSlice';
 
-const FIRST_RETRY_DELAY_MS = 1_000;
-const MAX_RETRY_DELAY_MS = 60_000;
-const MAX_LISTENER_TIMEOUT_MS = 600_000;
-
-/** Resolves after `delayMs`, or as soon as `signal` aborts. */
-function waitForDelay(delayMs: number, signal: AbortSignal): Promise<void> {
-  return new Promise(resolve => {
-    const timer = setTimeout(finishDelay, delayMs);
-    signal.addEventListener('abort', finishDelay);
-    function finishDelay(): void {
-      clearTimeout(timer);
-      signal.removeEventListener('abort', finishDelay);
-      resolve();
-    }
-  });
-}
-
-function selectTransferPosition(state: RootState) {
+function selectProgressKey(state: RootState): string {
   const { cursor, partialUpload } = selectReplica(state).sync;
-  return { cursor, partialUpload };
+  return JSON.stringify([cursor, partialUpload]);
 }
 
-/** Connects again after each failure, with exponential backoff, until `session` is aborted or needs a newer app. */
+/** Syncs until `session` is aborted or needs a newer app. */
 function runSession(session: SyncSession): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
-    let failureCount = 0;
-    while (!session.signal.aborted) {
-      const startPosition = selectTransferPosition(getState());
-      // A listener delivers nothing until it has every entry, so a fixed timeout would never let a long log through.
-      const listenerTimeoutMs = Math.min(NETWORK_TIMEOUT_MS * 2 ** failureCount, MAX_LISTENER_TIMEOUT_MS);
-      try {
-        await new SyncConnection(session, { dispatch, getState }, listenerTimeoutMs).syncUntilFailure();
-      } catch (error) {
-        if (session.signal.aborted) {
-          return;
-        }
-        if (error instanceof UnknownSchemaError) {
+  return (dispatch, getState) =>
+    keepConnected(session, {
+      async runConnection(listenerTimeoutMs) {
+        try {
+          await new SyncConnection(session, { dispatch, getState }, listenerTimeoutMs).syncUntilFailure();
+        } catch (error) {
+          if (session.signal.aborted || !(error instanceof UnknownSchemaError)) {
+            throw error;
+          }
           dispatch(connectionChanged('needsUpdate'));
-          return;
         }
-        if (!(error instanceof ConnectionError || error instanceof TimeoutError)) {
-          session.crashReporter.reportError(error);
-        }
-      }
-      const hasProgressed = !shallowEqual(selectTransferPosition(getState()), startPosition);
-      failureCount = hasProgressed ? 1 : failureCount + 1;
-      dispatch(connectionChanged('serverUnreachable'));
-      await waitForDelay(Math.min(FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS), session.signal);
-    }
-  };
+      },
+      getProgressKey: () => selectProgressKey(getState()),
+      onFailure: () => dispatch(connectionChanged('serverUnreachable')),
+    });
 }
 
 /** A change in any of these values ends the running session. */

@@ -3,6 +3,7 @@ import { shallowEqual } from 'react-redux';
 import type { ChangeSummary } from '../../domain/library/change';
 import { countUnsentChanges, countWaitingChanges, isInitialUpload, type Replica } from '../../domain/sync/replica';
 import { selectAccount } from '../account/accountSlice';
+import { selectIsPro } from '../entitlement/entitlementSlice';
 import type { RootState } from '../rootReducer';
 import { selectSettings } from '../settings/settingsSlice';
 
@@ -34,6 +35,10 @@ export interface Rejection {
 
 export function selectReplica(state: RootState): Replica {
   return state.library.replica;
+}
+
+export function selectIsConfigSyncOn(state: RootState): boolean {
+  return selectIsPro(state) && selectSettings(state).syncConfig;
 }
 
 /** While this is true, nothing may be uploaded to the signed-in account. */
@@ -92,5 +97,5 @@ function getSyncStatus(state: RootState): SyncStatus {
 export const selectSyncStatus = lruMemoize(getSyncStatus, { resultEqualityCheck: shallowEqual });
 
 export function selectIsAccountPromptOpen(state: RootState): boolean {
-  return selectIsAccountChoicePending(state) && selectSettings(state).syncLibrary;
+  return selectIsAccountChoicePending(state) && (selectSettings(state).syncLibrary || selectIsConfigSyncOn(state));
 }

@@ -1,5 +1,6 @@
 import type { AccountChoice } from '../../domain/sync/replica';
 import { selectAccount } from '../account/accountSlice';
+import { resetConfiguration } from '../configSync/configSyncThunks';
 import { accountSwitched, rejectedChangeDiscarded, rejectedChangeRetried } from '../library/librarySlice';
 import { saveRequested } from '../persistence/persistenceSlice';
 import type { AppThunk } from '../types';
@@ -33,6 +34,10 @@ export function resolveAccountChoice(choice: AccountChoice): AppThunk {
   return (dispatch, getState) => {
     const account = selectAccount(getState());
     if (account && selectIsAccountChoicePending(getState())) {
+      // The reset comes first, because the switch lets uploads start.
+      if (choice === 'replace') {
+        dispatch(resetConfiguration());
+      }
       dispatch(accountSwitched({ accountId: account.uid, choice }));
     }
   };

@@ -4,10 +4,14 @@ import type { CloudServices, CrashReporter } from '../Services';
 import { applyTimeout } from '../timeout';
 
 /** Sync with one account, from going online until `signal` aborts. */
-export interface SyncSession extends CloudServices {
+export interface AccountSession extends CloudServices {
   readonly uid: string;
   readonly signal: AbortSignal;
   readonly crashReporter: CrashReporter;
+}
+
+/** A session of library sync. */
+export interface SyncSession extends AccountSession {
   /** Parts that are read but not yet merged, by path. Sessions share it, so that a download resumes. */
   readonly partCache: Map<string, ParsedRecordSet>;
 }
@@ -20,14 +24,14 @@ export class ConnectionError extends Error {
   }
 }
 
-export function assertActive({ signal }: SyncSession): void {
+export function assertActive({ signal }: AccountSession): void {
   if (signal.aborted) {
     throw new ConnectionError('the session was aborted');
   }
 }
 
 /** Rejects with `ConnectionError` if `request` fails or reaches the network timeout. */
-export async function sendRequest<Value>(session: SyncSession, request: () => Promise<Value>): Promise<Value> {
+export async function sendRequest<Value>(session: AccountSession, request: () => Promise<Value>): Promise<Value> {
   assertActive(session);
   try {
     return await applyTimeout(request());

@@ -6,9 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { AccountRow } from '../../../components/account/AccountRow';
 import { Card } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
+import { Section } from '../../../components/Section';
+import { ConfigSyncRow } from '../../../components/sync/ConfigSyncRow';
 import { RejectionBanner } from '../../../components/sync/RejectionBanner';
 import { SyncSwitchRow } from '../../../components/sync/SyncSwitchRow';
 import type { Account } from '../../../services/auth/AuthService';
+import { ConfigSyncBanner } from './ConfigSyncBanner';
 import { SignOutDialog } from './SignOutDialog';
 import { SyncStatusCard } from './SyncStatusCard';
 
@@ -20,9 +23,13 @@ export function AccountDetails({ account }: { account: Account }) {
     <>
       <SyncStatusCard />
       <RejectionBanner />
+      <ConfigSyncBanner />
+      <Section footnote={t('sync.config.footnote')}>
+        <SyncSwitchRow />
+        <ConfigSyncRow />
+      </Section>
       <Card>
         <AccountRow account={account} />
-        <SyncSwitchRow />
         <ListRow icon={LogOut} title={t('account.signOut.title')} onPress={() => setIsConfirmingSignOut(true)} />
       </Card>
       <Card>

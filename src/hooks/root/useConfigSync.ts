@@ -1,0 +1,8 @@
+import { useEffect } from 'react';
+import { startConfigSync } from '../../redux/configSync/configSyncEngine';
+import { useAppDispatch } from '../useStore';
+
+export function useConfigSync(): void {
+  const dispatch = useAppDispatch();
+  useEffect(() => dispatch(startConfigSync()), [dispatch]);
+}
