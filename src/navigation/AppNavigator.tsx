@@ -1,4 +1,5 @@
 import { accountScreens } from './accountScreens';
+import { browserScreens } from './browserScreens';
 import { extensionScreens } from './extensionScreens';
 import { importExportScreens } from './importExportScreens';
 import { libraryScreens } from './libraryScreens';
@@ -9,6 +10,7 @@ import { Stack } from './Stack';
 export function AppNavigator() {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {browserScreens}
       {libraryScreens}
       {importExportScreens}
       {accountScreens}
