@@ -38,7 +38,8 @@ export function ImportPreviewScreen({ navigation }: ScreenProps<'ImportPreview'>
   function confirmPlan() {
     const result = dispatch(confirmImport());
     if (result.ok) {
-      navigation.popTo('Library');
+      navigation.popToTop();
+      navigation.navigate('Library');
       showChange(result.value);
     }
   }
