@@ -2,9 +2,9 @@ import type { BriefOptions } from '../../domain/ai/briefOptions';
 import { createId } from '../../services/createId';
 import { generateText } from '../ai/modelThunks';
 import { readPageText } from '../pages/readPageText';
+import { selectActiveTab } from '../tabs/tabsSlice';
 import type { AppThunk } from '../types';
 import { watchState } from '../watchState';
-import { selectActiveTab } from '../tabs/tabsSlice';
 import {
   deviceModelChecked,
   requestEnded,

@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { BriefOptions } from '../../domain/ai/briefOptions';
+import { isBlankTab, type Tab } from '../../domain/browser/tab';
 import type { GenerationFailure } from '../../services/ai/LanguageModel';
 import { navigationRequested, tabActivated, tabRemoved } from '../tabs/tabsSlice';
 
@@ -18,6 +19,7 @@ export type BriefStatus =
 interface PageBriefState {
   /** The tab that the sheet is open for, or `null` while it is closed. */
   tabId: string | null;
+  isTabBlank: boolean;
   options: BriefOptions;
   deviceModel: 'checking' | 'ready' | 'unavailable';
   /** The request in progress. It aborts itself when this changes. */
@@ -28,10 +30,12 @@ interface PageBriefState {
 }
 
 const IDLE: BriefStatus = { state: 'idle' };
+const NO_PAGE: BriefStatus = { state: 'error', failure: 'noPage' };
 const DEVICE_STATUSES = { checking: { state: 'checking' }, unavailable: { state: 'unavailable' } } as const;
 
 const initialState: PageBriefState = {
   tabId: null,
+  isTabBlank: false,
   options: { mode: 'summarize', scope: 'page', backend: 'device' },
   deviceModel: 'checking',
   requestId: null,
@@ -47,7 +51,11 @@ export const pageBriefSlice = createSlice({
   name: 'pageBrief',
   initialState,
   reducers: {
-    briefOpened: (_state, { payload: tabId }: PayloadAction<string>) => ({ ...initialState, tabId }),
+    briefOpened: (_state, { payload: tab }: PayloadAction<Tab>) => ({
+      ...initialState,
+      tabId: tab.id,
+      isTabBlank: isBlankTab(tab),
+    }),
     closePageBrief: () => initialState,
     deviceModelChecked(state, { payload: isReady }: PayloadAction<boolean>) {
       state.deviceModel = isReady ? 'ready' : 'unavailable';
@@ -90,8 +98,12 @@ export const pageBriefSlice = createSlice({
     selectIsBriefOpen: state => state.tabId !== null,
     selectBriefOptions: state => state.options,
     selectDeviceModelState: state => state.deviceModel,
-    selectBriefStatus: ({ options, deviceModel, status }): BriefStatus =>
-      options.backend === 'device' && deviceModel !== 'ready' ? DEVICE_STATUSES[deviceModel] : status,
+    selectBriefStatus({ options, deviceModel, isTabBlank, status }): BriefStatus {
+      if (options.backend === 'device' && deviceModel !== 'ready') {
+        return DEVICE_STATUSES[deviceModel];
+      }
+      return isTabBlank ? NO_PAGE : status;
+    },
   },
 });
 

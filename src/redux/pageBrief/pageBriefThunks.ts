@@ -6,7 +6,7 @@ import { briefOpened, deviceModelChecked } from './pageBriefSlice';
 /** Opens the Page Brief sheet for the active tab. */
 export function openPageBrief(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    dispatch(briefOpened(selectActiveTab(getState()).id));
+    dispatch(briefOpened(selectActiveTab(getState())));
     dispatch(deviceModelChecked(await dispatch(checkDeviceModel())));
   };
 }

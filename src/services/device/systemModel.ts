@@ -4,15 +4,22 @@ import type { ChatMessage } from '../../../functions/src/ai/prompts';
 import { createFailure, createSuccess } from '../../domain/result';
 import type { ModelResult, SystemModel } from '../ai/LanguageModel';
 
+type AppleModel = typeof AppleFoundationModels;
+
 /** Returns Apple's system model. It is ready only on iOS 26 or later, with Apple Intelligence turned on. */
 export function createSystemModel(): SystemModel {
   return {
-    isReady: async () => isModelAvailable(),
+    isReady: async () => loadAppleModel()?.isAvailable() ?? false,
     async completeChat(messages, maxAnswerTokens, signal) {
       if (signal.aborted) {
         return createFailure('cancelled');
       }
-      return isModelAvailable() ? streamAnswer(messages, maxAnswerTokens, signal) : createFailure('deviceUnavailable');
+      const model = loadAppleModel();
+      if (!model?.isAvailable()) {
+        return createFailure('deviceUnavailable');
+      }
+      // A stream can be cancelled, unlike the package's `generateText`.
+      return readStream(model, model.generateStream(messages, { maxTokens: maxAnswerTokens }), signal);
     },
   };
 }
@@ -21,18 +28,11 @@ export function createSystemModel(): SystemModel {
  * The package throws when it loads on Android. `import()` would also evaluate its AI SDK provider, which needs
  * `TransformStream` and `TextDecoder`, and Hermes has neither.
  */
-function loadAppleModel(): typeof AppleFoundationModels {
-  return require('@react-native-ai/apple').AppleFoundationModels;
+function loadAppleModel(): AppleModel | null {
+  return Platform.OS === 'ios' ? require('@react-native-ai/apple').AppleFoundationModels : null;
 }
 
-function isModelAvailable(): boolean {
-  return Platform.OS === 'ios' && loadAppleModel().isAvailable();
-}
-
-/** Uses a stream because the package's `generateText` cannot be cancelled. */
-function streamAnswer(messages: ChatMessage[], maxTokens: number, signal: AbortSignal): Promise<ModelResult> {
-  const model = loadAppleModel();
-  const streamId = model.generateStream(messages, { maxTokens });
+function readStream(model: AppleModel, streamId: string, signal: AbortSignal): Promise<ModelResult> {
   return new Promise(resolve => {
     let answer = '';
     const subscriptions = [
