@@ -3,7 +3,7 @@ import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import Sortable from 'react-native-sortables';
 import { IconButton } from './IconButton';
@@ -29,6 +29,7 @@ export function SortableList<Item extends { id: string }>({
 }: SortableListProps<Item>) {
   const { t } = useTranslation();
   const [menuItemId, setMenuItemId] = useState<string | null>(null);
+  const isDragging = useRef(false);
   const menuIndex = items.findIndex(item => item.id === menuItemId);
 
   function renderHandle(item: Item) {
@@ -38,7 +39,8 @@ export function SortableList<Item extends { id: string }>({
           icon={GripVertical}
           label={t('library.dragItem', { name: getItemName(item) })}
           variant="plain"
-          onPress={() => setMenuItemId(item.id)}
+          // This is for a screen reader or a keyboard. The release that ends a drag is not a press.
+          onPress={() => !isDragging.current && setMenuItemId(item.id)}
         />
       </Sortable.Handle>
     );
@@ -56,6 +58,8 @@ export function SortableList<Item extends { id: string }>({
         overDrag="vertical"
         activeItemScale={1.03}
         inactiveItemOpacity={1}
+        onDragStart={() => (isDragging.current = true)}
+        onActiveItemDropped={() => (isDragging.current = false)}
         // The drag takes every touch on the handle, so a tap arrives as a drag that ends at its starting index.
         onDragEnd={({ fromIndex, toIndex, data }) =>
           fromIndex === toIndex ? setMenuItemId(data[toIndex].id) : onMove(fromIndex, toIndex)

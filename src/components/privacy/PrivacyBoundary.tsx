@@ -33,6 +33,7 @@ export function PrivacyBoundary({ children }: PropsWithChildren) {
   return (
     <>
       <View
+        testID="privacyContent"
         collapsable={false}
         aria-hidden={isCoverShown}
         onStartShouldSetResponderCapture={recordTouch}

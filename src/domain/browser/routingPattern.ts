@@ -19,7 +19,7 @@ const MAX_HOST_LENGTH = 253;
 const DIRECTION_MARKS_PATTERN = /[\u200E\u200F\u202A-\u202E\u2066-\u2069]/g;
 /** Captures the scheme, if any, and the authority. It matches every text. */
 const ADDRESS_PATTERN = /^(?:([\w*+.-]+):\/\/)?([^/\\?#]*)/;
-const IP_ADDRESS_PATTERN = /^(?:[\d.]+|\[.*\])$/;
+const IP_ADDRESS_PATTERN = /^(?:\d+(?:\.\d+){3}|\[.*\])$/;
 const DOMAIN_GLOB_PATTERN = /^[\w*-]+(?:\.[\w*-]+)*$/;
 
 /** Returns the pattern to store for `input`, which is a host glob or a URL in any case and script. */

@@ -1,6 +1,6 @@
 export const shortcuts = {
   title: 'Shortcuts',
-  intro: 'For a hardware keyboard. Tap a shortcut to change it.',
+  intro: 'For a hardware keyboard. Tap one to change it.',
   actions: {
     newTab: 'New tab',
     closeTab: 'Close tab',

@@ -64,10 +64,10 @@ export function EmulationEditorScreen({ navigation, route: { params } }: ScreenP
       />
       <View style={styles.sizeRow}>
         <View style={styles.sizeField}>
-          <TextField {...getFieldProps('width', 'height')} placeholder="1366" inputMode="numeric" />
+          <TextField {...getFieldProps('width', 'height')} inputMode="numeric" />
         </View>
         <View style={styles.sizeField}>
-          <TextField {...getFieldProps('height', 'userAgent')} placeholder="768" inputMode="numeric" />
+          <TextField {...getFieldProps('height', 'userAgent')} inputMode="numeric" />
         </View>
       </View>
       <UserAgentField {...getFieldProps('userAgent')} />

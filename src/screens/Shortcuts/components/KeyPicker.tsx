@@ -2,6 +2,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Touchable } from '../../../components/Touchable';
 import { formatCombo, KEYS, MODIFIERS, splitCombo, type Modifier } from '../../../domain/shortcuts/keyCombo';
+import { isolateLeftToRight } from '../../../i18n/bidi';
 import { getShortcutPlatform } from '../../../redux/shortcuts/shortcutSelectors';
 import type { Theme } from '../../../theme/theme';
 import { RADIUS, SIZE, SPACING } from '../../../theme/tokens';
@@ -77,17 +78,21 @@ function KeyButton({ name, isModifier, isChecked, onPress }: KeyButtonProps) {
           numberOfLines={1}
           adjustsFontSizeToFit
         >
-          {getKeyLabel(name)}
+          {isolateLeftToRight(getKeyLabel(name))}
         </AppText>
       </View>
     </Touchable>
   );
 }
 
-function createStyles({ colors }: Theme) {
+function createStyles({ colors, isRtl }: Theme) {
   return StyleSheet.create({
     // A keyboard does not mirror in Arabic.
-    keys: { direction: 'ltr', flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: SPACING.gutter - KEY_MARGIN },
+    keys: {
+      flexDirection: isRtl ? 'row-reverse' : 'row',
+      flexWrap: 'wrap',
+      paddingHorizontal: SPACING.gutter - KEY_MARGIN,
+    },
     modifiers: { paddingVertical: 10 },
     modifierCell: { flex: 1 },
     keyCell: { width: '16.66%' },

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
+import { isolateLeftToRight } from '../../../i18n/bidi';
 import type { Theme } from '../../../theme/theme';
 import { COMPACT_MAX_FONT_SCALE, RADIUS } from '../../../theme/tokens';
 import { useStyles } from '../../../theme/useStyles';
@@ -12,7 +13,7 @@ export function Keycaps({ combo, isLarge }: { combo: string; isLarge?: boolean }
       {listKeyLabels(combo).map(label => (
         <View key={label} style={[styles.keycap, isLarge && styles.large]}>
           <AppText variant={isLarge ? 'label' : 'caption'} isCentered maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
-            {label}
+            {isolateLeftToRight(label)}
           </AppText>
         </View>
       ))}
@@ -20,10 +21,10 @@ export function Keycaps({ combo, isLarge }: { combo: string; isLarge?: boolean }
   );
 }
 
-function createStyles({ colors }: Theme) {
+function createStyles({ colors, isRtl }: Theme) {
   return StyleSheet.create({
     // A combo reads left to right in every language.
-    row: { direction: 'ltr', flexDirection: 'row', justifyContent: 'center', gap: 4 },
+    row: { flexDirection: isRtl ? 'row-reverse' : 'row', justifyContent: 'center', gap: 4 },
     keycap: {
       minWidth: 28,
       paddingVertical: 3,
