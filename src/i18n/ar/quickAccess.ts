@@ -24,13 +24,16 @@ export const quickAccess = {
     split: { label: 'شاشة مقسّمة', hint: 'يفتحها زر الإشعار بجانب التطبيق الذي تستخدمه' },
   },
   displays: {
-    title: 'الشاشة والموضع',
+    setting: 'الشاشة والموضع',
+    title: 'الشاشات',
     openOn: 'الفتح على',
-    openOnHint: 'تفتح الأداة وزر الإشعار Peekmark هنا. وإذا لم تكن هذه الشاشة متصلة، تُستخدم الشاشة الأساسية.',
-    singleDisplayHint: 'صِل شاشة أخرى لتختار أين تفتح الأداة وزر الإشعار Peekmark.',
+    openOnHint:
+      'يُفتح Peekmark هنا عند النقر على الأداة أو زر الإشعار. وإذا لم تكن هذه الشاشة متصلة، تُستخدم الشاشة الأساسية.',
+    singleDisplayHint: 'صِل شاشة أخرى لتختار أين يُفتح Peekmark عند النقر على الأداة أو زر الإشعار.',
     main: 'الشاشة الأساسية',
     disconnected: 'غير متصلة',
     position: 'الموضع',
+    positionOn: 'الموضع على {{name, isolate}}',
     positions: {
       automatic: 'تلقائي',
       center: 'الوسط',

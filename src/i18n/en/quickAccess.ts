@@ -24,7 +24,8 @@ export const quickAccess = {
     split: { label: 'Split screen', hint: 'The notification button opens it beside the app you are using' },
   },
   displays: {
-    title: 'Display and position',
+    setting: 'Display and position',
+    title: 'Displays',
     openOn: 'Open on',
     openOnHint:
       'The widget and the notification button open Peekmark here. If this display is not connected, they use the main one.',
@@ -32,6 +33,7 @@ export const quickAccess = {
     main: 'Main display',
     disconnected: 'Not connected',
     position: 'Position',
+    positionOn: 'Position on {{name, isolate}}',
     positions: {
       automatic: 'Automatic',
       center: 'Center',

@@ -15,7 +15,7 @@ function renderWithTwoDisplays() {
 }
 
 function pressSecondDisplayButton(name) {
-  return pressButton(name, within(screen.getByLabelText(SECOND_DISPLAY.id)));
+  return pressButton(name, within(screen.getByLabelText('Position on Desk monitor')));
 }
 
 async function choosePosition(name) {

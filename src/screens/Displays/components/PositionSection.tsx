@@ -45,7 +45,7 @@ export function PositionSection({ display }: { display: KnownDisplay }) {
   }
 
   return (
-    <View role="group" aria-label={name}>
+    <View role="group" aria-label={t('quickAccess.displays.positionOn', { name })}>
       <Section title={name}>
         {size && <FrameDiagram aspectRatio={size.width / size.height} frame={frame} />}
         <ChoicePickerRow

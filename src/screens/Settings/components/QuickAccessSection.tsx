@@ -48,7 +48,7 @@ export function QuickAccessSection() {
       {controls && (
         <ListRow
           icon={Monitor}
-          title={t('quickAccess.displays.title')}
+          title={t('quickAccess.displays.setting')}
           hasChevron
           onPress={() => navigation.navigate('Displays')}
         />
