@@ -23,6 +23,7 @@ export function ScreenHeader({ title, leading, actions }: ScreenHeaderProps) {
         variant="screenTitle"
         numberOfLines={1}
         adjustsFontSizeToFit
+        minimumFontScale={0.7}
         maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
         style={styles.title}
       >
