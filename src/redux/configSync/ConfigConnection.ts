@@ -80,15 +80,16 @@ export class ConfigConnection {
     this.dispatch(receiveDocuments(Object.fromEntries(documents)));
   }
 
-  /** Waits for a pause in this phone's changes. In the background it does not, because timers stop there. */
+  /** Waits for a pause in this phone's changes. Leaving the app ends the wait, because timers stop in the background. */
   private async debounceChanges(): Promise<void> {
-    let entries;
+    const wasInBackground = selectIsInBackground(this.getState());
+    const hasLeftApp = (state: RootState) => !wasInBackground && selectIsInBackground(state);
     for (let elapsedMs = 0; elapsedMs < MAX_DEBOUNCE_MS; elapsedMs += DEBOUNCE_MS) {
-      if (entries === selectLocalEntries(this.getState())) {
+      const entries = selectLocalEntries(this.getState());
+      await Promise.race([this.waitUntil(hasLeftApp), waitForDelay(DEBOUNCE_MS, this.session.signal)]);
+      if (selectLocalEntries(this.getState()) === entries) {
         return;
       }
-      entries = selectLocalEntries(this.getState());
-      await Promise.race([this.waitUntil(selectIsInBackground), waitForDelay(DEBOUNCE_MS, this.session.signal)]);
     }
   }
 
