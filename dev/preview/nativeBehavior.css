@@ -32,3 +32,15 @@
 .phone div:has(> div > [role='checkbox']) {
   margin-inline-end: 0.1px;
 }
+
+/* react-native-web ignores ellipsizeMode="head". A right-to-left line overflows at its left edge, and the marks keep
+   the host inside it left to right. */
+.phone div[data-testid='host'] {
+  direction: rtl;
+  unicode-bidi: isolate;
+}
+
+.phone div[data-testid='host']::before,
+.phone div[data-testid='host']::after {
+  content: '\200E';
+}

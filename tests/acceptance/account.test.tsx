@@ -4,17 +4,14 @@ import {
   AMIRA,
   BEN,
   createPhone,
-  fillField,
   findSyncChip,
-  listShownTitles,
   openAccountScreen,
-  pressButton,
-  pressDialogButton,
   renderSyncedApp,
   STORED_TITLES,
   submitCredentials,
 } from '../support/accountFlows';
-import { renderApp } from '../support/renderApp';
+import { renderAppAtLibrary } from '../support/renderApp';
+import { fillField, listRowTitles, pressButton, pressDialogButton } from '../support/screenActions';
 
 beforeEach(() => {
   jest.useFakeTimers();
@@ -22,7 +19,7 @@ beforeEach(() => {
 
 async function renderSignedOutAccountScreen() {
   const phone = await createPhone();
-  await renderApp(phone.services);
+  await renderAppAtLibrary(phone.services);
   await openAccountScreen();
   return phone;
 }
@@ -68,7 +65,7 @@ describe('signing in', () => {
     await pressButton('Back');
 
     expect(screen.getByText('Sign-in got no answer.')).toBeOnTheScreen();
-    expect(listShownTitles()).toEqual(STORED_TITLES);
+    expect(listRowTitles()).toEqual(STORED_TITLES);
   });
 
   test('a password reset goes to the address that was typed', async () => {
@@ -89,9 +86,9 @@ test('launch does not wait for the stored session', async () => {
   const { services } = await createPhone();
   jest.spyOn(services.cloud.auth, 'watchAccount').mockReturnValue(() => {});
 
-  await renderApp(services);
+  await renderAppAtLibrary(services);
 
-  expect(listShownTitles()).toEqual(STORED_TITLES);
+  expect(listRowTitles()).toEqual(STORED_TITLES);
 });
 
 test('signing out keeps the library', async () => {
@@ -103,7 +100,7 @@ test('signing out keeps the library', async () => {
   await pressButton('Back');
 
   expect(await findSyncChip('Not signed in')).toBeOnTheScreen();
-  expect(listShownTitles()).toEqual(STORED_TITLES);
+  expect(listRowTitles()).toEqual(STORED_TITLES);
 });
 
 describe('deleting the account', () => {
@@ -121,7 +118,7 @@ describe('deleting the account', () => {
     await pressButton('Back');
 
     expect(server.accountsByEmail.has(AMIRA.email)).toBe(false);
-    expect(listShownTitles()).toEqual(STORED_TITLES);
+    expect(listRowTitles()).toEqual(STORED_TITLES);
   });
 
   test('is refused for a wrong password', async () => {
@@ -135,7 +132,7 @@ describe('deleting the account', () => {
 });
 
 test('a build without Firebase settings says that it has no accounts', async () => {
-  await renderApp();
+  await renderAppAtLibrary();
 
   await pressButton('More options');
   await pressButton('Settings');

@@ -1,10 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { I18nManager, StyleSheet } from 'react-native';
+import { chooseMenuItem } from '../support/browserFlows';
 import { renderApp } from '../support/renderApp';
-
-function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
+import { pressButton } from '../support/screenActions';
 
 /** Returns the `direction` style that `element` has or inherits, which is what Yoga lays it out by. */
 function getLayoutDirection(element) {
@@ -16,9 +14,8 @@ async function getHeadingDirection(name) {
 }
 
 async function switchToArabic() {
-  pressButton('More options');
-  pressButton('Settings');
-  pressButton('Language');
+  await chooseMenuItem('Settings');
+  await pressButton('Language');
   fireEvent.press(screen.getByRole('radio', { name: 'العربية' }));
   await screen.findByRole('heading', { name: 'الإعدادات' });
 }
@@ -40,16 +37,16 @@ describe('runtime language change', () => {
     await renderApp();
     await switchToArabic();
 
-    pressButton('رجوع');
+    await pressButton('رجوع');
 
-    expect(getLayoutDirection(await screen.findByRole('button', { name: 'خيارات أخرى' }))).toBe('rtl');
+    expect(getLayoutDirection(await screen.findByRole('button', { name: 'القائمة' }))).toBe('rtl');
   });
 
   test('a sheet is mirrored', async () => {
     await renderApp();
     await switchToArabic();
 
-    pressButton('اللغة');
+    await pressButton('اللغة');
 
     expect(await getHeadingDirection('اللغة')).toBe('rtl');
   });
@@ -58,7 +55,7 @@ describe('runtime language change', () => {
     await renderApp();
     await switchToArabic();
 
-    pressButton('اللغة');
+    await pressButton('اللغة');
     fireEvent.press(screen.getByRole('radio', { name: 'English' }));
 
     expect(await getHeadingDirection('Settings')).toBe('ltr');

@@ -1,10 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { listShownTitles, pressButton } from '../support/accountFlows';
 import { createBookmarkHtml, createPickedFile, wrapBookmarkMarkup } from '../support/bookmarkFiles';
 import { createTestServices } from '../support/createTestServices';
 import { launchTestStore, waitUntilSaved } from '../support/createTestStore';
 import { seedProfile } from '../support/libraryFixtures';
-import { renderApp } from '../support/renderApp';
+import { renderAppAtLibrary } from '../support/renderApp';
+import { listRowTitles, pressButton } from '../support/screenActions';
 
 function createTitles(count) {
   return Array.from({ length: count }, (_, index) => `Page ${index + 1}`);
@@ -16,7 +16,7 @@ async function renderAppWithProfile(tree) {
   const store = await launchTestStore(services);
   seedProfile(store, tree);
   await waitUntilSaved(store);
-  return renderApp(services);
+  return renderAppAtLibrary(services);
 }
 
 /** Starts on the Library and ends on the Import screen. */
@@ -34,7 +34,7 @@ async function openPreview() {
 
 describe('acceptance checks', () => {
   test('an import into an empty library shows the bookmarks that the preview counted', async () => {
-    const { services } = await renderApp();
+    const { services } = await renderAppAtLibrary();
     await chooseImportFile(services, createBookmarkHtml(['Alpha', { News: ['Beta', 'Alpha'] }, 'Gamma']));
     await openPreview();
     expect(screen.getByLabelText('Added: 3')).toBeOnTheScreen();
@@ -43,9 +43,9 @@ describe('acceptance checks', () => {
     await pressButton('Add to profile');
 
     expect(screen.getByRole('button', { name: /Personal.*Chrome.*3 bookmarks/ })).toBeOnTheScreen();
-    expect(listShownTitles()).toEqual(['Alpha', 'News', 'Gamma']);
+    expect(listRowTitles()).toEqual(['Alpha', 'News', 'Gamma']);
     await pressButton('News');
-    expect(listShownTitles()).toEqual(['Beta']);
+    expect(listRowTitles()).toEqual(['Beta']);
   });
 
   test('a Replace preview shows 8 added and 10 removed, and Cancel leaves all 10', async () => {
@@ -60,7 +60,7 @@ describe('acceptance checks', () => {
     await pressButton('Cancel');
     await pressButton('Back');
 
-    expect(listShownTitles()).toEqual(createTitles(10));
+    expect(listRowTitles()).toEqual(createTitles(10));
   });
 
   test('Undo returns 3 deleted bookmarks in their original order', async () => {
@@ -68,17 +68,17 @@ describe('acceptance checks', () => {
     await pressButton('Select');
     ['Page 4', 'Page 1', 'Page 3'].forEach(name => fireEvent.press(screen.getByRole('checkbox', { name })));
     await pressButton('Delete');
-    expect(listShownTitles()).toEqual(['Page 2', 'Page 5']);
+    expect(listRowTitles()).toEqual(['Page 2', 'Page 5']);
 
     await pressButton('Undo');
 
-    expect(listShownTitles()).toEqual(createTitles(5));
+    expect(listRowTitles()).toEqual(createTitles(5));
   });
 });
 
 describe('import', () => {
   test('an unrecognized file names the cause and cannot be previewed', async () => {
-    const { services } = await renderApp();
+    const { services } = await renderAppAtLibrary();
 
     await chooseImportFile(services, '<!doctype html><p>Hello');
 
@@ -88,7 +88,7 @@ describe('import', () => {
   });
 
   test('the preview lists a skipped link with its reason', async () => {
-    const { services } = await renderApp();
+    const { services } = await renderAppAtLibrary();
     await chooseImportFile(services, createBookmarkHtml([['Most visited', 'place:sort=8']]));
     await openPreview();
 
@@ -99,7 +99,7 @@ describe('import', () => {
   });
 
   test('the preview says that tags are not kept', async () => {
-    const { services } = await renderApp();
+    const { services } = await renderAppAtLibrary();
     await chooseImportFile(services, wrapBookmarkMarkup('<DT><A HREF="https://a.example/" TAGS="news">Alpha</A>'));
 
     await openPreview();
@@ -116,7 +116,7 @@ describe('import', () => {
     await screen.findByLabelText('Added: 1');
     await pressButton('Add to profile');
 
-    expect(listShownTitles()).toEqual(['Alpha', 'Alpha']);
+    expect(listRowTitles()).toEqual(['Alpha', 'Alpha']);
   });
 });
 

@@ -4,15 +4,13 @@ import {
   BEN,
   createPhone,
   findSyncChip,
-  listShownTitles,
   openAccountScreen,
-  pressButton,
-  pressDialogButton,
   renderSyncedApp,
   STORED_TITLES,
   submitCredentials,
 } from '../support/accountFlows';
-import { renderApp } from '../support/renderApp';
+import { renderAppAtLibrary } from '../support/renderApp';
+import { listRowTitles, pressButton, pressDialogButton } from '../support/screenActions';
 
 beforeEach(() => {
   jest.useFakeTimers();
@@ -48,14 +46,14 @@ describe('rejected sync write', () => {
   });
 
   test('the library returns to its state before the change', () => {
-    expect(listShownTitles()).toEqual(STORED_TITLES);
+    expect(listRowTitles()).toEqual(STORED_TITLES);
   });
 
   test('Retry applies the change once, on the phone and on the server', async () => {
     await pressButton('Retry');
     await findSyncChip('Synced just now');
 
-    expect(listShownTitles()).toEqual(['Alpha', 'Beta', 'Beta']);
+    expect(listRowTitles()).toEqual(['Alpha', 'Beta', 'Beta']);
     expect(listLoggedTitles(phone.log)).toEqual(['Alpha', 'Beta', 'Beta']);
   });
 
@@ -64,14 +62,14 @@ describe('rejected sync write', () => {
     await pressDialogButton('Discard “Copy 1 bookmark”?', 'Discard');
     await findSyncChip('Synced just now');
 
-    expect(listShownTitles()).toEqual(STORED_TITLES);
+    expect(listRowTitles()).toEqual(STORED_TITLES);
     expect(listLoggedTitles(phone.log)).toEqual(STORED_TITLES);
   });
 
   test('the banner survives a relaunch', async () => {
     screen.unmount();
 
-    await renderApp(phone.services);
+    await renderAppAtLibrary(phone.services);
 
     expect(screen.getByText(BANNER_TITLE)).toBeOnTheScreen();
   });
@@ -82,11 +80,11 @@ test('a rejected first upload keeps the library and cannot be discarded', async 
   await services.cloud.auth.signIn(AMIRA.email, AMIRA.password);
   services.cloud.libraryTransport.rejectNextWrite();
 
-  await renderApp(services);
+  await renderAppAtLibrary(services);
 
   expect(await screen.findByText('Everything is still on this phone.')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Discard' })).not.toBeOnTheScreen();
-  expect(listShownTitles()).toEqual(STORED_TITLES);
+  expect(listRowTitles()).toEqual(STORED_TITLES);
 });
 
 describe('an offline change', () => {
@@ -115,7 +113,7 @@ test('with the switch in Settings off, a change stays on the phone', async () =>
   await pressButton('Back');
   await copyBookmark('Beta');
 
-  expect(await findSyncChip('Sync is off')).toBeOnTheScreen();
+  expect(await findSyncChip('Library sync is off')).toBeOnTheScreen();
   expect(listLoggedTitles(log)).toEqual(STORED_TITLES);
 });
 
@@ -152,7 +150,7 @@ describe('when another account signs in', () => {
   });
 
   test('Replace first counts the unsent changes and offers an export', async () => {
-    await pressButton('Replace this phone’s library');
+    await pressButton('Replace this phone’s data');
 
     await pressButton('Export a copy first');
     await screen.findByText('Bookmarks exported');
@@ -164,13 +162,13 @@ describe('when another account signs in', () => {
   });
 
   test('Replace removes the library and uploads none of it', async () => {
-    await pressButton('Replace this phone’s library');
+    await pressButton('Replace this phone’s data');
 
     await pressButton('Replace');
     await screen.findByRole('heading', { name: 'Synced just now' });
     await pressButton('Back');
 
-    expect(listShownTitles()).toEqual([]);
+    expect(listRowTitles()).toEqual([]);
     expect(otherLog.entries).toEqual([]);
   });
 });

@@ -1,4 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
+import { chooseMenuItem } from './support/browserFlows';
 import { expect, test } from './support/fixtures';
 
 const ENGLISH = { back: 'Back', language: 'Language' };
@@ -6,8 +7,7 @@ const ARABIC = { back: 'رجوع', language: 'اللغة' };
 
 async function openSettings(page: Page) {
   await page.goto('/');
-  await page.getByRole('button', { name: 'More options' }).click();
-  await page.getByRole('button', { name: 'Settings' }).click();
+  await chooseMenuItem(page, 'Settings');
 }
 
 async function switchToArabic(page: Page) {

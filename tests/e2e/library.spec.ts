@@ -1,24 +1,21 @@
 import type { Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
+import { getButton } from './support/browserFlows';
 import { expect, test } from './support/fixtures';
 
 const MAX_MOUNTED_ROW_COUNT = 80;
 /** A drag starts only after the pointer has moved this far. */
 const DRAG_SLOP_PX = 15;
 
-async function pressButton(page: Page, name: string) {
-  await page.getByRole('button', { name, exact: true }).click();
-}
-
 async function importBookmarks(page: Page, titles: string[]) {
   const links = titles.map((title, index) => `<DT><A HREF="https://example.com/${index}">${title}</A>`);
   const buffer = Buffer.from(`<!DOCTYPE NETSCAPE-Bookmark-file-1><DL>${links.join('\n')}</DL>`);
   await page.goto('/');
-  await pressButton(page, 'Import bookmarks');
-  const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), pressButton(page, 'Choose a file')]);
+  await getButton(page, 'Import bookmarks').click();
+  const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), getButton(page, 'Choose a file').click()]);
   await fileChooser.setFiles({ name: 'bookmarks.html', mimeType: 'text/html', buffer });
-  await pressButton(page, 'Preview import');
-  await pressButton(page, 'Add to profile');
+  await getButton(page, 'Preview import').click();
+  await getButton(page, 'Add to profile').click();
 }
 
 async function dragRowDown(page: Page, title: string, rowCount: number) {
@@ -34,14 +31,15 @@ async function dragRowDown(page: Page, title: string, rowCount: number) {
 
 test('a dragged row keeps its position after a reload and in the export', async ({ page }) => {
   await importBookmarks(page, ['Alpha', 'Beta', 'Gamma', 'Delta']);
-  await pressButton(page, 'Select');
+  await getButton(page, 'Select').click();
 
   await dragRowDown(page, 'Alpha', 2);
   await expect(page.getByText('Reordered 1 bookmark')).toBeVisible();
-  await pressButton(page, 'End selection');
+  await getButton(page, 'End selection').click();
   await page.reload();
-  await pressButton(page, 'Export');
-  const [download] = await Promise.all([page.waitForEvent('download'), pressButton(page, 'Export and share')]);
+  await getButton(page, 'Show library').click();
+  await getButton(page, 'Export').click();
+  const [download] = await Promise.all([page.waitForEvent('download'), getButton(page, 'Export and share').click()]);
 
   const html = await readFile(await download.path(), 'utf8');
   expect(html.match(/\w+(?=<\/A>)/g)).toEqual(['Beta', 'Gamma', 'Alpha', 'Delta']);
@@ -57,8 +55,8 @@ test('a folder of 5,000 bookmarks mounts only the rows near the screen', async (
   expect(await rows.count()).toBeLessThan(MAX_MOUNTED_ROW_COUNT);
 
   await page.getByRole('searchbox').fill('4000');
-  await pressButton(page, 'Options for Page 4000');
-  await pressButton(page, 'Show in folder');
+  await getButton(page, 'Options for Page 4000').click();
+  await getButton(page, 'Show in folder').click();
 
   await expect(rows.filter({ hasText: 'Page 4001' })).toBeInViewport();
   expect(await rows.count()).toBeLessThan(MAX_MOUNTED_ROW_COUNT);

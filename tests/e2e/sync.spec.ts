@@ -1,17 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
-import { test as baseTest, expect } from './support/fixtures';
+import { getButton } from './support/browserFlows';
+import { expect, test } from './support/fixtures';
+import { submitCredentials } from './support/upgradeFlows';
 
 const SAMPLE_FILE_PATH = 'dev/preview/samples/bookmarks.html';
-
-const test = baseTest.extend<{ otherPage: Page }>({
-  /** A second phone, with its own storage and session. */
-  async otherPage({ browser }, runTest) {
-    const otherPage = await browser.newPage();
-    await runTest(otherPage);
-    await otherPage.close();
-  },
-});
 
 let email: string;
 
@@ -19,23 +12,15 @@ test.beforeEach(() => {
   email = `${randomUUID()}@example.com`;
 });
 
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
-
 function waitUntilSynced(page: Page) {
   return expect(getButton(page, /^Sync: Synced/)).toBeVisible();
 }
 
 async function startSession(page: Page, submitLabel: 'Sign in' | 'Create account') {
   await page.goto('/');
+  await getButton(page, 'Show library').click();
   await getButton(page, 'Sign in to sync').click();
-  if (submitLabel === 'Create account') {
-    await getButton(page, 'Create an account').click();
-  }
-  await page.getByRole('textbox', { name: 'Email' }).fill(email);
-  await page.getByRole('textbox', { name: 'Password' }).fill('test-password');
-  await getButton(page, submitLabel).click();
+  await submitCredentials(page, submitLabel, email);
   await waitUntilSynced(page);
 }
 
@@ -75,6 +60,7 @@ test('the account stays signed in after a relaunch', async ({ page }) => {
   await startSession(page, 'Create account');
 
   await page.reload();
+  await getButton(page, 'Show library').click();
 
   await waitUntilSynced(page);
 });

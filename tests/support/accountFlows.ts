@@ -1,11 +1,12 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createMemoryCloud } from '../../dev/standIns/memoryCloud';
 import { createMemoryNetwork } from '../../dev/standIns/memoryNetwork';
 import { createMemoryServer } from '../../dev/standIns/memoryServer';
 import { createTestServices } from './createTestServices';
 import { launchTestStore, waitUntilSaved } from './createTestStore';
 import { seedProfile } from './libraryFixtures';
-import { renderApp } from './renderApp';
+import { renderAppAtLibrary } from './renderApp';
+import { fillField, pressButton } from './screenActions';
 
 export const AMIRA = { email: 'amira@example.com', password: 'amira-password' };
 export const BEN = { email: 'ben@example.com', password: 'ben-password' };
@@ -23,25 +24,13 @@ export async function createPhone() {
   return { server, services, log: server.getLog(uid) };
 }
 
-/** Launches the app with a stored session for `AMIRA`, and waits until the library is synced. */
+/** Launches the app with a stored session for `AMIRA`, opens the Library and waits until it is synced. */
 export async function renderSyncedApp() {
   const phone = await createPhone();
   await phone.services.cloud.auth.signIn(AMIRA.email, AMIRA.password);
-  await renderApp(phone.services);
+  await renderAppAtLibrary(phone.services);
   await findSyncChip('Synced just now');
   return phone;
-}
-
-export async function pressButton(name, container = screen) {
-  const button = await container.findByRole('button', { name });
-  // `fireEventAsync` would wait for the handler's promise, which a request with no response leaves pending.
-  await act(async () => {
-    fireEvent.press(button);
-  });
-}
-
-export function pressDialogButton(dialogTitle, name) {
-  return pressButton(name, within(screen.getByLabelText(dialogTitle)));
 }
 
 export function findSyncChip(summary) {
@@ -53,20 +42,10 @@ export function openAccountScreen() {
   return pressButton(/^Sync: /);
 }
 
-export function fillField(label, text) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-}
-
 /** Starts on the Account screen, where the button `formName` opens the form. */
 export async function submitCredentials(formName, { email, password }) {
   await pressButton(formName);
   fillField('Email', email);
   fillField('Password', password);
   await pressButton(formName);
-}
-
-export function listShownTitles() {
-  return screen
-    .queryAllByLabelText(/^Options for /)
-    .map(button => button.props.accessibilityLabel.replace('Options for ', ''));
 }

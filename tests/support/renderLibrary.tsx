@@ -18,15 +18,3 @@ export function renderLibrary(treesByProfileName = {}) {
   );
   return { store, services };
 }
-
-/** Presses the buttons with `names`, in order. */
-export function pressButtons(...names) {
-  names.forEach(name => fireEvent.press(screen.getByRole('button', { name })));
-}
-
-/** Returns the titles of the mounted rows, outside multi-select. */
-export function listRowTitles() {
-  return screen
-    .queryAllByLabelText(/^Options for /)
-    .map(button => button.props.accessibilityLabel.replace('Options for ', ''));
-}

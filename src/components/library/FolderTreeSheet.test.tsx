@@ -8,6 +8,7 @@ import {
   seedProfile,
 } from '../../../tests/support/libraryFixtures';
 import { renderWithProviders } from '../../../tests/support/renderWithProviders';
+import { pressButton } from '../../../tests/support/screenActions';
 import { getRootLocation } from '../../domain/library/profiles';
 import { deleteItems } from '../../redux/library/itemThunks';
 import { FolderTreeSheet } from './FolderTreeSheet';
@@ -23,24 +24,20 @@ function renderSheet(store, props = {}) {
   return onSelect;
 }
 
-function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
-
-function createFolder(name) {
-  pressButton('New folder');
+async function createFolder(name) {
+  await pressButton('New folder');
   fireEvent.changeText(screen.getByLabelText('Folder name'), name);
-  pressButton('Create');
+  await pressButton('Create');
 }
 
 describe('jumping to a folder', () => {
-  test('one tap selects a folder of another profile', () => {
+  test('one tap selects a folder of another profile', async () => {
     const store = createStoreWithLibrary([]);
     seedProfile(store, [{ Recipes: [] }], 'Home');
     const onSelect = renderSheet(store);
 
-    pressButton('Expand Home');
-    pressButton('Recipes');
+    await pressButton('Expand Home');
+    await pressButton('Recipes');
 
     expect(onSelect).toHaveBeenCalledWith(findFolderLocation(store, 'Recipes'));
   });
@@ -81,21 +78,21 @@ describe('jumping to a folder', () => {
 describe('choosing a destination', () => {
   const confirmLabel = 'Move here';
 
-  test('the confirm button selects the marked folder', () => {
+  test('the confirm button selects the marked folder', async () => {
     const store = createStoreWithLibrary([{ News: [] }]);
     const onSelect = renderSheet(store, { confirmLabel });
 
     fireEvent.press(screen.getByRole('radio', { name: 'News' }));
-    pressButton(confirmLabel);
+    await pressButton(confirmLabel);
 
     expect(onSelect.mock.calls).toEqual([[findFolderLocation(store, 'News')]]);
   });
 
-  test('a moved folder and its subfolders are disabled', () => {
+  test('a moved folder and its subfolders are disabled', async () => {
     const store = createStoreWithLibrary([{ News: [{ Local: [] }] }, { Art: [] }]);
     renderSheet(store, { confirmLabel, movedItemIds: findItemIds(store, ['News']) });
 
-    pressButton('Expand News');
+    await pressButton('Expand News');
 
     expect(screen.getByRole('radio', { name: 'News' })).toBeDisabled();
     expect(screen.getByRole('radio', { name: 'Local' })).toBeDisabled();
@@ -113,21 +110,21 @@ describe('choosing a destination', () => {
     expect(screen.getByRole('button', { name: confirmLabel })).toBeDisabled();
   });
 
-  test('a new folder is created in the marked folder and becomes the destination', () => {
+  test('a new folder is created in the marked folder and becomes the destination', async () => {
     const store = createStoreWithLibrary([{ News: [] }]);
     renderSheet(store, { confirmLabel, currentLocation: findFolderLocation(store, 'News') });
 
-    createFolder('Local');
+    await createFolder('Local');
 
     expect(getLibraryTree(store)).toEqual([{ News: [{ Local: [] }] }]);
     expect(screen.getByRole('radio', { name: 'Local' })).toBeChecked();
   });
 
-  test('a new folder below level 64 is refused with the limit', () => {
+  test('a new folder below level 64 is refused with the limit', async () => {
     const store = createStoreWithLibrary(createFolderChain(64));
     renderSheet(store, { confirmLabel, currentLocation: findFolderLocation(store, 'Level 64') });
 
-    createFolder('Level 65');
+    await createFolder('Level 65');
 
     expect(screen.getByText('Folders can be at most 64 levels deep.')).toBeOnTheScreen();
   });

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createTestStore } from '../../../tests/support/createTestStore';
 import { createStoreWithLibrary, seedProfile } from '../../../tests/support/libraryFixtures';
 import { renderWithProviders } from '../../../tests/support/renderWithProviders';
+import { pressButton } from '../../../tests/support/screenActions';
 import { selectProfiles, selectSources } from '../../redux/library/librarySelectors';
 import { addSource } from '../../redux/library/profileThunks';
 import { ProfilePickerSheet } from './ProfilePickerSheet';
@@ -12,10 +13,6 @@ function renderPicker(store) {
     store,
   });
   return onSelect;
-}
-
-function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
 }
 
 function submitName(label, name) {
@@ -43,12 +40,12 @@ test('a tap selects a profile', () => {
   expect(onSelect).toHaveBeenCalledWith('Home');
 });
 
-test('a profile is created under a new custom source, and selected', () => {
+test('a profile is created under a new custom source, and selected', async () => {
   const store = createTestStore();
   const onSelect = renderPicker(store);
 
-  pressButton('New profile');
-  pressButton('Another browser');
+  await pressButton('New profile');
+  await pressButton('Another browser');
   submitName('Browser name', 'Arc');
   submitName('Profile name', 'Research');
 
@@ -57,44 +54,44 @@ test('a profile is created under a new custom source, and selected', () => {
   expect(onSelect).toHaveBeenCalledWith(profile.id);
 });
 
-test('a renamed profile shows its new name', () => {
+test('a renamed profile shows its new name', async () => {
   renderPicker(createStoreWithLibrary([]));
 
-  pressButton('Options for profile Work');
-  pressButton('Rename profile');
+  await pressButton('Options for profile Work');
+  await pressButton('Rename profile');
   submitName('Profile name', 'Office');
 
   expect(screen.getByRole('radio', { name: 'Office' })).toBeChecked();
 });
 
-test('a name that is taken is explained beside the field', () => {
+test('a name that is taken is explained beside the field', async () => {
   renderPicker(createStoreWithLibrary([]));
 
-  pressButton('New profile');
-  pressButton('Chrome');
+  await pressButton('New profile');
+  await pressButton('Chrome');
   submitName('Profile name', 'work');
 
   expect(screen.getByText('This browser already has a profile with that name.')).toBeOnTheScreen();
 });
 
-test('deleting a profile first counts its content', () => {
+test('deleting a profile first counts its content', async () => {
   renderPicker(createStoreWithLibrary([{ News: ['Alpha', 'Beta'] }]));
 
-  pressButton('Options for profile Work');
-  pressButton('Delete profile');
+  await pressButton('Options for profile Work');
+  await pressButton('Delete profile');
 
   expect(screen.getByLabelText('Delete “Work”?')).toHaveTextContent(/1 folder.*2 bookmarks/);
 });
 
-test('deleting a custom source removes it with its profiles', () => {
+test('deleting a custom source removes it with its profiles', async () => {
   const store = createTestStore();
   const [source] = store.dispatch(addSource({ name: 'Arc' })).value.records.sources;
   seedProfile(store, ['Alpha'], 'Work', source.id);
   renderPicker(store);
 
-  pressButton('Options for browser Arc');
-  pressButton('Delete browser');
-  pressButton('Delete');
+  await pressButton('Options for browser Arc');
+  await pressButton('Delete browser');
+  await pressButton('Delete');
 
   expect(screen.getByText('No profiles yet')).toBeOnTheScreen();
 });

@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { Text } from 'react-native';
 import { mockAndroidBack } from '../../../tests/support/mockAndroidBack';
 import { renderWithProviders } from '../../../tests/support/renderWithProviders';
+import { pressButton } from '../../../tests/support/screenActions';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { showToast } from '../../redux/toast/toastSlice';
 import { BottomSheet } from '../BottomSheet';
@@ -28,37 +29,33 @@ function SheetOpener({ title, children }) {
   );
 }
 
-function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
-
-function openNestedSheets() {
+async function openNestedSheets() {
   renderWithProviders(
     <SheetOpener title="Outer">
       <SheetOpener title="Inner" />
     </SheetOpener>,
   );
-  pressButton('Open Outer');
-  pressButton('Open Inner');
+  await pressButton('Open Outer');
+  await pressButton('Open Inner');
 }
 
-test('only the top overlay is exposed to screen readers', () => {
-  openNestedSheets();
+test('only the top overlay is exposed to screen readers', async () => {
+  await openNestedSheets();
 
   expect(screen.getByRole('heading')).toHaveTextContent('Inner');
   expect(screen.queryByRole('button', { name: 'Open Outer' })).not.toBeOnTheScreen();
 });
 
-test('Android Back closes only the top overlay', () => {
+test('Android Back closes only the top overlay', async () => {
   const pressBack = mockAndroidBack();
-  openNestedSheets();
+  await openNestedSheets();
 
   pressBack();
 
   expect(screen.getByRole('heading')).toHaveTextContent('Outer');
 });
 
-test('a screen receives Android Back only after its overlay has closed', () => {
+test('a screen receives Android Back only after its overlay has closed', async () => {
   const pressBack = mockAndroidBack();
   const onBack = jest.fn();
   function ScreenWithBackHandler() {
@@ -66,7 +63,7 @@ test('a screen receives Android Back only after its overlay has closed', () => {
     return <SheetOpener title="Sheet" />;
   }
   renderWithProviders(<ScreenWithBackHandler />);
-  pressButton('Open Sheet');
+  await pressButton('Open Sheet');
 
   pressBack();
   pressBack();
@@ -74,9 +71,9 @@ test('a screen receives Android Back only after its overlay has closed', () => {
   expect(onBack).toHaveBeenCalledTimes(1);
 });
 
-test('pressing the scrim closes a sheet', () => {
+test('pressing the scrim closes a sheet', async () => {
   renderWithProviders(<SheetOpener title="Sheet" />);
-  pressButton('Open Sheet');
+  await pressButton('Open Sheet');
 
   fireEvent.press(screen.getByTestId('scrim', { includeHiddenElements: true }));
 
@@ -97,7 +94,7 @@ test("overlay content reads its owner's route", () => {
   expect(screen.getByText('Route Test')).toBeOnTheScreen();
 });
 
-test('a menu item can replace its menu with another overlay', () => {
+test('a menu item can replace its menu with another overlay', async () => {
   function MenuThenSheet() {
     const [overlay, setOverlay] = useState('menu');
     const items = [{ icon: Pencil, label: 'Edit', onPress: () => setOverlay('editor') }];
@@ -110,7 +107,7 @@ test('a menu item can replace its menu with another overlay', () => {
   }
   renderWithProviders(<MenuThenSheet />);
 
-  pressButton('Edit');
+  await pressButton('Edit');
 
   expect(screen.getByRole('heading')).toHaveTextContent('Editor');
 });
@@ -123,15 +120,15 @@ test('a toast raised while an overlay is open appears above it', () => {
   expect(screen.getByText('Renamed')).toBeOnTheScreen();
 });
 
-test('a busy confirm dialog ignores its buttons and Android Back', () => {
+test('a busy confirm dialog ignores its buttons and Android Back', async () => {
   const pressBack = mockAndroidBack();
   const onAnswer = jest.fn();
   renderWithProviders(
     <ConfirmDialog title="Sure?" confirmLabel="Delete" isBusy onConfirm={onAnswer} onCancel={onAnswer} />,
   );
 
-  pressButton('Delete');
-  pressButton('Cancel');
+  await pressButton('Delete');
+  await pressButton('Cancel');
   pressBack();
 
   expect(onAnswer).not.toHaveBeenCalled();

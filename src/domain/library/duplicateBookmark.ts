@@ -1,29 +1,62 @@
-import { completeWebAddress, getDuplicateKey } from '../url';
+import { memoizeByIdentity } from '../memoizeByIdentity';
+import { completeWebAddress, getDuplicateKey, parseWebUrl } from '../url';
+import { decodeUrl } from './addressExcerpt';
 import type { Library } from './library';
 import type { Bookmark } from './records';
-import { containsAllWords } from './searchText';
 
-const MAX_LENGTH_DIFFERENCE = ':443/'.length;
+const ORIGIN_PATTERN = /^[^:]*:\/*[^/?#]*/;
+const PERCENT_ESCAPES_PATTERN = /(?:%[\da-f]{2})+/gi;
+const NON_ASCII_PATTERN = /[^ -~]/;
 
-/**
- * Returns a bookmark of `profileId` with the same normalized URL as the typed `address`. It runs on each keystroke, so
- * it parses only URLs that are spelled alike, and misses one that differs in its percent-encoding.
- */
-export function findDuplicateBookmark(library: Library, profileId: string, address: string): Bookmark | undefined {
-  const completedUrl = completeWebAddress(address);
-  if (!completedUrl.ok) {
-    return undefined;
-  }
-  const url = completedUrl.value;
-  const segments = url.toLowerCase().split(/:\d+|\//);
-  return Array.from(library.bookmarkGroups.values())
-    .filter(group => group[0].profileId === profileId)
-    .flatMap(group => group.filter(bookmark => Math.abs(bookmark.url.length - url.length) <= MAX_LENGTH_DIFFERENCE))
-    .find(bookmark => containsAllWords(bookmark.url.toLowerCase(), segments) && hasSameKey(bookmark.url, url));
+/** Returns the path, query and fragment of `url`, without the slashes and escapes in which duplicates can differ. */
+function getPathSpelling(url: string): string {
+  return url.replace(ORIGIN_PATTERN, '').replace(PERCENT_ESCAPES_PATTERN, decodeUrl).replaceAll('/', '');
 }
+
+/** Returns the last ASCII word after the origin of `url`. Every duplicate of `url` contains it. */
+function getLastPathWord(url: string): string {
+  return url.replace(ORIGIN_PATTERN, '').replace(PERCENT_ESCAPES_PATTERN, ' ').match(/\w+/g)?.at(-1) ?? '';
+}
+
+/** One search of this text rules out a whole group. */
+const joinLowercaseUrls = memoizeByIdentity((group: readonly Bookmark[]) => ({
+  text: group
+    .map(bookmark => bookmark.url)
+    .join()
+    .toLowerCase(),
+}));
 
 function hasSameKey(firstUrl: string, secondUrl: string): boolean {
   const firstKey = getDuplicateKey(firstUrl);
   const secondKey = getDuplicateKey(secondUrl);
   return firstKey.ok && secondKey.ok && firstKey.value === secondKey.value;
+}
+
+/**
+ * Returns a bookmark with the same normalized URL as `address`, in `profileId` or else in any profile. It runs for each
+ * keystroke and each page, so it parses only the URLs that pass cheaper checks.
+ */
+export function findDuplicateBookmark(library: Library, address: string, profileId?: string): Bookmark | undefined {
+  const completedUrl = completeWebAddress(address);
+  const webUrl = completedUrl.ok ? parseWebUrl(completedUrl.value) : undefined;
+  if (!webUrl) {
+    return undefined;
+  }
+  const { href, hostname } = webUrl;
+  const maxLength = href.length + ':443/'.length;
+  const lastPathWord = getLastPathWord(href);
+  const pathSpelling = getPathSpelling(href);
+  const isPunycode = hostname.includes('xn--');
+  const isDuplicate = ({ url }: Bookmark) =>
+    url.length <= maxLength &&
+    url.includes(lastPathWord) &&
+    (url.toLowerCase().includes(hostname) || (isPunycode && NON_ASCII_PATTERN.test(url))) &&
+    getPathSpelling(url) === pathSpelling &&
+    hasSameKey(url, href);
+
+  return Array.from(library.bookmarkGroups.values())
+    .filter(group => profileId === undefined || group[0].profileId === profileId)
+    .filter(group => isPunycode || joinLowercaseUrls(group).text.includes(hostname))
+    .map(group => group.find(isDuplicate))
+    .find(duplicate => duplicate !== undefined);
 }

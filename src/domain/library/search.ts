@@ -37,7 +37,7 @@ function isLargeGroup(siblings: readonly Item[]): boolean {
 /** An edit replaces only its own group of siblings, so all other normalized text stays cached. */
 const entriesByGroup = new WeakMap<readonly Item[], SearchEntry[]>();
 
-function getSearchEntries(siblings: readonly Item[]): SearchEntry[] {
+export function getSearchEntries(siblings: readonly Item[]): SearchEntry[] {
   let entries = entriesByGroup.get(siblings);
   if (!entries) {
     entries = siblings.map(isLargeGroup(siblings) ? getCachedSearchEntry : createSearchEntry);

@@ -12,7 +12,6 @@ export const library = {
   folderName: 'اسم المجلد',
   renameFolder: 'إعادة تسمية المجلد',
   linkCopied: 'تم نسخ الرابط',
-  openFailed: 'تعذّر فتح هذا الرابط في متصفح.',
   shareFailed: 'تعذّرت مشاركة هذا الرابط.',
   firstProfileName: 'إشاراتي',
   actions: {
@@ -32,6 +31,7 @@ export const library = {
     moveToBottom: 'نقل إلى النهاية',
     moveUp: 'نقل إلى أعلى',
     moveDown: 'نقل إلى أسفل',
+    openInNewTab: 'فتح في تبويب جديد',
     copyLink: 'نسخ الرابط',
     share: 'مشاركة',
     showInFolder: 'إظهار في المجلد',

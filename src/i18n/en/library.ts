@@ -12,7 +12,6 @@ export const library = {
   folderName: 'Folder name',
   renameFolder: 'Rename folder',
   linkCopied: 'Link copied',
-  openFailed: 'This link could not be opened in a browser.',
   shareFailed: 'This link could not be shared.',
   firstProfileName: 'My bookmarks',
   actions: {
@@ -32,6 +31,7 @@ export const library = {
     moveToBottom: 'Move to bottom',
     moveUp: 'Move up',
     moveDown: 'Move down',
+    openInNewTab: 'Open in new tab',
     copyLink: 'Copy link',
     share: 'Share',
     showInFolder: 'Show in folder',

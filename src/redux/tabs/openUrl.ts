@@ -1,15 +1,24 @@
 import { isRoutedExternally } from '../../domain/browser/routing';
-import { isBlankTab } from '../../domain/browser/tab';
+import { isBlankTab, type Tab } from '../../domain/browser/tab';
 import { createFailure, createSuccess, type Result } from '../../domain/result';
 import { parseWebUrl } from '../../domain/url';
 import { MAX_URL_LENGTH } from '../../domain/library/limits';
+import { openerRecorded } from '../browser/browserSlice';
 import { selectRoutingRules } from '../routing/routingSlice';
 import type { AppThunk } from '../types';
 import { navigationRequested, selectActiveTab, selectTab } from './tabsSlice';
 import { addTab } from './tabThunks';
 
-/** `newTab` reuses the active tab if that is blank. */
-export type OpenTarget = 'currentTab' | 'newTab' | 'backgroundTab' | { readonly tabId: string };
+export type OpenTarget =
+  | 'currentTab'
+  /** A `childTab` if the URL would replace the page of a pinned tab. */
+  | 'currentTabUnlessPinned'
+  /** Reuses the active tab if that is blank. */
+  | 'newTab'
+  /** A new tab from which Back returns to the active tab. */
+  | 'childTab'
+  | 'backgroundTab'
+  | { readonly tabId: string };
 
 type TabFailure = 'tabLimit' | 'tabNotFound';
 
@@ -18,19 +27,55 @@ export type OpenFailure = TabFailure | 'invalidUrl' | 'noExternalBrowser';
 /** `tabId` is `null` if a routing rule sent the URL to another browser. */
 export type OpenResult = Result<{ readonly tabId: string | null }, OpenFailure>;
 
-function openInTab(page: { url: string; title: string }, target: OpenTarget): AppThunk<Result<string, TabFailure>> {
+type PageLink = Pick<Tab, 'url' | 'title'>;
+type TabThunk = AppThunk<Result<string, TabFailure>>;
+
+function navigateTab(tabId: string, link: PageLink): TabThunk {
   return (dispatch, getState) => {
-    const activeTab = selectActiveTab(getState());
-    if (target === 'backgroundTab' || (target === 'newTab' && !isBlankTab(activeTab))) {
-      return dispatch(addTab({ ...page, background: target === 'backgroundTab' }));
-    }
-    const tabId = typeof target === 'string' ? activeTab.id : target.tabId;
     if (!selectTab(getState(), tabId)) {
       return createFailure('tabNotFound');
     }
-    dispatch(navigationRequested({ tabId, ...page }));
+    dispatch(navigationRequested({ tabId, ...link }));
     return createSuccess(tabId);
   };
+}
+
+function addChildTab(openerTabId: string, link: PageLink): TabThunk {
+  return dispatch => {
+    const result = dispatch(addTab(link));
+    if (result.ok) {
+      dispatch(openerRecorded({ tabId: result.value, openerTabId }));
+    }
+    return result;
+  };
+}
+
+function navigateUnlessPinned(tab: Tab, link: PageLink): TabThunk {
+  return dispatch => {
+    if (isBlankTab(tab)) {
+      dispatch(openerRecorded({ tabId: tab.id, openerTabId: tab.id }));
+    } else if (tab.pinned && tab.url !== link.url) {
+      return dispatch(addChildTab(tab.id, link));
+    }
+    return dispatch(navigateTab(tab.id, link));
+  };
+}
+
+function openInTab(link: PageLink, target: OpenTarget, activeTab: Tab): TabThunk {
+  switch (target) {
+    case 'currentTab':
+      return navigateTab(activeTab.id, link);
+    case 'currentTabUnlessPinned':
+      return navigateUnlessPinned(activeTab, link);
+    case 'newTab':
+      return isBlankTab(activeTab) ? navigateTab(activeTab.id, link) : addTab(link);
+    case 'childTab':
+      return addChildTab(activeTab.id, link);
+    case 'backgroundTab':
+      return addTab({ ...link, background: true });
+    default:
+      return navigateTab(target.tabId, link);
+  }
 }
 
 /**
@@ -38,16 +83,19 @@ function openInTab(page: { url: string; title: string }, target: OpenTarget): Ap
  * page has loaded.
  */
 export function openUrl(url: string, target: OpenTarget, title = ''): AppThunk<Promise<OpenResult>> {
-  return async (dispatch, getState, { links }) => {
+  return async (dispatch, getState, { links, crashReporter }) => {
     const webUrl = url.length <= MAX_URL_LENGTH ? parseWebUrl(url) : undefined;
     if (!webUrl) {
       return createFailure('invalidUrl');
     }
     if (isRoutedExternally(selectRoutingRules(getState()), webUrl)) {
-      const isOpened = await links.openInExternalBrowser(webUrl.href);
+      const isOpened = await links.openInExternalBrowser(webUrl.href).catch(error => {
+        crashReporter.reportError(error);
+        return false;
+      });
       return isOpened ? createSuccess({ tabId: null }) : createFailure('noExternalBrowser');
     }
-    const result = dispatch(openInTab({ url: webUrl.href, title }, target));
+    const result = dispatch(openInTab({ url: webUrl.href, title }, target, selectActiveTab(getState())));
     return result.ok ? createSuccess({ tabId: result.value }) : result;
   };
 }

@@ -12,7 +12,7 @@ import { selectActiveTab, selectTabs, tabActivated, tabAdded, tabMoved, tabRemov
  * shows the Upgrade sheet instead. Use `openUrl` for a URL that has not been validated and routed.
  */
 export function addTab(
-  fields: Partial<Pick<Tab, 'url' | 'title' | 'background'>> = {},
+  fields: Partial<Pick<Tab, 'url' | 'title' | 'background' | 'emulationId'>> = {},
 ): AppThunk<Result<string, 'tabLimit'>> {
   return (dispatch, getState) => {
     if (!canOpenTab(selectTier(getState()), selectTabs(getState()).length)) {
@@ -45,6 +45,19 @@ export function closeTab(tabId: string): AppThunk {
   };
 }
 
+export function closeUnpinnedTabs(): AppThunk {
+  return (dispatch, getState) => {
+    const activeTab = selectActiveTab(getState());
+    // The active tab goes last, so that no other tab is activated and loaded just before it closes.
+    selectTabs(getState())
+      .filter(tab => !tab.pinned && tab.id !== activeTab.id)
+      .forEach(tab => dispatch(tabRemoved(tab.id)));
+    if (!activeTab.pinned) {
+      dispatch(closeTab(activeTab.id));
+    }
+  };
+}
+
 /** At the free tier's limit, shows the Upgrade sheet instead of pinning. */
 export function setTabPinned(tabId: string, pinned: boolean): AppThunk {
   return (dispatch, getState) => {
@@ -57,13 +70,33 @@ export function setTabPinned(tabId: string, pinned: boolean): AppThunk {
   };
 }
 
-/** Moves the tab to the index of `targetTabId`. On the free tier, shows the Upgrade sheet instead. */
-export function moveTab(tabId: string, targetTabId: string): AppThunk {
+/** Returns whether the tier allows reordering, and shows the Upgrade sheet if it does not. */
+export function requestTabReorder(): AppThunk<boolean> {
   return (dispatch, getState) => {
-    if (selectTier(getState()) === 'pro') {
-      dispatch(tabMoved({ tabId, targetTabId }));
-    } else {
+    const isAllowed = selectTier(getState()) === 'pro';
+    if (!isAllowed) {
       dispatch(showUpgrade({ reason: 'tabReorder' }));
+    }
+    return isAllowed;
+  };
+}
+
+/** Moves the tab to the index of `targetTabId`, if `requestTabReorder` allows it. */
+export function moveTab(tabId: string, targetTabId: string): AppThunk {
+  return dispatch => {
+    if (dispatch(requestTabReorder())) {
+      dispatch(tabMoved({ tabId, targetTabId }));
+    }
+  };
+}
+
+/** Moves the tab one position earlier or later among the pinned tabs, or among the others. */
+export function moveTabBy({ id, pinned }: Tab, indexOffset: -1 | 1): AppThunk {
+  return (dispatch, getState) => {
+    const tabs = selectTabs(getState()).filter(tab => tab.pinned === pinned);
+    const targetTab: Tab | undefined = tabs[tabs.findIndex(tab => tab.id === id) + indexOffset];
+    if (targetTab) {
+      dispatch(moveTab(id, targetTab.id));
     }
   };
 }

@@ -50,7 +50,11 @@ export const tabsSlice = createSlice({
     ),
     tabUpdated: create.preparedReducer(
       addTimestamp<{ tabId: string } & Partial<Pick<Tab, 'url' | 'title' | 'pinned' | 'emulationId'>>>,
-      (state, { payload: { tabId, ...fields }, meta }) => {
+      (state, { payload: { tabId, title, ...fields }, meta }) => {
+        if (title !== undefined) {
+          // An idle page can retitle itself. With `now` at 0, that cannot outrank another phone's edit or removal.
+          state.list = updateItem(state.list, tabId, { title }, 0);
+        }
         state.list = updateItem(state.list, tabId, fields, meta.now);
       },
     ),

@@ -1,13 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { findItemByTitle, findItemIds, getLibraryTree } from '../../../tests/support/libraryFixtures';
-import { listRowTitles, pressButtons, renderLibrary } from '../../../tests/support/renderLibrary';
+import { renderLibrary } from '../../../tests/support/renderLibrary';
+import { fillField, listRowTitles, pressButton, pressButtons } from '../../../tests/support/screenActions';
 import { deleteItems, editBookmark } from '../../redux/library/itemThunks';
 
 jest.useFakeTimers();
-
-function fillField(label, text) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-}
 
 function applyOutsideChange(store, thunk) {
   act(() => {
@@ -15,13 +12,13 @@ function applyOutsideChange(store, thunk) {
   });
 }
 
-test('a first bookmark, typed as example.com, is saved in a new profile', () => {
+test('a first bookmark, typed as example.com, is saved in a new profile', async () => {
   const { store } = renderLibrary();
 
-  pressButtons('Add a bookmark');
+  await pressButton('Add a bookmark');
   fillField('Address', 'example.com');
   fillField('Title', 'Example');
-  pressButtons('Save');
+  await pressButton('Save');
 
   expect(getLibraryTree(store, 'My bookmarks')).toEqual(['Example']);
   expect(findItemByTitle(store, 'Example').url).toBe('https://example.com');
@@ -31,83 +28,83 @@ test.each([
   ['', /Enter an address/],
   ['two words', /not a web address/],
   ['ftp://example.com', /start with http or https/],
-])('the address "%s" is refused with an explanation', (address, expectedError) => {
+])('the address "%s" is refused with an explanation', async (address, expectedError) => {
   const { store } = renderLibrary({ Work: [] });
 
-  pressButtons('Add');
+  await pressButton('Add');
   fillField('Address', address);
-  pressButtons('Save');
+  await pressButton('Save');
 
   expect(screen.getByRole('alert')).toHaveTextContent(expectedError);
   expect(getLibraryTree(store)).toEqual([]);
 });
 
-test('an address that the profile already has names its folder', () => {
+test('an address that the profile already has names its folder', async () => {
   renderLibrary({ Work: [{ News: [['Alpha', 'https://alpha.example/']] }] });
 
-  pressButtons('Add');
+  await pressButton('Add');
   fillField('Address', 'alpha.example');
 
   expect(screen.getByText('Already bookmarked in Work › News.')).toBeOnTheScreen();
 });
 
-test('an edit saves the title and the folder', () => {
+test('an edit saves the title and the folder', async () => {
   const { store } = renderLibrary({ Work: ['Alpha', { News: [] }] });
-  pressButtons('Options for Alpha', 'Edit');
+  await pressButtons('Options for Alpha', 'Edit');
 
   fillField('Title', 'Edited');
-  pressButtons('Folder · Work');
+  await pressButton('Folder · Work');
   fireEvent.press(screen.getByRole('radio', { name: /^News/ }));
-  pressButtons('Use this folder', 'Save');
+  await pressButtons('Use this folder', 'Save');
 
   expect(getLibraryTree(store)).toEqual([{ News: ['Edited'] }]);
 });
 
-test('Back asks before it discards typed text', () => {
+test('Back asks before it discards typed text', async () => {
   renderLibrary({ Work: ['Alpha'] });
-  pressButtons('Options for Alpha', 'Edit');
+  await pressButtons('Options for Alpha', 'Edit');
   fillField('Title', 'Edited');
 
-  pressButtons('Back', 'Keep editing');
+  await pressButtons('Back', 'Keep editing');
 
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Edited');
 });
 
-test.each(['Back', 'Save'])('%s closes an unchanged form', buttonName => {
+test.each(['Back', 'Save'])('%s closes an unchanged form', async buttonName => {
   renderLibrary({ Work: ['Alpha'] });
 
-  pressButtons('Options for Alpha', 'Edit', buttonName);
+  await pressButtons('Options for Alpha', 'Edit', buttonName);
 
   expect(screen.getByRole('button', { name: 'Nothing to undo' })).toBeOnTheScreen();
 });
 
-test('Delete bookmark returns to the list without it', () => {
+test('Delete bookmark returns to the list without it', async () => {
   renderLibrary({ Work: ['Alpha', 'Beta'] });
 
-  pressButtons('Options for Alpha', 'Edit', 'Delete bookmark');
+  await pressButtons('Options for Alpha', 'Edit', 'Delete bookmark');
 
   expect(listRowTitles()).toEqual(['Beta']);
 });
 
-test('saving a title keeps a URL that changed while the form was open', () => {
+test('saving a title keeps a URL that changed while the form was open', async () => {
   const { store } = renderLibrary({ Work: ['Alpha'] });
   const [bookmarkId] = findItemIds(store, ['Alpha']);
-  pressButtons('Options for Alpha', 'Edit');
+  await pressButtons('Options for Alpha', 'Edit');
   fillField('Title', 'Edited');
   applyOutsideChange(store, editBookmark({ bookmarkId, url: 'https://new.example/' }));
 
-  pressButtons('Save');
+  await pressButton('Save');
 
   expect(findItemByTitle(store, 'Edited').url).toBe('https://new.example/');
 });
 
-test('a bookmark whose folder was deleted while the form was open is added again', () => {
+test('a bookmark whose folder was deleted while the form was open is added again', async () => {
   const { store } = renderLibrary({ Work: [{ News: ['Alpha'] }] });
-  pressButtons('News', 'Options for Alpha', 'Edit');
+  await pressButtons('News', 'Options for Alpha', 'Edit');
   fillField('Title', 'Edited');
   applyOutsideChange(store, deleteItems(findItemIds(store, ['News'])));
 
-  pressButtons('Save');
+  await pressButton('Save');
 
   expect(getLibraryTree(store)).toEqual(['Edited']);
 });

@@ -13,7 +13,7 @@ export function useDuplicateHint(address: string, profileId?: string, editedId?:
   const { getLocationPath } = useLibraryNames();
   const deferredAddress = useDeferredValue(address);
   const duplicate = useMemo(
-    () => (profileId ? findDuplicateBookmark(library, profileId, deferredAddress) : undefined),
+    () => (profileId ? findDuplicateBookmark(library, deferredAddress, profileId) : undefined),
     [deferredAddress, library, profileId],
   );
   return duplicate && duplicate.id !== editedId

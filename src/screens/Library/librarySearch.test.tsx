@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { getLibraryTree } from '../../../tests/support/libraryFixtures';
-import { listRowTitles, pressButtons, renderLibrary } from '../../../tests/support/renderLibrary';
+import { renderLibrary } from '../../../tests/support/renderLibrary';
+import { listRowTitles, pressButtons } from '../../../tests/support/screenActions';
 
 jest.useFakeTimers();
 
@@ -28,21 +29,21 @@ test('a result shows its profile and folder', () => {
   expect(screen.getByText('Travel · example.com')).toBeOnTheScreen();
 });
 
-test('Show in folder opens the folder of a result in another profile', () => {
+test('Show in folder opens the folder of a result in another profile', async () => {
   renderLibrary({ Work: [], Home: [{ Travel: ['Hotels', 'Night trains'] }] });
   typeQuery('train');
 
-  pressButtons('Search all profiles', 'Options for Night trains', 'Show in folder');
+  await pressButtons('Search all profiles', 'Options for Night trains', 'Show in folder');
 
   expect(listRowTitles()).toEqual(['Hotels', 'Night trains']);
   expect(screen.getByRole('button', { name: 'Night trains' })).toBeSelected();
 });
 
-test('results from several folders are deleted together', () => {
+test('results from several folders are deleted together', async () => {
   const { store } = renderLibrary({ Work: ['Model trains', { Travel: ['Hotels', 'Night trains'] }] });
   typeQuery('train');
 
-  pressButtons('More options', 'Select', 'Select all', 'Delete');
+  await pressButtons('More options', 'Select', 'Select all', 'Delete');
 
   expect(getLibraryTree(store)).toEqual([{ Travel: ['Hotels'] }]);
 });

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { findItemByTitle } from '../../../tests/support/libraryFixtures';
-import { pressButtons, renderLibrary } from '../../../tests/support/renderLibrary';
+import { renderLibrary } from '../../../tests/support/renderLibrary';
+import { pressButton } from '../../../tests/support/screenActions';
 import { SiteTile } from '../../components/SiteTile';
 import { editBookmark } from '../../redux/library/itemThunks';
 
@@ -26,9 +27,9 @@ test('an edit renders only the edited row', () => {
   expect(listRenderedHosts()).toEqual(['beta.example']);
 });
 
-test('a selection tap renders only the tapped row', () => {
+test('a selection tap renders only the tapped row', async () => {
   renderLibrary({ Work: BOOKMARKS });
-  pressButtons('Select');
+  await pressButton('Select');
   SiteTile.mockClear();
 
   fireEvent.press(screen.getByRole('checkbox', { name: 'beta' }));

@@ -1,10 +1,10 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 import { listProfiles } from '../../domain/library/profiles';
-import { searchLibrary } from '../../domain/library/search';
+import { prepareSearch, searchLibrary } from '../../domain/library/search';
 import { splitQuery } from '../../domain/library/searchText';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectLibrary } from '../../redux/library/librarySelectors';
-import { useSearchPreparation } from './useSearchPreparation';
+import { useSearchPreparation } from '../../hooks/useSearchPreparation';
 
 export const SEARCH_SCOPES = ['thisProfile', 'allProfiles'] as const;
 
@@ -12,7 +12,7 @@ export type LibrarySearch = ReturnType<typeof useLibrarySearch>;
 
 export function useLibrarySearch(currentProfileId: string) {
   const library = useAppSelector(selectLibrary);
-  const isPreparing = useSearchPreparation(library);
+  const isPreparing = useSearchPreparation(library, prepareSearch);
   const [scope, setScope] = useState<(typeof SEARCH_SCOPES)[number]>('thisProfile');
   const [query, setQuery] = useState('');
   // The field shows each keystroke before its results are computed.

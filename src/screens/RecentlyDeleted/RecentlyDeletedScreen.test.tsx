@@ -1,8 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { createTestServices } from '../../../tests/support/createTestServices';
 import { launchTestStore, waitUntilSaved } from '../../../tests/support/createTestStore';
 import { createStoreWithLibrary, findItemIds, getLibraryTree } from '../../../tests/support/libraryFixtures';
 import { renderWithProviders } from '../../../tests/support/renderWithProviders';
+import { pressButton } from '../../../tests/support/screenActions';
 import { parseBookmarkFile } from '../../domain/bookmarkHtml/parseBookmarkFile';
 import { planImport } from '../../domain/libraryImport/planImport';
 import { runTask } from '../../domain/task';
@@ -43,11 +44,6 @@ async function renderAfterReplaceAndRelaunch(oldTitles, newTitles) {
   replaceProfile(store, newTitles);
   await waitUntilSaved(store);
   return renderScreen(await launchTestStore(services));
-}
-
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
 }
 
 async function restoreWithButton(name) {

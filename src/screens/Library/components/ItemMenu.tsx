@@ -7,6 +7,7 @@ import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Link from 'lucide-react-native/icons/link';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share2 from 'lucide-react-native/icons/share-2';
+import SquarePlus from 'lucide-react-native/icons/square-plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,13 +16,14 @@ import { getItemLocation } from '../../../domain/library/folderTree';
 import { findItem } from '../../../domain/library/library';
 import { isBookmark, type Bookmark, type Item } from '../../../domain/library/records';
 import { listChildren } from '../../../domain/library/tree';
+import { useLinkSharing } from '../../../hooks/useLinkSharing';
+import { useOpenUrl } from '../../../hooks/useOpenUrl';
 import { useAppSelector } from '../../../hooks/useStore';
 import { isolateLeftToRight } from '../../../i18n/bidi';
 import { getItemTitle } from '../../../i18n/libraryNames';
 import { selectLibrary } from '../../../redux/library/librarySelectors';
 import { describeItem } from '../itemSubtitles';
 import type { ItemCommands } from '../useItemCommands';
-import { useLinkSharing } from '../useLinkSharing';
 
 interface ItemMenuProps {
   itemId: string;
@@ -34,6 +36,7 @@ interface ItemMenuProps {
 export function ItemMenu({ itemId, commands, onShowInFolder, onClose }: ItemMenuProps) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
+  const openUrl = useOpenUrl();
   const { copyLink, shareLink } = useLinkSharing();
   const library = useAppSelector(selectLibrary);
   const item = findItem(library, itemId);
@@ -47,8 +50,9 @@ export function ItemMenu({ itemId, commands, onShowInFolder, onClose }: ItemMenu
     return null;
   }
 
-  function listBookmarkActions({ id, url }: Bookmark): MenuItem[] {
+  function listBookmarkActions({ id, url, title }: Bookmark): MenuItem[] {
     return [
+      { icon: SquarePlus, label: t('library.actions.openInNewTab'), onPress: () => openUrl(url, 'newTab', title) },
       { icon: Pencil, label: t('library.actions.edit'), onPress: () => navigate('BookmarkEditor', { bookmarkId: id }) },
       { icon: Link, label: t('library.actions.copyLink'), onPress: () => copyLink(url) },
       { icon: Share2, label: t('library.actions.share'), onPress: () => shareLink(url) },

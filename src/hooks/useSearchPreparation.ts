@@ -1,12 +1,14 @@
 import { useEffect, useState } from 'react';
-import type { Library } from '../../domain/library/library';
-import { listProfiles } from '../../domain/library/profiles';
-import { prepareSearch } from '../../domain/library/search';
-import { runTaskInSlices } from '../../domain/task';
-import { useServices } from '../../hooks/useServices';
+import type { Library } from '../domain/library/library';
+import { listProfiles } from '../domain/library/profiles';
+import { runTaskInSlices, type Task } from '../domain/task';
+import { useServices } from './useServices';
 
-/** Fills the search cache of `library` in time slices. Returns `true` while a search would block the screen. */
-export function useSearchPreparation(library: Library): boolean {
+/** Runs `prepareSearch` for all profiles in time slices. Returns `true` while a search would block the screen. */
+export function useSearchPreparation(
+  library: Library,
+  prepareSearch: (library: Library, profileIds: readonly string[]) => Task<void>,
+): boolean {
   const { crashReporter } = useServices();
   const [isPreparing, setIsPreparing] = useState(false);
 
@@ -31,7 +33,7 @@ export function useSearchPreparation(library: Library): boolean {
     return () => {
       isCancelled = true;
     };
-  }, [crashReporter, library]);
+  }, [crashReporter, library, prepareSearch]);
 
   return isPreparing;
 }

@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import Sortable, { type SortableFlexProps } from 'react-native-sortables';
+import type { Tab } from '../../domain/browser/tab';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { selectIsPro } from '../../redux/entitlement/entitlementSlice';
+import { moveTab } from '../../redux/tabs/tabThunks';
+import { useTheme } from '../../theme/ThemeContext';
+import { TRANSITION_MS } from '../../theme/tokens';
+
+export const DRAG_ACTIVATION_DELAY_MS = 350;
+export const LEFT_TO_RIGHT = { direction: 'ltr' } as const;
+
+interface SortableTabsProps extends Pick<SortableFlexProps, 'scrollableRef'> {
+  tabs: readonly Tab[];
+  gap: number;
+  /** Lays the tabs out in one row. Otherwise they wrap. */
+  isSingleRow?: boolean;
+  renderTab(tab: Tab, index: number): ReactNode;
+}
+
+/**
+ * Lays out `tabs`, which the paid tier can drag into order. react-native-sortables assumes a left-to-right container,
+ * so a right-to-left layout is a reversed row inside one.
+ */
+export function SortableTabs({ tabs, gap, isSingleRow, scrollableRef, renderTab }: SortableTabsProps) {
+  const dispatch = useAppDispatch();
+  const { direction, isRtl } = useTheme();
+  const isPro = useAppSelector(selectIsPro);
+  const layout = {
+    gap,
+    flexDirection: isRtl ? 'row-reverse' : 'row',
+    flexWrap: isSingleRow ? 'nowrap' : 'wrap',
+  } as const;
+  const items = tabs.map((tab, index) => (
+    <View key={tab.id} style={{ direction }}>
+      {renderTab(tab, index)}
+    </View>
+  ));
+  return (
+    <View role="tablist" style={LEFT_TO_RIGHT}>
+      {isPro ? (
+        <Sortable.Flex
+          {...layout}
+          scrollableRef={scrollableRef}
+          autoScrollDirection={isSingleRow ? 'horizontal' : 'vertical'}
+          overDrag={isSingleRow ? 'horizontal' : 'both'}
+          dragActivationDelay={DRAG_ACTIVATION_DELAY_MS}
+          activationAnimationDuration={TRANSITION_MS}
+          dropAnimationDuration={TRANSITION_MS}
+          activeItemScale={1.05}
+          enableActiveItemSnap={false}
+          onDragEnd={({ key, toIndex }) => dispatch(moveTab(key, tabs.at(toIndex)?.id ?? key))}
+        >
+          {items}
+        </Sortable.Flex>
+      ) : (
+        <View style={layout}>{items}</View>
+      )}
+    </View>
+  );
+}
