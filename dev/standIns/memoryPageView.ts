@@ -1,6 +1,6 @@
 import { useEffect, useImperativeHandle, useState } from 'react';
 import type { PageViewProps } from '../../src/services/browser/PageView';
-import { MemoryView, type MemorySite, type MemoryViewProps } from './memoryPageViewEngine';
+import { MemoryView, type MemorySite, type MemoryViewProps } from './MemoryView';
 
 /** Returns a `PageView` that draws nothing and loads any URL from memory, with the controls that tests need. */
 export function createMemoryPages() {

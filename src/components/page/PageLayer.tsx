@@ -5,13 +5,14 @@ import { ConnectedPageView } from './ConnectedPageView';
 import { EmulationFrame } from './EmulationFrame';
 import { ErrorPage } from './ErrorPage';
 import { HideableLayer } from './HideableLayer';
+import { LoadingPage } from './LoadingPage';
 
 interface PageLayerProps {
   tabId: string;
   isActive: boolean;
 }
 
-/** One live page: its view, and the error page in its place after a failure. */
+/** One live page: its view, or the loading or error page while the view's document does not match the address. */
 export const PageLayer = memo(({ tabId, isActive }: PageLayerProps) => {
   const page = useAppSelector(state => selectLivePage(state, tabId));
   if (!page) {
@@ -29,6 +30,7 @@ export const PageLayer = memo(({ tabId, isActive }: PageLayerProps) => {
           </HideableLayer>
         </EmulationFrame>
       </HideableLayer>
+      {isActive && !load.isCommitted && !load.failure && <LoadingPage url={load.url} />}
       {isActive && load.failure && <ErrorPage tabId={tabId} failure={load.failure} />}
     </HideableLayer>
   );

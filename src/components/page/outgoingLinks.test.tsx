@@ -2,7 +2,6 @@ import { act, screen } from '@testing-library/react-native';
 import { OVEN_URL, RAIL_URL, renderPageStack, ROUTED_URL } from '../../../tests/support/pageFixtures';
 import { pressButton } from '../../../tests/support/screenActions';
 import { selectPromptQueue } from '../../redux/prompts/promptsSlice';
-import { openUrl } from '../../redux/tabs/openUrl';
 import { selectTabs } from '../../redux/tabs/tabsSlice';
 import { addTab, closeTab } from '../../redux/tabs/tabThunks';
 

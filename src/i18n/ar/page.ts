@@ -27,6 +27,7 @@ export const page = {
       message: 'توقف {{host}} عن العمل مرتين. قد يفيد إغلاق التبويبات الأخرى.',
     },
   },
+  opening: 'جارٍ فتح {{host}}…',
   goBack: 'الصفحة السابقة',
   linkBlocked: 'حاولت هذه الصفحة فتح رابط من تلقاء نفسها',
   openBlockedLink: 'فتح',

@@ -27,6 +27,7 @@ export const page = {
       message: '{{host}} stopped working twice. Closing other tabs may help.',
     },
   },
+  opening: 'Opening {{host}}…',
   goBack: 'Go back',
   linkBlocked: 'This page tried to open a link by itself',
   openBlockedLink: 'Open',

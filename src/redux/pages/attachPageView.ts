@@ -22,7 +22,7 @@ export function attachPageView(tabId: string, view: PageViewHandle): Watcher {
     const shouldPauseMedia = (state: RootState) =>
       selectSettings(state).pauseMediaOnHide && !selectIsTabInForeground(state, tabId);
     const shouldReleaseFocus = (state: RootState) =>
-      selectActiveTab(state).id !== tabId || selectIsPrivacyCoverShown(state);
+      selectActiveTab(state).id !== tabId || selectIsPrivacyCoverShown(state) || !selectPage(state, tabId).isCommitted;
     // Configuration sync closes a tab without a `tabRemoved` action.
     const isTabClosed = (state: RootState) => !selectTab(state, tabId);
 

@@ -29,6 +29,9 @@ export function createAndroidTranslator({ canLoad, emitEvent, goBack }: Translat
   }
 
   return {
+    onAppRequest() {
+      refusedUrl = undefined;
+    },
     onShouldStartLoad({ url }) {
       // Android does not name the frame, but it asks about an http or https URL for the top frame only.
       const isTopFrame = parseWebUrl(url) !== undefined;

@@ -25,6 +25,8 @@ export interface NativeRequest {
 
 /** Turns one platform's WebView events into `LoadEvent`s. The same event means different things on each platform. */
 export interface EventTranslator {
+  /** The app is about to load a URL itself. */
+  onAppRequest?(): void;
   onShouldStartLoad(request: NativeRequest): boolean;
   onLoadStart?(event: NativeState): void;
   onLoadProgress(event: NativeState & { readonly progress: number }): void;

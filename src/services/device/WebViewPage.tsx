@@ -39,14 +39,17 @@ export function WebViewPage(props: PageViewProps) {
   useImperativeHandle(
     ref,
     () => ({
-      loadUrl: url => setSource(getNextSource(latest.current.source, url)),
+      loadUrl(url) {
+        translator.onAppRequest?.();
+        setSource(getNextSource(latest.current.source, url));
+      },
       reload: () => webViewRef.current?.reload(),
       stopLoading: () => webViewRef.current?.stopLoading(),
       goBack: () => webViewRef.current?.goBack(),
       goForward: () => webViewRef.current?.goForward(),
       injectScript: script => webViewRef.current?.injectJavaScript(script),
     }),
-    [],
+    [translator],
   );
 
   function handleMessage({ nativeEvent }: WebViewMessageEvent): void {

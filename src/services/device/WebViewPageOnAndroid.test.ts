@@ -9,6 +9,7 @@ import {
   requestNativeLoad,
 } from '../../../tests/support/renderWebViewPage';
 import { DOCUMENT_SIGNAL } from '../../domain/page/scripts/pageScript';
+import { ruleRemoved } from '../../redux/routing/routingSlice';
 import { openUrl } from '../../redux/tabs/openUrl';
 import { NETWORK_TIMEOUT_MS } from '../timeout';
 
@@ -113,6 +114,18 @@ test('a refused load that went ahead after 250 ms is undone', async () => {
 
   expect(goBack).toHaveBeenCalledTimes(1);
   expect(links.openInExternalBrowser).toHaveBeenCalledTimes(1);
+});
+
+test('a refused URL loads after its routing rule is removed', async () => {
+  const goBack = jest.spyOn(Commands, 'goBack').mockClear().mockImplementation();
+  const { dispatch } = await renderLoadedPage();
+  await requestNativeLoad({ url: ROUTED_URL });
+  await dispatch(ruleRemoved('rule'));
+
+  await dispatch(openUrl(ROUTED_URL, 'currentTab'));
+  await emitLoad(ROUTED_URL, 'Routed');
+
+  expect(goBack).not.toHaveBeenCalled();
 });
 
 test('a link to another app reaches the prompt, not Linking', async () => {

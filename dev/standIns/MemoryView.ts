@@ -1,5 +1,9 @@
-import type { PageMessage, TextQuery, TextReply } from '../../src/domain/page/pageMessage';
-import { MAX_PAGE_TEXT_LENGTH } from '../../src/domain/page/pageMessage';
+import {
+  MAX_PAGE_TEXT_LENGTH,
+  type PageMessage,
+  type TextQuery,
+  type TextReply,
+} from '../../src/domain/page/pageMessage';
 import { getDisplayHost } from '../../src/domain/url';
 import type { PageViewEvent, PageViewHandle, PageViewProps } from '../../src/services/browser/PageView';
 
