@@ -19,6 +19,7 @@ export const shortcuts = {
   resetAll: 'إعادة ضبط الكل',
   allReset: 'أُعيد ضبط الاختصارات',
   instructions: 'اضغط المفاتيح، أو اخترها أدناه.',
+  available: 'يمكنك استخدام هذه المفاتيح.',
   failures: {
     conflict: 'هذه المفاتيح مستخدمة في اختصار «{{action}}». غيّره أولًا.',
     typing: 'هذه المفاتيح للكتابة. أضف {{modifier}}.',

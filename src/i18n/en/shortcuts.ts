@@ -19,6 +19,7 @@ export const shortcuts = {
   resetAll: 'Reset all',
   allReset: 'Shortcuts reset',
   instructions: 'Press the keys, or choose them below.',
+  available: 'You can use these keys.',
   failures: {
     conflict: '“{{action}}” already uses these keys. Change that shortcut first.',
     typing: 'These keys are for typing. Add {{modifier}}.',

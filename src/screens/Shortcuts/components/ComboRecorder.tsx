@@ -8,7 +8,7 @@ import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useKeyCombos } from '../../../hooks/useKeyCombos';
 import { i18n } from '../../../i18n/i18n';
 import { getShortcutPlatform } from '../../../redux/shortcuts/shortcutSelectors';
-import { SPACING, TYPOGRAPHY } from '../../../theme/tokens';
+import { TYPOGRAPHY } from '../../../theme/tokens';
 import { getKeyLabel, listKeyLabels } from '../keyLabels';
 import { Keycaps } from './Keycaps';
 
@@ -29,7 +29,7 @@ export function ComboRecorder({ combo, failure, onChange }: ComboRecorderProps) 
   useKeyCombos(RECORDED_COMBOS, onChange);
   useAnnouncement(error ?? listKeyLabels(combo).join(' '));
   return (
-    <Card isPadded style={styles.card}>
+    <Card isPadded>
       <Keycaps combo={combo} isLarge />
       <View style={styles.note}>
         <AppText
@@ -38,7 +38,7 @@ export function ComboRecorder({ combo, failure, onChange }: ComboRecorderProps) 
           color={error ? 'error' : 'textMuted'}
           isCentered
         >
-          {error ?? t('shortcuts.instructions')}
+          {error ?? t('shortcuts.available')}
         </AppText>
       </View>
     </Card>
@@ -54,7 +54,6 @@ function describeFailure(failure: ShortcutFailure): string {
 }
 
 const styles = StyleSheet.create({
-  card: { marginHorizontal: SPACING.gutter },
-  // Two lines are reserved, so that the keys below stay under the finger when an error appears.
+  // Two lines are reserved, so that the picker's keys stay under the finger when an error appears.
   note: { justifyContent: 'center', minHeight: 2 * TYPOGRAPHY.secondary.lineHeight, marginVertical: -6 },
 });

@@ -1,11 +1,11 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Touchable } from '../../../components/Touchable';
 import { formatCombo, KEYS, MODIFIERS, splitCombo, type Modifier } from '../../../domain/shortcuts/keyCombo';
 import { isolateLeftToRight } from '../../../i18n/bidi';
 import { getShortcutPlatform } from '../../../redux/shortcuts/shortcutSelectors';
 import type { Theme } from '../../../theme/theme';
-import { RADIUS, SIZE, SPACING } from '../../../theme/tokens';
+import { RADIUS, SIZE } from '../../../theme/tokens';
 import { useStyles } from '../../../theme/useStyles';
 import { getKeyLabel } from '../keyLabels';
 
@@ -28,7 +28,7 @@ export function KeyPicker({ combo, onChange }: { combo: string; onChange(combo: 
 
   return (
     <>
-      <View style={[styles.keys, styles.modifiers]}>
+      <View style={styles.keys}>
         {offeredModifiers.map(modifier => (
           <KeyButton
             key={modifier}
@@ -39,7 +39,7 @@ export function KeyPicker({ combo, onChange }: { combo: string; onChange(combo: 
           />
         ))}
       </View>
-      <ScrollView contentContainerStyle={styles.keys}>
+      <View style={styles.keys}>
         {KEYS.map(name => (
           <KeyButton
             key={name}
@@ -48,7 +48,7 @@ export function KeyPicker({ combo, onChange }: { combo: string; onChange(combo: 
             onPress={() => onChange(formatCombo({ modifiers, key: name }))}
           />
         ))}
-      </ScrollView>
+      </View>
     </>
   );
 }
@@ -91,9 +91,8 @@ function createStyles({ colors, isRtl }: Theme) {
     keys: {
       flexDirection: isRtl ? 'row-reverse' : 'row',
       flexWrap: 'wrap',
-      paddingHorizontal: SPACING.gutter - KEY_MARGIN,
+      marginHorizontal: -KEY_MARGIN,
     },
-    modifiers: { paddingVertical: 10 },
     modifierCell: { flex: 1 },
     keyCell: { width: '16.66%' },
     key: {

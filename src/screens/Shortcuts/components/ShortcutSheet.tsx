@@ -37,21 +37,24 @@ export function ShortcutSheet({ action, onClose }: { action: ShortcutAction; onC
   return (
     <BottomSheet
       title={t(`shortcuts.actions.${action}`)}
-      isScrollable={false}
+      subtitle={t('shortcuts.instructions')}
       footer={
-        <ButtonRow>
-          <Button
-            label={t('shortcuts.reset')}
-            variant="outline"
-            isDisabled={combo === defaultCombo}
-            onPress={() => saveCombo(defaultCombo)}
-          />
-          <Button label={t('general.save')} isDisabled={!assignment.ok} onPress={() => saveCombo(combo)} />
-        </ButtonRow>
+        <>
+          {' '}
+          <ComboRecorder combo={combo} failure={assignment.ok ? undefined : assignment.error} onChange={setCombo} />
+          <ButtonRow>
+            <Button
+              label={t('shortcuts.reset')}
+              variant="outline"
+              isDisabled={combo === defaultCombo}
+              onPress={() => saveCombo(defaultCombo)}
+            />
+            <Button label={t('general.save')} isDisabled={!assignment.ok} onPress={() => saveCombo(combo)} />
+          </ButtonRow>
+        </>
       }
       onClose={onClose}
     >
-      <ComboRecorder combo={combo} failure={assignment.ok ? undefined : assignment.error} onChange={setCombo} />
       <KeyPicker combo={combo} onChange={setCombo} />
     </BottomSheet>
   );
