@@ -1,19 +1,12 @@
 import { createFailure, createSuccess, type Result } from '../result';
 import { replaceLoneSurrogates } from '../unicode';
+import { parseWholeNumber } from '../wholeNumber';
 import { emulationFieldsSchema, type EmulationFields } from './emulation';
 
 export type EmulationFieldName = keyof EmulationFields;
 
 /** The fields as the user typed them. */
 export type EmulationForm = Record<EmulationFieldName, string>;
-
-const ARABIC_INDIC_DIGITS = '٠١٢٣٤٥٦٧٨٩';
-
-/** Accepts the digits of an Arabic number pad too. Returns `NaN` for anything but digits. */
-function parseWholeNumber(text: string): number {
-  const digits = text.trim().replace(/[٠-٩]/g, digit => String(ARABIC_INDIC_DIGITS.indexOf(digit)));
-  return /^\d+$/.test(digits) ? Number(digits) : NaN;
-}
 
 /** Fails with the names of the invalid fields, in the order of the form. */
 export function parseEmulationForm(form: EmulationForm): Result<EmulationFields, EmulationFieldName[]> {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { FolderField } from '../../components/library/FolderField';
 import { Screen } from '../../components/Screen';
 import { TextField } from '../../components/TextField';
 import { MAX_TITLE_LENGTH } from '../../domain/library/limits';
@@ -13,7 +14,6 @@ import { useAppDispatch } from '../../hooks/useStore';
 import { describeLibraryFailure } from '../../i18n/describeChange';
 import type { ScreenProps } from '../../navigation/routes';
 import { deleteItems } from '../../redux/library/itemThunks';
-import { FolderField } from './components/FolderField';
 import { useBookmarkForm } from './useBookmarkForm';
 import { useDuplicateHint } from './useDuplicateHint';
 

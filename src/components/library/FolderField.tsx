@@ -2,24 +2,27 @@ import Folder from 'lucide-react-native/icons/folder';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { Card } from '../../../components/Card';
-import { FolderTreeSheet } from '../../../components/library/FolderTreeSheet';
-import { ListRow } from '../../../components/ListRow';
-import type { FolderLocation } from '../../../domain/library/records';
-import { useLibraryNames } from '../../../hooks/useLibraryNames';
-import { joinDetails } from '../../../i18n/bidi';
+import type { FolderLocation } from '../../domain/library/records';
+import { useLibraryNames } from '../../hooks/useLibraryNames';
+import { joinDetails } from '../../i18n/bidi';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { ListRow } from '../ListRow';
+import { FolderTreeSheet } from './FolderTreeSheet';
 
 interface FolderFieldProps {
-  location: FolderLocation;
+  location: FolderLocation | undefined;
+  /** Shown while there is no `location`. */
+  placeholder?: string;
   onChange(location: FolderLocation): void;
 }
 
-export function FolderField({ location, onChange }: FolderFieldProps) {
+export function FolderField({ location, placeholder = '', onChange }: FolderFieldProps) {
   const { t } = useTranslation();
   const { getLocationName, getLocationPath, getProfileSourceName } = useLibraryNames();
   const [isChoosing, setIsChoosing] = useState(false);
   const label = t('library.editor.folder');
+  const name = location ? getLocationName(location) : placeholder;
   return (
     <View>
       <AppText aria-hidden variant="secondaryStrong" color="textMuted" style={styles.label}>
@@ -28,9 +31,12 @@ export function FolderField({ location, onChange }: FolderFieldProps) {
       <Card>
         <ListRow
           icon={Folder}
-          title={getLocationName(location)}
-          subtitle={location.folderId === null ? getProfileSourceName(location.profileId) : getLocationPath(location)}
-          accessibilityLabel={joinDetails([label, getLocationName(location)])}
+          title={name}
+          subtitle={
+            location &&
+            (location.folderId === null ? getProfileSourceName(location.profileId) : getLocationPath(location))
+          }
+          accessibilityLabel={joinDetails([label, name])}
           isSingleLine
           hasChevron
           onPress={() => setIsChoosing(true)}
