@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { View } from 'react-native';
 import { splitIntoChunks } from '../../domain/ai/chunks';
 import { AppText } from '../AppText';
+import { detectTextDirection } from './textDirection';
 
 const MAX_BLOCK_TOKENS = 400;
 
@@ -9,7 +10,7 @@ const MAX_BLOCK_TOKENS = 400;
 export function LongText({ text }: { text: string }) {
   const blocks = useMemo(() => splitIntoChunks(text, MAX_BLOCK_TOKENS), [text]);
   return (
-    <View testID="longText">
+    <View testID="longText" style={{ direction: detectTextDirection(text) }}>
       {blocks.map((block, index) => (
         <AppText key={index} color="textMuted">
           {block.replace(/\n$/, '')}
