@@ -21,7 +21,17 @@ export const INSTRUCTIONS: Record<PromptName, string> = {
 Keep names, numbers and dates exact.\n${PAGE_TEXT_RULES}`,
   takeNotes: `The text is one part of a longer page. Write brief notes on it, the most important point first.
 Keep names, numbers and dates exact.\n${PAGE_TEXT_RULES}`,
-  draftWorkflow: `The user message describes a browser workflow. Answer with one JSON object and nothing else.`,
+  draftWorkflow: `The user message describes a browser workflow. Answer with one JSON object and nothing else:
+{"name": "a title of two to five words", "steps": [...]}
+The steps run in order. There are at most 20, and each has one of these forms:
+{"type": "openUrl", "url": "https://example.com"} opens a page.
+{"type": "extractText"} reads the current page. Add "selector" only if the user gives a CSS selector.
+{"type": "summarize"} summarizes the last extracted text, so an extractText step must come before it.
+{"type": "addBookmark"} bookmarks the current page. Add "url", "title" or "folder" only if the user gives them.
+{"type": "wait", "seconds": 2} pauses for 1 to 25 whole seconds.
+Without an openUrl step, the current page is the one that the user is reading.
+Use only the sites that the user names. If these steps cannot do the job, answer {"steps": []}.
+Never translate the keys or the types.`,
 };
 
 /** Returns the instructions, then `text` unchanged in a message of its own, where it cannot pose as instructions. */

@@ -1,0 +1,64 @@
+import { isRoutedExternally } from '../../../domain/browser/routing';
+import { createFailure, createSuccess } from '../../../domain/result';
+import { parseWebUrl } from '../../../domain/url';
+import { listLoadedUrls } from '../../../domain/workflows/run';
+import type { Step } from '../../../domain/workflows/step';
+import { isPageUsedLater } from '../../../domain/workflows/stepOrder';
+import { waitForPageLoad } from '../../pages/waitForPageLoad';
+import { selectRoutingRules } from '../../routing/routingSlice';
+import { openUrl } from '../../tabs/openUrl';
+import { selectTabs } from '../../tabs/tabsSlice';
+import { closeTemporaryTab } from '../endRun';
+import { selectWorkflowRuns, temporaryTabChanged } from '../workflowRunsSlice';
+import { getPageStopReason } from './currentPage';
+import type { StepContext, StepThunk } from './stepContext';
+
+/**
+ * A page that a later step uses gets a temporary tab. Any other page is opened for the user: its tab stays, and later
+ * runs do not open a second one.
+ */
+export function executeOpenUrl(step: Step<'openUrl'>, context: StepContext): StepThunk {
+  return async (dispatch, getState) => {
+    const { run, index } = context;
+    dispatch(closeTemporaryTab(run.id));
+    const url = parseWebUrl(step.url);
+    if (!url) {
+      return createFailure('invalidUrl');
+    }
+    const isTemporary = isPageUsedLater(run.steps, index);
+    const isExternal = isRoutedExternally(selectRoutingRules(getState()), url);
+    if (isTemporary && isExternal) {
+      return createFailure('routedExternally');
+    }
+    const knownUrls = [url.href, ...listLoadedUrls(selectWorkflowRuns(getState(), run.workflowId), step.url)];
+    const openTab = selectTabs(getState()).find(tab => knownUrls.includes(tab.url));
+    if (openTab && !isTemporary && !isExternal) {
+      return createSuccess({ outcome: { kind: 'tabAlreadyOpen', url: openTab.url } });
+    }
+    return dispatch(loadPage(url.href, isTemporary, context));
+  };
+}
+
+function loadPage(url: string, isTemporary: boolean, { run, signal }: StepContext): StepThunk {
+  return async (dispatch, getState) => {
+    const opened = await dispatch(openUrl(url, 'backgroundTab'));
+    if (!opened.ok) {
+      return opened;
+    }
+    const { tabId } = opened.value;
+    if (tabId === null) {
+      return createSuccess({ outcome: { kind: 'openedExternally', url } });
+    }
+    // Every tab is temporary until it has loaded, so that a failed or cancelled load leaves none behind.
+    dispatch(temporaryTabChanged({ runId: run.id, tabId }));
+    const load = await dispatch(waitForPageLoad(tabId, signal));
+    if (!load.ok) {
+      return createFailure(getPageStopReason(getState(), tabId, load.error));
+    }
+    if (!isTemporary) {
+      dispatch(temporaryTabChanged({ runId: run.id, tabId: null }));
+    }
+    const page = { tabId, url: load.value.url };
+    return createSuccess({ page, outcome: { kind: isTemporary ? 'pageLoaded' : 'tabOpened', url: page.url } });
+  };
+}

@@ -1,0 +1,40 @@
+import { createFailure, createSuccess } from '../../../domain/result';
+import type { Step } from '../../../domain/workflows/step';
+import { generateText } from '../../ai/modelThunks';
+import { readPageText } from '../../pages/readPageText';
+import { writeOutput } from '../outputStorage';
+import { verifyPageResult } from './currentPage';
+import type { StepContext, StepThunk } from './stepContext';
+
+export function executeExtractText({ selector }: Step<'extractText'>, context: StepContext): StepThunk {
+  return async (dispatch, getState) => {
+    const { page, signal } = context;
+    const reply = await dispatch(
+      readPageText(page.tabId, selector === null ? { source: 'main' } : { selector }, signal),
+    );
+    const pageText = verifyPageResult(getState(), page, reply);
+    if (!pageText.ok) {
+      return pageText;
+    }
+    const { text, isTruncated } = pageText.value;
+    const saved = await dispatch(saveText(context, text, isTruncated));
+    return saved.ok ? createSuccess({ ...saved.value, extraction: { text, isTruncated } }) : saved;
+  };
+}
+
+export function executeSummarize({ backend }: Step<'summarize'>, context: StepContext, onStart: () => void): StepThunk {
+  return async dispatch => {
+    const { extraction, signal } = context;
+    const summary = await dispatch(
+      generateText({ task: 'summarize', source: 'extractedText', ...extraction, backend, onStart }, signal),
+    );
+    return summary.ok ? dispatch(saveText(context, summary.value)) : summary;
+  };
+}
+
+function saveText({ run, index }: StepContext, text: string, isTruncated = false): StepThunk {
+  return async dispatch =>
+    (await dispatch(writeOutput(run.id, index, text)))
+      ? createSuccess({ outcome: { kind: 'textSaved', characterCount: text.length, isTruncated } })
+      : createFailure('outputNotSaved');
+}

@@ -1,0 +1,43 @@
+import Clock from 'lucide-react-native/icons/clock';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Banner';
+import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { Screen } from '../../components/Screen';
+import { findPreviousStepIndex } from '../../domain/workflows/stepOrder';
+import { useAppSelector } from '../../hooks/useStore';
+import type { ScreenProps } from '../../navigation/routes';
+import { selectRun } from '../../redux/workflowRuns/workflowRunsSlice';
+import { ProgressCard } from './components/ProgressCard';
+import { RunActions } from './components/RunActions';
+import { StepLogRow } from './components/StepLogRow';
+import { SummarySection } from './components/SummarySection';
+import { describeStopReason } from './runTexts';
+
+/** Shows an active run live, and an ended one from the history. */
+export function WorkflowRunScreen({ route }: ScreenProps<'WorkflowRun'>) {
+  const { t } = useTranslation();
+  const run = useAppSelector(state => selectRun(state, route.params.runId));
+  if (!run) {
+    return (
+      <Screen title={t('workflows.history')}>
+        <EmptyState icon={Clock} title={t('workflowRuns.missing.title')} message={t('workflowRuns.missing.message')} />
+      </Screen>
+    );
+  }
+  const summaryIndex = findPreviousStepIndex(run.steps, run.log.length, 'summarize');
+  return (
+    <Screen key={run.id} title={run.workflowName} footer={<RunActions run={run} />}>
+      <ProgressCard run={run} />
+      {run.stopReason && (
+        <Banner tone={run.state === 'failed' ? 'error' : 'neutral'} message={describeStopReason(run.stopReason)} />
+      )}
+      <Card>
+        {run.steps.map((step, index) => (
+          <StepLogRow key={step.id} run={run} index={index} />
+        ))}
+      </Card>
+      {summaryIndex !== -1 && <SummarySection key={summaryIndex} runId={run.id} stepIndex={summaryIndex} />}
+    </Screen>
+  );
+}
