@@ -2,7 +2,7 @@ import { createFailure, createSuccess } from '../../src/domain/result';
 import type { Billing, BillingFailure, Receipt } from '../../src/services/billing/Billing';
 import type { KeyValueStorage } from '../../src/services/storage/KeyValueStorage';
 import { createMemoryStorage } from './memoryStorage';
-import { createTestReceipt } from './testReceipt';
+import { createTestReceipt, getTestPurchaseExpiry } from './testReceipt';
 
 const RECEIPT_KEY = 'receipt';
 
@@ -22,7 +22,8 @@ export function createFakeBilling(storage: KeyValueStorage = createMemoryStorage
 
   async function readReceipt(): Promise<Receipt | null> {
     const entries = await storage.getMany([RECEIPT_KEY]);
-    return JSON.parse(entries[RECEIPT_KEY] ?? 'null');
+    const receipt: Receipt | null = JSON.parse(entries[RECEIPT_KEY] ?? 'null');
+    return receipt && (getTestPurchaseExpiry(receipt.token) ?? 0) > Date.now() ? receipt : null;
   }
 
   function findFailure() {

@@ -3,7 +3,7 @@ export const pro = {
   chip: 'Pro',
   reasons: {
     tabLimit: 'You have all {{tabLimit, number}} free tabs open.',
-    pinLimit: 'The free plan has {{pinLimit, number}} pinned tabs.',
+    pinLimit: 'You have used your {{pinLimit, number}} free pins.',
     tabReorder: 'Reordering tabs is part of Pro.',
     configSync: 'Syncing your setup is part of Pro.',
     agent: 'Agent access is part of Pro.',
@@ -24,7 +24,7 @@ export const pro = {
   signInToRestore: 'Sign in first',
   restoredAt: 'Last restored on {{date}}',
   about: 'About Pro',
-  summary: 'Unlimited tabs, setup sync and agent access',
+  summary: 'Unlimited tabs, setup sync and more',
   active: 'Pro is active',
   paidUntil: 'Paid until {{date}}',
   manage: 'Change or cancel the subscription in the app store where you bought it.',
@@ -37,8 +37,8 @@ export const pro = {
     copied: 'No mail app found. The address is copied.',
   },
   deleteAccount: {
-    title: 'A subscription is not cancelled',
-    message: 'If you pay for Pro, cancel it in your app store, or you will still be charged.',
+    title: 'Does not cancel Pro',
+    message: 'A subscription keeps charging until you cancel it in your app store.',
   },
   done: {
     purchase: 'Welcome to Peekmark Pro',
@@ -52,7 +52,7 @@ export const pro = {
     subscriptionEnded: 'This subscription has ended. Upgrade to start a new one.',
     otherAccount: 'This purchase belongs to another Peekmark account. Sign in to that one to use it.',
     nothingToRestore: 'No Pro subscription was found for this phone’s store account.',
-    unreachable: 'Could not connect, and you were not charged. Check your connection and try again.',
+    unreachable: 'Could not connect. Check your connection and try again.',
     unverified: 'Your purchase is safe, but not confirmed yet. Peekmark keeps trying by itself.',
     unexpected: 'Something went wrong. Try again: you will not be charged twice.',
   },

@@ -16,7 +16,7 @@ export type UpgradeFailure =
   | BillingFailure
   | ReceiptRefusal
   | 'nothingToRestore'
-  /** The server did not answer before the store was asked, so nothing was charged. */
+  /** The server did not answer, so the store was not asked. */
   | 'unreachable'
   /** The store has the purchase, but its verification did not finish. It is retried. */
   | 'unverified'
