@@ -28,7 +28,7 @@ module.exports = {
       resolver: 'react-native-reanimated/jest/resolver',
       setupFiles: ['react-native-gesture-handler/jestSetup'],
       setupFilesAfterEnv: ['./jest.setup.js'],
-      testMatch: ['<rootDir>/{src,dev,tests/acceptance,tests/sync}/**/*.test.{ts,tsx}'],
+      testMatch: ['<rootDir>/{src,dev,tests/acceptance,tests/agent,tests/sync}/**/*.test.{ts,tsx}'],
     },
     {
       ...transformOptions,

@@ -6,6 +6,7 @@ import { libraryScreens } from './libraryScreens';
 import { quickAccessScreens } from './quickAccessScreens';
 import { settingsScreens } from './settingsScreens';
 import { Stack } from './Stack';
+import { workflowScreens } from './workflowScreens';
 
 export function AppNavigator() {
   return (
@@ -17,6 +18,7 @@ export function AppNavigator() {
       {quickAccessScreens}
       {settingsScreens}
       {extensionScreens}
+      {workflowScreens}
     </Stack.Navigator>
   );
 }

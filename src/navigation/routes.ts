@@ -1,5 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { FolderLocation } from '../domain/library/records';
+import type { WorkflowContent } from '../domain/workflows/workflow';
 
 export type RouteParams = {
   Browser: undefined;
@@ -12,8 +13,8 @@ export type RouteParams = {
   ImportPreview: undefined;
   Export: undefined;
   Workflows: undefined;
-  /** Edits `workflowId`, or creates a workflow. */
-  WorkflowEditor: { workflowId?: string };
+  /** Edits `workflowId`, reviews a model's `draft`, or creates a workflow. */
+  WorkflowEditor: { workflowId?: string; draft?: WorkflowContent };
   WorkflowRun: { runId: string };
   WorkflowHistory: { workflowId: string };
   Settings: undefined;

@@ -22,6 +22,8 @@ import { syncSlice } from './sync/syncSlice';
 import { tabsSlice } from './tabs/tabsSlice';
 import { toastSlice } from './toast/toastSlice';
 import { upgradeSlice } from './upgrade/upgradeSlice';
+import { workflowRunsSlice } from './workflowRuns/workflowRunsSlice';
+import { workflowsSlice } from './workflows/workflowsSlice';
 
 export const rootReducer = combineReducers({
   account: accountSlice.reducer,
@@ -47,6 +49,8 @@ export const rootReducer = combineReducers({
   tabs: tabsSlice.reducer,
   toast: toastSlice.reducer,
   upgrade: upgradeSlice.reducer,
+  workflowRuns: workflowRunsSlice.reducer,
+  workflows: workflowsSlice.reducer,
 });
 
 export type RootState = ReturnType<typeof rootReducer>;

@@ -3,6 +3,7 @@ import { selectIsPrivacyCoverShown } from '../../redux/privacy/privacySlice';
 import { selectCurrentPrompt, type QueuedPrompt } from '../../redux/prompts/promptsSlice';
 import { CloudConsentSheet } from '../ai/CloudConsentSheet';
 import { ExternalAppPrompt } from '../page/ExternalAppPrompt';
+import { WorkflowApprovalPrompt } from '../workflows/WorkflowApprovalPrompt';
 
 /** Shows the oldest prompt. It waits for the privacy cover, so that its input delay starts after the uncovering tap. */
 export function PromptHost() {
@@ -17,5 +18,7 @@ function PromptView({ prompt, submitAnswer }: QueuedPrompt) {
       return <ExternalAppPrompt {...prompt} onAnswer={submitAnswer} />;
     case 'cloudConsent':
       return <CloudConsentSheet {...prompt} onAnswer={submitAnswer} />;
+    case 'workflowApproval':
+      return <WorkflowApprovalPrompt {...prompt} onAnswer={submitAnswer} />;
   }
 }

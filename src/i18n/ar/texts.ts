@@ -20,6 +20,8 @@ import { routing } from './routing';
 import { settings } from './settings';
 import { shortcuts } from './shortcuts';
 import { sync } from './sync';
+import { workflowRuns } from './workflowRuns';
+import { workflows } from './workflows';
 
 export const arabicTexts = {
   account,
@@ -44,4 +46,6 @@ export const arabicTexts = {
   settings,
   shortcuts,
   sync,
+  workflowRuns,
+  workflows,
 };

@@ -7,6 +7,14 @@ import { displaySettingsLoaded, selectDisplaySettings } from '../quickAccess/qui
 import { routingStateSchema, rulesLoaded } from '../routing/routingSlice';
 import { settingsLoaded, settingsStateSchema } from '../settings/settingsSlice';
 import { tabsLoaded, tabsStateSchema } from '../tabs/tabsSlice';
+import {
+  activeRunsLoaded,
+  endedRunsLoaded,
+  runListSchema,
+  selectActiveRuns,
+  selectEndedRuns,
+} from '../workflowRuns/workflowRunsSlice';
+import { selectWorkflows, workflowsLoaded, workflowsStateSchema } from '../workflows/workflowsSlice';
 import { definePersistedValue, type PersistedValue } from './persistedValue';
 
 /** Everything that survives a restart, apart from the library. */
@@ -24,4 +32,7 @@ export const PERSISTED_VALUES: readonly PersistedValue[] = [
   definePersistedValue('entitlement', entitlementStateSchema, state => state.entitlement, entitlementLoaded),
   definePersistedValue('displays', displaySettingsSchema, selectDisplaySettings, displaySettingsLoaded),
   definePersistedValue('extensions', extensionsStateSchema, state => state.extensions, extensionsLoaded),
+  definePersistedValue('workflows', workflowsStateSchema, selectWorkflows, workflowsLoaded),
+  definePersistedValue('activeRuns', runListSchema, selectActiveRuns, activeRunsLoaded),
+  definePersistedValue('endedRuns', runListSchema, selectEndedRuns, endedRunsLoaded),
 ];

@@ -1,8 +1,12 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { CloudConsent } from '../../domain/ai/modelInput';
+import type { Run } from '../../domain/workflows/run';
 
 /** A question that work in progress waits on. */
-export type Prompt = { kind: 'externalApp'; url: string; pageHost: string } | ({ kind: 'cloudConsent' } & CloudConsent);
+export type Prompt =
+  | { kind: 'externalApp'; url: string; pageHost: string }
+  | ({ kind: 'cloudConsent' } & CloudConsent)
+  | { kind: 'workflowApproval'; run: Run };
 
 export interface QueuedPrompt {
   readonly id: string;

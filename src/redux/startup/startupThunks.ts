@@ -8,6 +8,7 @@ import { startAutosave } from '../persistence/autosave';
 import { PERSISTED_VALUES } from '../persistence/persistedValues';
 import { unreadableDataFound } from '../persistence/persistenceSlice';
 import type { AppThunk } from '../types';
+import { endInterruptedRuns } from '../workflowRuns/historyThunks';
 import { startupStatusChanged } from './startupSlice';
 
 function createRemovals(names: readonly string[]): Documents {
@@ -70,6 +71,7 @@ export function loadStoredState(): AppThunk<Promise<void>> {
       await dispatch(loadPersistedValues(documentStore, documents));
       dispatch(replicaLoaded(await dispatch(readReplica(documentStore, documents))));
       dispatch(startAutosave(documentStore));
+      dispatch(endInterruptedRuns());
       dispatch(startupStatusChanged('ready'));
     } catch (error) {
       services.crashReporter.reportError(error);
