@@ -152,7 +152,7 @@ describe('when another account signs in', () => {
   test('Replace first counts the unsent changes and offers an export', async () => {
     await pressButton('Replace this phone’s data');
 
-    await pressButton('Export a copy first');
+    await pressButton('Export bookmarks first');
     await screen.findByText('Bookmarks exported');
 
     expect(screen.getByText('1 change was never sent to the previous account.')).toBeOnTheScreen();

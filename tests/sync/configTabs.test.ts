@@ -46,6 +46,15 @@ test('pins and the order reach the other phone', async () => {
   expect(otherPhone.listTabTitles()).toEqual(['maps', 'mail', 'news']);
 });
 
+test('a pin reaches the tab being read', async () => {
+  const { phone, otherPhone, tabId } = await createPhonesWithTab();
+
+  await otherPhone.dispatch(setTabPinned(tabId, true));
+  await waitForUploads();
+
+  expect(selectActiveTab(phone.store.getState())).toMatchObject({ id: tabId, pinned: true, background: false });
+});
+
 test('blank tabs, open or closed, write nothing', async () => {
   const { server, phone } = await createProPhones();
 
@@ -93,6 +102,7 @@ describe.each([
     ({ phone, otherPhone: readingPhone } = phones);
     await readingPhone.dispatch(tabActivated(phones.tabId));
     await phone.dispatch(createAction(phones.tabId));
+    await phone.dispatch(addTab());
     await waitForUploads();
   });
 

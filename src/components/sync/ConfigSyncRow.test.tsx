@@ -5,7 +5,7 @@ import { selectUpgradeRequest } from '../../redux/upgrade/upgradeSlice';
 import { ConfigSyncRow } from './ConfigSyncRow';
 
 function getSwitch() {
-  return screen.getByRole('switch', { name: 'Sync setup' });
+  return screen.getByRole('switch', { name: 'Sync tabs and settings' });
 }
 
 test('on the free tier the switch stays off and opens the Upgrade sheet', () => {
@@ -24,5 +24,5 @@ test('on the paid tier the switch turns sync off', () => {
   fireEvent.press(getSwitch());
 
   expect(getSwitch()).not.toBeChecked();
-  expect(screen.getByText('Tabs and settings stay on this phone')).toBeOnTheScreen();
+  expect(screen.getByText('They stay on this phone')).toBeOnTheScreen();
 });

@@ -3,7 +3,7 @@ import { estimateByteCount } from '../sync/byteCount';
 import { MAX_TOMBSTONE_COUNT } from '../versionedList';
 import { configEntrySchema, getContentText, listNewerEntries, type ConfigEntry } from './configEntry';
 
-export const CONFIG_SCHEMA_VERSION = 1;
+const CONFIG_SCHEMA_VERSION = 1;
 /** Firestore refuses a document of 1 MiB. */
 export const MAX_DOCUMENT_BYTE_COUNT = 900 * 1024;
 /** For an entry's field names, `updatedAt` and `deleted`. */

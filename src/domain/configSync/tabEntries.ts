@@ -13,15 +13,15 @@ export function createTabEntries(list: VersionedList<Tab>): ConfigEntry[] {
   );
 }
 
-/** A new tab arrives in the background. The entry of `activeTabId` is skipped, so the page being read stays. */
+/** A new tab arrives in the background. An entry that would close, navigate or reload `activeTab` is skipped. */
 export function applyTabEntries(
   list: VersionedList<Tab>,
   entries: readonly ConfigEntry[],
-  activeTabId: string,
+  activeTab: Tab,
 ): VersionedList<Tab> {
-  return applyListEntries(
-    list,
-    entries.filter(entry => entry.id !== activeTabId),
-    syncedTabSchema.transform(tab => ({ ...tab, background: findItem(list.items, tab.id)?.background ?? true })),
-  );
+  const incomingTabSchema = syncedTabSchema
+    .refine(tab => tab.id !== activeTab.id || (tab.url === activeTab.url && tab.emulationId === activeTab.emulationId))
+    .transform(tab => ({ ...tab, background: findItem(list.items, tab.id)?.background ?? true }));
+  const incomingEntries = entries.filter(entry => entry.id !== activeTab.id || !entry.deleted);
+  return applyListEntries(list, incomingEntries, incomingTabSchema);
 }

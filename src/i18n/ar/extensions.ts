@@ -15,7 +15,8 @@ export const extensions = {
   siteCount_few: '{{count, number}} مواقع',
   siteCount_many: '{{count, number}} موقعًا',
   siteCount_other: '{{count, number}} موقع',
-  showDetails: 'تفاصيل {{name}}',
+  details: 'تفاصيل',
+  detailsLabel: 'تفاصيل {{name}}',
   access: {
     title: 'المواقع التي تقرؤها وتغيّرها',
     subdomains: 'ونطاقاته الفرعية',

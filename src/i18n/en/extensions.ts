@@ -11,7 +11,8 @@ export const extensions = {
   allSites: 'All sites',
   siteCount_one: '{{count, number}} site',
   siteCount_other: '{{count, number}} sites',
-  showDetails: 'Details of {{name}}',
+  details: 'Details',
+  detailsLabel: 'Details of {{name}}',
   access: {
     title: 'Can read and change',
     subdomains: 'And its subdomains',

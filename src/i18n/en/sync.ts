@@ -29,14 +29,14 @@ export const sync = {
     paused: { label: 'Paused', title: 'Sync is paused' },
   },
   config: {
-    switchTitle: 'Sync setup',
+    switchTitle: 'Sync tabs and settings',
     footnote:
-      'Your setup is your tabs, extensions, shortcuts, routing rules and settings. Agent access, window and display settings stay on this phone.',
-    pausedTitle: 'Your setup is not syncing.',
+      'Settings include extensions, shortcuts and routing rules. Agent access, window and display settings stay on this phone.',
+    pausedTitle: 'Tabs and settings are not syncing.',
     statuses: {
-      needsPro: 'Tabs, extensions and settings, with Pro',
-      off: 'Tabs and settings stay on this phone',
-      otherAccount: 'Paused until you choose what to keep',
+      needsPro: 'With Peekmark Pro',
+      off: 'They stay on this phone',
+      otherAccount: 'Waiting for your choice',
       offline: 'Waiting for a connection',
       serverUnreachable: 'The server is not answering',
       rejected: 'Your latest changes were not sent',
@@ -46,7 +46,7 @@ export const sync = {
     },
   },
   pauseReasons: {
-    rejected: 'The server refused your latest changes. They are kept on this phone. Check that Pro is still active.',
+    rejected: 'Your changes are kept here. Check that Pro is still active.',
     otherAccount: 'This phone last synced with a different account.',
     needsUpdate: 'Another phone uses a newer Peekmark. Update this app to continue.',
     serverUnreachable: 'The server is not answering. Your changes are kept, and Peekmark keeps trying.',
@@ -66,9 +66,9 @@ export const sync = {
     open: 'Choose',
     title: 'A different account',
     message:
-      'This phone last synced with another account. Nothing is sent until you choose what to do with its library and setup.',
+      'This phone last synced with another account. Nothing is sent until you choose what to do with its library, tabs and settings.',
     addTitle: 'Add to this account',
-    addMessage: 'Keep the bookmarks, tabs and settings of both',
+    addMessage: 'Keep everything from both',
     replaceTitle: 'Replace this phone’s data',
     replaceMessage: 'Keep only what is in the account',
     defer: 'Decide later',
@@ -80,7 +80,7 @@ export const sync = {
     allSent:
       'Every library change was sent to the previous account. If you no longer have that account, export a copy first.',
     rejectedNotExported: 'To include a rejected change in the export, retry it first.',
-    export: 'Export a copy first',
+    export: 'Export bookmarks first',
     replace: 'Replace',
   },
 };

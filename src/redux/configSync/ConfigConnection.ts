@@ -56,7 +56,7 @@ export class ConfigConnection {
       this.listenerError = new ConnectionError(error);
       recheckCondition();
     };
-    // Another phone's change to the active tab applies once the user has left that tab.
+    // Another phone's close or navigation of the active tab applies once the user has left that tab.
     const mergeTabs = () => this.dispatch(mergeSection(TABS_SECTION, selectServerDocuments(this.getState()) ?? {}));
     signal.addEventListener('abort', recheckCondition);
     return [

@@ -14,7 +14,7 @@ import { extensionsLoaded } from '../extensions/extensionsSlice';
 import type { RootState } from '../rootReducer';
 import { rulesLoaded } from '../routing/routingSlice';
 import { settingsLoaded } from '../settings/settingsSlice';
-import { tabRemoved, tabsLoaded, tabsSlice } from '../tabs/tabsSlice';
+import { selectActiveTab, tabRemoved, tabsLoaded, tabsSlice } from '../tabs/tabsSlice';
 import type { AppThunk } from '../types';
 
 /** Connects one part of the state to configuration sync. */
@@ -57,7 +57,7 @@ export const TABS_SECTION: ConfigSection = {
   selectEntries: createSelector((state: RootState) => state.tabs.list, createTabEntries),
   applyEntries: entries => (dispatch, getState) => {
     const { tabs } = getState();
-    const list = applyTabEntries(tabs.list, entries, tabs.activeTabId);
+    const list = applyTabEntries(tabs.list, entries, selectActiveTab(getState()));
     if (list !== tabs.list) {
       dispatch(replaceTabs({ ...tabs, list }));
     }

@@ -1,8 +1,10 @@
-import { test as baseTest, expect } from '@playwright/test';
+import { test as baseTest, expect, type Page } from '@playwright/test';
 
 interface Fixtures {
   /** Matches the console errors that a test provokes on purpose. */
   expectedConsoleError: RegExp | null;
+  /** A second phone, with its own storage and session. */
+  otherPage: Page;
 }
 
 /** Playwright's `test`, which also fails on an uncaught error or on a console error or warning. */
@@ -18,6 +20,11 @@ export const test = baseTest.extend<Fixtures>({
     });
     await runTest(page);
     expect(messages).toEqual([]);
+  },
+  async otherPage({ browser }, runTest) {
+    const otherPage = await browser.newPage();
+    await runTest(otherPage);
+    await otherPage.close();
   },
 });
 

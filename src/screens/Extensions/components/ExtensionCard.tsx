@@ -1,15 +1,13 @@
-import Globe from 'lucide-react-native/icons/globe';
 import Puzzle from 'lucide-react-native/icons/puzzle';
-import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { IconButton } from '../../../components/IconButton';
-import { IconTile } from '../../../components/IconTile';
-import { ListRow } from '../../../components/ListRow';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { listSites, type Extension } from '../../../domain/extensions/extension';
 import { useAppDispatch } from '../../../hooks/useStore';
+import { joinDetails } from '../../../i18n/bidi';
 import { extensionSwitched } from '../../../redux/extensions/extensionsSlice';
 import { ExtensionSheet } from './ExtensionSheet';
 import { RemoveDialog } from './RemoveDialog';
@@ -20,34 +18,38 @@ export function ExtensionCard({ extension }: { extension: Extension }) {
   const [overlay, setOverlay] = useState<'details' | 'remove'>();
   const closeOverlay = () => setOverlay(undefined);
   const { id, name, version } = extension;
-  const sites = listSites(extension);
+  const sites = useMemo(() => listSites(extension), [extension]);
+  const access = sites === 'allSites' ? t('extensions.allSites') : t('extensions.siteCount', { count: sites.length });
   return (
     <Card>
       <SwitchRow
         icon={Puzzle}
         title={name}
-        subtitle={t('extensions.version', { version })}
+        subtitle={joinDetails([t('extensions.version', { version }), access])}
         value={extension.isEnabled}
         onValueChange={isEnabled => dispatch(extensionSwitched({ id, isEnabled }))}
       />
-      <ListRow
-        leading={<IconTile icon={Globe} tone="neutral" />}
-        title={sites === 'allSites' ? t('extensions.allSites') : t('extensions.siteCount', { count: sites.length })}
-        accessibilityHint={t('extensions.showDetails', { name })}
-        hasChevron
-        onPress={() => setOverlay('details')}
-        trailing={
-          <IconButton
-            icon={Trash2}
-            label={t('extensions.remove.label', { name })}
-            variant="plain"
-            color="error"
-            onPress={() => setOverlay('remove')}
-          />
-        }
-      />
+      <View style={styles.actions}>
+        <Button
+          label={t('extensions.details')}
+          accessibilityLabel={t('extensions.detailsLabel', { name })}
+          variant="text"
+          onPress={() => setOverlay('details')}
+        />
+        <Button
+          label={t('extensions.remove.confirm')}
+          accessibilityLabel={t('extensions.remove.label', { name })}
+          variant="text"
+          color="error"
+          onPress={() => setOverlay('remove')}
+        />
+      </View>
       {overlay === 'details' && <ExtensionSheet extension={extension} onClose={closeOverlay} />}
       {overlay === 'remove' && <RemoveDialog extension={extension} onClose={closeOverlay} />}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', justifyContent: 'flex-end', marginTop: -6, paddingHorizontal: 6, paddingBottom: 4 },
+});

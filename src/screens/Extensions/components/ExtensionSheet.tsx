@@ -21,7 +21,11 @@ export function ExtensionSheet({ extension, installedExtension, children, ...she
   const { name, version, description } = extension;
   return (
     <BottomSheet {...sheetProps} title={name} subtitle={t('extensions.version', { version })}>
-      {description ? <AppText color="textMuted">{description}</AppText> : null}
+      {description ? (
+        <AppText color="textMuted" numberOfLines={4}>
+          {description}
+        </AppText>
+      ) : null}
       {children}
       <SiteList extension={extension} installedExtension={installedExtension} />
     </BottomSheet>
