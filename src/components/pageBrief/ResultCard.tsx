@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTextSharing } from '../../hooks/useTextSharing';
+import { RIGHT_TO_LEFT_MARK } from '../../i18n/bidi';
 import { detectTextDirection } from '../ai/textDirection';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -11,7 +12,6 @@ import { Card } from '../Card';
 
 /** The prompt asks for "•", but a model may answer with Markdown's markers. */
 const LIST_MARKER = /^[•*-] +/;
-const RIGHT_TO_LEFT_MARK = '\u200F';
 
 export function ResultCard({ result }: { result: string }) {
   const { t } = useTranslation();

@@ -1,6 +1,5 @@
 import type { AppleFoundationModels } from '@react-native-ai/apple';
 import { Platform } from 'react-native';
-import type { ChatMessage } from '../../../functions/src/ai/prompts';
 import { createFailure, createSuccess } from '../../domain/result';
 import type { ModelResult, SystemModel } from '../ai/LanguageModel';
 
