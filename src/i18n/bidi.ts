@@ -1,7 +1,7 @@
 import { getDirection } from './i18n';
 import { isolateInDirection, LEFT_TO_RIGHT_ISOLATE } from './isolation';
 
-const RIGHT_TO_LEFT_MARK = '\u200F';
+export const RIGHT_TO_LEFT_MARK = '\u200F';
 
 /** Keeps a user's `text` from reordering the sentence around it. In a translation, write `{{name, isolate}}`. */
 export function isolateText(text: string): string {
