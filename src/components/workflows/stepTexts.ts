@@ -7,6 +7,8 @@ import { isolateLeftToRight, joinDetails } from '../../i18n/bidi';
 import { i18n } from '../../i18n/i18n';
 import { createLibraryNames } from '../../i18n/libraryNames';
 
+const MAX_SHOWN_PATH_LENGTH = 40;
+
 export function formatHost(url: string): string {
   return isolateLeftToRight(getDisplayHost(url));
 }
@@ -14,7 +16,8 @@ export function formatHost(url: string): string {
 /** Returns the host and what follows it. The scheme and any credentials, which could pose as the host, are omitted. */
 function formatShortUrl(url: string): string {
   const path = parseWebUrl(url)?.href.replace(/^\w+:\/\/[^/]*|\/$/g, '') ?? '';
-  return isolateLeftToRight(getDisplayHost(url) + path);
+  const shownPath = path.length > MAX_SHOWN_PATH_LENGTH ? `${path.slice(0, MAX_SHOWN_PATH_LENGTH)}…` : path;
+  return isolateLeftToRight(getDisplayHost(url) + shownPath);
 }
 
 export function describeBookmarkFolder({ location }: Pick<Step<'addBookmark'>, 'location'>, library: Library): string {

@@ -15,9 +15,7 @@ const CODE_FENCE_PATTERN = /```([^]*?)```/;
 /** The format that the `draftWorkflow` prompt asks for. `stepSchema` validates the remaining fields of each step. */
 const answerSchema = z.object({
   name: z.string().catch(''),
-  steps: z.array(
-    z.looseObject({ type: z.enum(STEP_TYPES), title: z.string().catch(''), folder: z.string().catch('') }),
-  ),
+  steps: z.array(z.looseObject({ type: z.enum(STEP_TYPES), folder: z.string().catch('') })),
 });
 
 /** Returns the JSON object in `answer`, which a model may wrap in a code fence or in prose. */
@@ -55,7 +53,11 @@ export function parseDraft(
   const inputs = data.steps.map((fields, index) => {
     const id = `draft-${index}`;
     const location = findFolderByName(library, fields.folder) ?? defaults.location;
-    return { ...createStepInput(id, fields.type, defaults), ...fields, id, backend: defaults.backend, location };
+    // Models often fill an optional field with an empty value instead of omitting it.
+    const givenFields = Object.fromEntries(
+      Object.entries(fields).filter(([, value]) => value !== '' && value !== null),
+    );
+    return { ...createStepInput(id, fields.type, defaults), ...givenFields, id, backend: defaults.backend, location };
   });
   const { data: steps } = z.array(stepSchema).safeParse(inputs);
   return steps ? createSuccess({ name: cleanWorkflowName(data.name), steps }) : createFailure('invalidStep');

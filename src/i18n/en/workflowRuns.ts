@@ -46,7 +46,7 @@ export const workflowRuns = {
     bookmarkExists: 'Already saved in {{folderName, isolate}}',
   },
   stopReasons: {
-    cancelled: 'You cancelled this run. What the finished steps did stays.',
+    cancelled: 'You cancelled this run. Finished steps are not undone.',
     approvalDenied: 'You did not allow this run, so nothing was done.',
     consentDenied: 'You chose not to send the text, so it never left this phone.',
     stepTimeout: 'This step took more than {{seconds, number}} seconds, so it was stopped.',

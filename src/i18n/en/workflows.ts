@@ -71,6 +71,7 @@ export const workflows = {
     tooLong: 'This is longer than {{limit, number}} characters.',
     extractScope: 'What to extract',
     wholePage: 'Whole page',
+    wholePageHint: 'Reads the main text, without menus or form fields.',
     partOfPage: 'Part of it',
     selector: 'CSS selector',
     selectorHint: 'The text of every match is read. Form fields never are.',

@@ -1,15 +1,17 @@
 import { isRoutedExternally } from '../../../domain/browser/routing';
+import type { Tab } from '../../../domain/browser/tab';
 import { createFailure, createSuccess } from '../../../domain/result';
 import { parseWebUrl } from '../../../domain/url';
 import { listLoadedUrls } from '../../../domain/workflows/run';
 import type { Step } from '../../../domain/workflows/step';
 import { isPageUsedLater } from '../../../domain/workflows/stepOrder';
 import { waitForPageLoad } from '../../pages/waitForPageLoad';
+import type { RootState } from '../../rootReducer';
 import { selectRoutingRules } from '../../routing/routingSlice';
 import { openUrl } from '../../tabs/openUrl';
 import { selectTabs } from '../../tabs/tabsSlice';
 import { closeTemporaryTab } from '../endRun';
-import { selectWorkflowRuns, temporaryTabChanged } from '../workflowRunsSlice';
+import { selectActiveRuns, selectWorkflowRuns, temporaryTabChanged } from '../workflowRunsSlice';
 import { getPageStopReason } from './currentPage';
 import type { StepContext, StepThunk } from './stepContext';
 
@@ -30,13 +32,19 @@ export function executeOpenUrl(step: Step<'openUrl'>, context: StepContext): Ste
     if (isTemporary && isExternal) {
       return createFailure('routedExternally');
     }
-    const knownUrls = [url.href, ...listLoadedUrls(selectWorkflowRuns(getState(), run.workflowId), step.url)];
-    const openTab = selectTabs(getState()).find(tab => knownUrls.includes(tab.url));
+    const loadedUrls = listLoadedUrls(selectWorkflowRuns(getState(), run.workflowId), step.url);
+    const openTab = findUserTab(getState(), [url.href, ...loadedUrls]);
     if (openTab && !isTemporary && !isExternal) {
       return createSuccess({ outcome: { kind: 'tabAlreadyOpen', url: openTab.url } });
     }
     return dispatch(loadPage(url.href, isTemporary, context));
   };
+}
+
+/** Returns a tab at one of `urls`, other than one that another run is about to close. */
+function findUserTab(state: RootState, urls: readonly string[]): Tab | undefined {
+  const temporaryTabIds = selectActiveRuns(state).map(run => run.temporaryTabId);
+  return selectTabs(state).find(tab => urls.includes(tab.url) && !temporaryTabIds.includes(tab.id));
 }
 
 function loadPage(url: string, isTemporary: boolean, { run, signal }: StepContext): StepThunk {

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { Banner } from '../../../components/Banner';
 import { TextField } from '../../../components/TextField';
 import { BackendField } from '../../../components/workflows/BackendField';
 import { MAX_SELECTOR_LENGTH, MAX_WAIT_SECONDS } from '../../../domain/workflows/step';
@@ -39,7 +40,9 @@ function ExtractTextFields({ input, failure, onChange, onSubmit }: StepFieldsPro
         value={input.selector}
         onChange={changeSelector}
       />
-      {input.selector !== null && (
+      {input.selector === null ? (
+        <Banner tone="neutral" message={t('workflows.form.wholePageHint')} />
+      ) : (
         <TextField
           label={t('workflows.form.selector')}
           value={input.selector}

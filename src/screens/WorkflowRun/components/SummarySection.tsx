@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { SectionTitle } from '../../../components/SectionTitle';
 import { useOutput } from '../useOutput';
@@ -13,8 +14,14 @@ export function SummarySection({ runId, stepIndex }: { runId: string; stepIndex:
     <View>
       <SectionTitle title={t('workflowRuns.output.summary')} />
       <Card isPadded>
-        <OutputText text={text} />
-        {text ? <OutputActions text={text} /> : null}
+        {text ? (
+          <>
+            <AppText selectable>{text}</AppText>
+            <OutputActions text={text} />
+          </>
+        ) : (
+          <OutputText text={text} />
+        )}
       </Card>
     </View>
   );
