@@ -88,6 +88,19 @@ describe('with a page open', () => {
     expect(listTabTitles()).toEqual(['a.example']);
   });
 
+  test.each([
+    ['Keep editing', 'a.example'],
+    ['Discard', 'New tab'],
+  ])('Close tab asks about text typed in the page, and %s leaves %s', async (answer, expectedTitle) => {
+    const view = services.pages.getView('https://a.example/');
+    act(() => view.sendMessage({ type: 'typedTextChanged', hasTypedText: true }));
+
+    await pressCombos('Ctrl+KeyW');
+    await pressButton(answer);
+
+    expect(listTabTitles()).toEqual([expectedTitle]);
+  });
+
   test('shortcuts keep a typed address', async () => {
     await typeAddress('night trains');
 

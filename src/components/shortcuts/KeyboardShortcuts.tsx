@@ -1,7 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { findShortcutAction, type ShortcutAction } from '../../domain/shortcuts/shortcuts';
+import { useBookmarkPage } from '../../hooks/useBookmarkPage';
+import { useKeyCombos } from '../../hooks/useKeyCombos';
+import { useServices } from '../../hooks/useServices';
+import { useShowBrowser } from '../../hooks/useShowBrowser';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { RouteParams } from '../../navigation/routes';
+import { selectActivePage } from '../../redux/browser/browserSelectors';
 import { endAddressEditing, selectTypedAddress, startAddressEditing } from '../../redux/browser/browserSlice';
 import { closeTabWithUndo } from '../../redux/browser/browserThunks';
 import { openPageBrief } from '../../redux/pageBrief/pageBriefThunks';
@@ -10,11 +16,7 @@ import { activateAdjacentTab } from '../../redux/shortcuts/activateAdjacentTab';
 import { selectShortcuts } from '../../redux/shortcuts/shortcutSelectors';
 import { selectActiveTab } from '../../redux/tabs/tabsSlice';
 import { addTab } from '../../redux/tabs/tabThunks';
-import { useBookmarkPage } from '../../hooks/useBookmarkPage';
-import { useKeyCombos } from '../../hooks/useKeyCombos';
-import { useServices } from '../../hooks/useServices';
-import { useShowBrowser } from '../../hooks/useShowBrowser';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { DiscardDialog } from '../DiscardDialog';
 
 /** The screens that a shortcut may close. Any other screen can hold a form or work in progress. */
 const CLOSABLE_ROUTE_NAMES: readonly string[] = [
@@ -28,8 +30,11 @@ const CLOSABLE_ROUTE_NAMES: readonly string[] = [
 /** These act on the active tab, so it must be on screen. */
 const TAB_ACTIONS: readonly ShortcutAction[] = ['closeTab', 'reload', 'bookmark', 'pageBrief'];
 
+/** These unload the page, so they ask first if it holds typed text. */
+const UNLOADING_ACTIONS: readonly ShortcutAction[] = ['closeTab', 'reload'];
+
 /** Runs the app's shortcuts. It is a component, not a root hook, so that what it selects does not render the app. */
-export function KeyboardShortcuts(): null {
+export function KeyboardShortcuts() {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const { controls } = useServices().window;
@@ -37,8 +42,10 @@ export function KeyboardShortcuts(): null {
   const bookmarkPage = useBookmarkPage();
   const activeTab = useAppSelector(selectActiveTab);
   const hasTypedAddress = useAppSelector(state => Boolean(selectTypedAddress(state)));
+  const hasTypedPageText = useAppSelector(state => selectActivePage(state).hasTypedText);
   const shortcuts = useAppSelector(selectShortcuts);
   const combos = useMemo(() => Object.values(shortcuts), [shortcuts]);
+  const [pendingAction, setPendingAction] = useState<{ run(): void } | null>(null);
 
   function focusAddressBar() {
     showBrowser();
@@ -77,13 +84,23 @@ export function KeyboardShortcuts(): null {
 
   useKeyCombos(combos, combo => {
     const action = findShortcutAction(shortcuts, combo);
-    if (action && canRunAction(action)) {
-      if (!hasTypedAddress) {
-        dispatch(endAddressEditing());
-      }
+    if (!action || !canRunAction(action)) {
+      return;
+    }
+    if (!hasTypedAddress) {
+      dispatch(endAddressEditing());
+    }
+    if (hasTypedPageText && UNLOADING_ACTIONS.includes(action)) {
+      setPendingAction({ run: handlers[action] });
+    } else {
       handlers[action]();
     }
   });
 
-  return null;
+  function runPendingAction() {
+    setPendingAction(null);
+    pendingAction?.run();
+  }
+
+  return pendingAction && <DiscardDialog onDiscard={runPendingAction} onKeepEditing={() => setPendingAction(null)} />;
 }
