@@ -48,6 +48,18 @@ describe('live pages', () => {
     expect(pages.listViewUrls()).toEqual([RAIL_URL, ...[17, 18, 19, 20].map(index => OVEN_URL + index)]);
   });
 
+  test('a page with typed text outlives more recently used pages', async () => {
+    const { pages, store, dispatch } = await renderPageStack();
+    act(() => setTier(store, 'pro'));
+    act(() => pages.getView(RAIL_URL).sendMessage({ type: 'typedTextChanged', hasTypedText: true }));
+
+    for (let index = 0; index < MAX_LIVE_PAGE_COUNT; index++) {
+      await dispatch(openUrl(OVEN_URL + index, 'newTab'));
+    }
+
+    expect(pages.listViewUrls()).toContain(RAIL_URL);
+  });
+
   test('loading background tabs never discards the active page', async () => {
     const { pages, store, dispatch } = await renderPageStack();
     act(() => setTier(store, 'pro'));

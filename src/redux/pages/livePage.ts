@@ -15,6 +15,7 @@ export interface LivePage {
   requestCount: number;
   /** Orders the pages by their last use. */
   lastUseIndex: number;
+  hasTypedText: boolean;
   /** The renderer has crashed since the app last requested a load. */
   hasCrashed: boolean;
   /** The user's last action, until the page spends it on one link that leaves the page. */

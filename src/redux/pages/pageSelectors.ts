@@ -18,6 +18,8 @@ export interface Page {
   readonly isCommitted: boolean;
   readonly canGoBack: boolean;
   readonly canGoForward: boolean;
+  /** The user has typed into the document's top frame. */
+  readonly hasTypedText: boolean;
 }
 
 function getStatus(load: PageLoad | undefined): Page['status'] {
@@ -35,8 +37,12 @@ export function selectPageLoad(state: RootState, tabId: string): PageLoad | unde
 }
 
 export const selectPage = createSelector(
-  [(state: RootState, tabId: string) => selectTab(state, tabId), selectPageLoad],
-  (tab, load): Page => ({
+  [
+    (state: RootState, tabId: string) => selectTab(state, tabId),
+    selectPageLoad,
+    (state: RootState, tabId: string) => selectLivePage(state, tabId)?.hasTypedText ?? false,
+  ],
+  (tab, load, hasTypedText): Page => ({
     url: load?.url ?? tab?.url ?? '',
     title: (load && load.url !== tab?.url ? load.title : tab?.title) ?? '',
     status: getStatus(load),
@@ -44,6 +50,7 @@ export const selectPage = createSelector(
     isCommitted: load?.isCommitted ?? false,
     canGoBack: load ? load.canGoBack || hasCoveredDocument(load) : false,
     canGoForward: load?.canGoForward ?? false,
+    hasTypedText,
   }),
 );
 

@@ -3,6 +3,7 @@ import { hasCoveredDocument } from '../../domain/page/pageLoad';
 import { createId } from '../../services/createId';
 import { selectActiveTab, selectTab } from '../tabs/tabsSlice';
 import type { AppThunk } from '../types';
+import type { LivePage } from './livePage';
 import { selectIsTabShown } from './pageSelectors';
 import {
   documentRestored,
@@ -15,7 +16,12 @@ import {
 
 export const MAX_LIVE_PAGE_COUNT = 5;
 
-/** Gives the tab a page unless it is blank, and discards the least recently used page that is over the limit. */
+/** Pages without typed text are discarded first, and among them the least recently used. */
+function compareDiscardOrder(first: LivePage, second: LivePage): number {
+  return Number(first.hasTypedText) - Number(second.hasTypedText) || first.lastUseIndex - second.lastUseIndex;
+}
+
+/** Gives the tab a page unless it is blank. At `MAX_LIVE_PAGE_COUNT`, discards the page of an inactive tab. */
 export function ensureLivePage(tabId: string): AppThunk {
   return (dispatch, getState) => {
     const tab = selectTab(getState(), tabId);
@@ -24,10 +30,10 @@ export function ensureLivePage(tabId: string): AppThunk {
     }
     const otherPages = selectLivePages(getState()).filter(page => page.tabId !== tabId);
     if (otherPages.length >= MAX_LIVE_PAGE_COUNT) {
-      const [oldestPage] = otherPages
+      const [discardedPage] = otherPages
         .filter(page => page.tabId !== selectActiveTab(getState()).id)
-        .sort((first, second) => first.lastUseIndex - second.lastUseIndex);
-      dispatch(pageDiscarded(oldestPage.tabId));
+        .sort(compareDiscardOrder);
+      dispatch(pageDiscarded(discardedPage.tabId));
     }
     dispatch(pageUsed({ tabId, url: tab.url, viewId: createId(), isShown: selectIsTabShown(getState(), tabId) }));
   };

@@ -14,6 +14,7 @@ import {
   pageDiscarded,
   selectLivePage,
   textReplyReceived,
+  typedTextChanged,
   viewCrashed,
 } from './pagesSlice';
 
@@ -74,6 +75,9 @@ function handleMessage({ tabId, viewId, onOutgoingLink }: PageViewContext, data:
         if (selectIsTabShown(getState(), tabId)) {
           dispatch(recordActivity());
         }
+        break;
+      case 'typedTextChanged':
+        dispatch(typedTextChanged({ tabId, hasTypedText: message.hasTypedText }));
         break;
       case 'backgroundLink':
         if (parsePageUrl(message.url)) {

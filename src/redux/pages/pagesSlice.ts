@@ -74,6 +74,7 @@ export const pagesSlice = createSlice({
         load: createPageLoad(page?.load.url ?? url),
         requestCount: 0,
         lastUseIndex: state.useCount,
+        hasTypedText: false,
         hasCrashed: false,
         gesture: 'loadRequest',
       });
@@ -99,6 +100,9 @@ export const pagesSlice = createSlice({
     reloadRequested: createPageReducer(page => requestLoad(page, page.load.url)),
     documentRestored: createPageReducer(page => {
       page.load = restoreDocument(page.load);
+    }),
+    typedTextChanged: createPageReducer((page, { hasTypedText }: Pick<LivePage, 'hasTypedText'>) => {
+      page.hasTypedText = hasTypedText;
     }),
     gestureChanged: createPageReducer((page, { gesture }: Pick<LivePage, 'gesture'>) => {
       page.gesture = gesture;
@@ -136,6 +140,7 @@ export const {
   loadEventReceived,
   reloadRequested,
   documentRestored,
+  typedTextChanged,
   gestureChanged,
 } = pagesSlice.actions;
 export const { selectLivePages, selectLivePage, selectIsPageAreaVisible } = pagesSlice.selectors;

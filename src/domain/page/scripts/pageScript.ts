@@ -39,6 +39,22 @@ const KEY_ACTIVITY_SCRIPT = `
   addEventListener('input', reportKey, true);
 `;
 
+/** Reports whether the user has typed into this document, never what. */
+const TYPED_TEXT_SCRIPT = `
+  let hasTypedText = false;
+  const reportTypedText = () => sendMessage({ type: 'typedTextChanged', hasTypedText });
+
+  function recordInput(event) {
+    if (hasTypedText || !event.isTrusted || !event.inputType) return;
+    hasTypedText = true;
+    reportTypedText();
+  }
+
+  reportTypedText();
+  addEventListener('pageshow', event => event.persisted && reportTypedText());
+  addEventListener('input', recordInput, true);
+`;
+
 /** Returns the script that every document gets. A second run does nothing, and a subframe only listens for a pause. */
 export function createPageScript(channelId: string): string {
   return wrapInScope(
@@ -52,6 +68,7 @@ export function createPageScript(channelId: string): string {
     if (!window.ReactNativeWebView?.postMessage) return;
     ${DOCUMENT_SIGNAL_SCRIPT}
     ${KEY_ACTIVITY_SCRIPT}
+    ${TYPED_TEXT_SCRIPT}
     ${BACKGROUND_LINK_SCRIPT}
     ${SELECTION_SCRIPT}
     `,
