@@ -8,6 +8,7 @@ import { KeyboardShortcuts } from './src/components/shortcuts/KeyboardShortcuts'
 import { OtherAccountPrompt } from './src/components/sync/OtherAccountPrompt';
 import { UpgradePrompt } from './src/components/upgrade/UpgradePrompt';
 import { useAccountSession } from './src/hooks/root/useAccountSession';
+import { useAgentServer } from './src/hooks/root/useAgentServer';
 import { useAppStatus } from './src/hooks/root/useAppStatus';
 import { useConfigSync } from './src/hooks/root/useConfigSync';
 import { useEntitlement } from './src/hooks/root/useEntitlement';
@@ -75,6 +76,7 @@ function RootEffects() {
   useToggleNotification();
   useWindowControl();
   usePrivacyMode();
+  useAgentServer();
   useSaveFailureToast();
   return null;
 }

@@ -7,6 +7,7 @@ import { createMemoryNotifications } from './memoryNotifications';
 import { createMemoryPages } from './memoryPageView';
 import { createMemoryStorage } from './memoryStorage';
 import { createMemoryWindow } from './memoryWindow';
+import { createNodeAgentServices } from './nodeAgentServices';
 
 /** Returns the in-memory services that tests and benchmarks share: an online phone without Firebase settings. */
 export function createMemoryServices() {
@@ -19,6 +20,7 @@ export function createMemoryServices() {
     notifications: createMemoryNotifications(),
     PageView: createMemoryPages().PageView,
     systemModel: createMemorySystemModel(),
+    ...createNodeAgentServices(),
     billing: null,
     supportEmail: null,
     cloud: null,

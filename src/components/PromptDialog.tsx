@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import type { InputModeOptions } from 'react-native';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
 import { DiscardDialog } from './DiscardDialog';
@@ -9,6 +10,7 @@ import { TextField } from './TextField';
 interface PromptDialogProps {
   title: string;
   label: string;
+  inputMode?: InputModeOptions;
   initialValue?: string;
   placeholder?: string;
   maxLength?: number;

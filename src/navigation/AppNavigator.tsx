@@ -1,4 +1,5 @@
 import { accountScreens } from './accountScreens';
+import { agentScreens } from './agentScreens';
 import { browserScreens } from './browserScreens';
 import { extensionScreens } from './extensionScreens';
 import { importExportScreens } from './importExportScreens';
@@ -19,6 +20,7 @@ export function AppNavigator() {
       {settingsScreens}
       {extensionScreens}
       {workflowScreens}
+      {agentScreens}
     </Stack.Navigator>
   );
 }

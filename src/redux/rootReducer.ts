@@ -1,5 +1,7 @@
 import { combineReducers } from '@reduxjs/toolkit';
 import { accountSlice } from './account/accountSlice';
+import { agentLogSlice } from './agent/agentLogSlice';
+import { agentSlice } from './agent/agentSlice';
 import { appStateSlice } from './appState/appStateSlice';
 import { browserSlice } from './browser/browserSlice';
 import { configSyncSlice } from './configSync/configSyncSlice';
@@ -27,6 +29,8 @@ import { workflowsSlice } from './workflows/workflowsSlice';
 
 export const rootReducer = combineReducers({
   account: accountSlice.reducer,
+  agentLog: agentLogSlice.reducer,
+  agent: agentSlice.reducer,
   appState: appStateSlice.reducer,
   browser: browserSlice.reducer,
   configSync: configSyncSlice.reducer,

@@ -1,3 +1,4 @@
+import type { AgentServices } from './agent/AgentServices';
 import type { LanguageModel, SystemModel } from './ai/LanguageModel';
 import type { AuthService } from './auth/AuthService';
 import type { Billing } from './billing/Billing';
@@ -44,7 +45,7 @@ export interface CloudServices {
 }
 
 /** Everything outside the app. An entry point passes it to `App`, and thunks receive it as their extra argument. */
-export interface Services extends PlatformServices {
+export interface Services extends PlatformServices, AgentServices {
   readonly storage: KeyValueStorage;
   readonly files: FileService;
   readonly sharing: SharingService;

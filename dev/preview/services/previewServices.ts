@@ -6,6 +6,7 @@ import { createOfflineConfigTransport, createOfflineTransport } from '../../fire
 import { createRejectingTransport } from '../../firebase/rejectingTransport';
 import { createFakeBilling } from '../../standIns/fakeBilling';
 import { createMemorySystemModel } from '../../standIns/memoryModels';
+import { createBrowserAgentServices } from './browserAgentServices';
 import { createBrowserFiles } from './browserFiles';
 import { createBrowserNetwork } from './browserNetwork';
 import { createBrowserPlatform } from './browserPlatform';
@@ -24,6 +25,7 @@ export const previewServices = {
     shareText: text => navigator.clipboard.writeText(text),
   },
   ...createBrowserPlatform(),
+  ...createBrowserAgentServices(),
   network,
   crashReporter: { reportError: error => console.error(error) },
   PageView: IframePageView,

@@ -1,6 +1,7 @@
 import { useAppSelector } from '../../hooks/useStore';
 import { selectIsPrivacyCoverShown } from '../../redux/privacy/privacySlice';
 import { selectCurrentPrompt, type QueuedPrompt } from '../../redux/prompts/promptsSlice';
+import { AgentApprovalPrompt } from '../agent/AgentApprovalPrompt';
 import { CloudConsentSheet } from '../ai/CloudConsentSheet';
 import { ExternalAppPrompt } from '../page/ExternalAppPrompt';
 import { WorkflowApprovalPrompt } from '../workflows/WorkflowApprovalPrompt';
@@ -20,5 +21,7 @@ function PromptView({ prompt, submitAnswer }: QueuedPrompt) {
       return <CloudConsentSheet {...prompt} onAnswer={submitAnswer} />;
     case 'workflowApproval':
       return <WorkflowApprovalPrompt {...prompt} onAnswer={submitAnswer} />;
+    case 'agentApproval':
+      return <AgentApprovalPrompt {...prompt} onAnswer={submitAnswer} />;
   }
 }

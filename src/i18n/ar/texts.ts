@@ -1,4 +1,5 @@
 import { account } from './account';
+import { agent } from './agent';
 import { ai } from './ai';
 import { browser } from './browser';
 import { browsing } from './browsing';
@@ -25,6 +26,7 @@ import { workflows } from './workflows';
 
 export const arabicTexts = {
   account,
+  agent,
   ai,
   browser,
   browsing,

@@ -1,4 +1,8 @@
+import { agentSettingsSchema } from '../../domain/agent/agentSettings';
+import { requestLogSchema } from '../../domain/agent/requestLog';
 import { displaySettingsSchema } from '../../domain/quickAccess/launchPlan';
+import { agentLogLoaded, selectAgentLog } from '../agent/agentLogSlice';
+import { changeAgentSettings, selectAgentSettings } from '../agent/agentSlice';
 import { emulationsLoaded, emulationsStateSchema } from '../emulations/emulationsSlice';
 import { entitlementLoaded, entitlementStateSchema } from '../entitlement/entitlementSlice';
 import { extensionsLoaded, extensionsStateSchema } from '../extensions/extensionsSlice';
@@ -35,4 +39,6 @@ export const PERSISTED_VALUES: readonly PersistedValue[] = [
   definePersistedValue('workflows', workflowsStateSchema, selectWorkflows, workflowsLoaded),
   definePersistedValue('activeRuns', runListSchema, selectActiveRuns, activeRunsLoaded),
   definePersistedValue('endedRuns', runListSchema, selectEndedRuns, endedRunsLoaded),
+  definePersistedValue('agent', agentSettingsSchema, selectAgentSettings, changeAgentSettings),
+  definePersistedValue('agentLog', requestLogSchema, selectAgentLog, agentLogLoaded),
 ];

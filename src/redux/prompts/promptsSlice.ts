@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { AgentAction } from '../../domain/agent/agentAction';
 import type { CloudConsent } from '../../domain/ai/modelInput';
 import type { Run } from '../../domain/workflows/run';
 
@@ -6,7 +7,8 @@ import type { Run } from '../../domain/workflows/run';
 export type Prompt =
   | { kind: 'externalApp'; url: string; pageHost: string }
   | ({ kind: 'cloudConsent' } & CloudConsent)
-  | { kind: 'workflowApproval'; run: Run };
+  | { kind: 'workflowApproval'; run: Run }
+  | { kind: 'agentApproval'; action: AgentAction };
 
 export interface QueuedPrompt {
   readonly id: string;

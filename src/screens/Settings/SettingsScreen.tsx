@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/Screen';
 import { AboutSection } from './components/AboutSection';
 import { AccountSection } from './components/AccountSection';
+import { AutomationSection } from './components/AutomationSection';
 import { BrowsingSection } from './components/BrowsingSection';
 import { GeneralSection } from './components/GeneralSection';
 import { LibrarySection } from './components/LibrarySection';
@@ -18,6 +19,7 @@ export function SettingsScreen() {
       <BrowsingSection />
       <PrivacySection />
       <QuickAccessSection />
+      <AutomationSection />
       <LibrarySection />
       <GeneralSection />
       <AboutSection />

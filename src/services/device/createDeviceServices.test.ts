@@ -11,6 +11,7 @@ jest.mock('@sentry/react-native', () => ({}));
 jest.mock('react-native-share', () => ({}));
 jest.mock('react-native-webview', () => ({}));
 jest.mock('firebase/auth', () => ({ getReactNativePersistence: storage => ({ storage }) }));
+jest.mock('./createAgentServices', () => ({ createAgentServices: () => ({}) }));
 jest.mock('./createPlatformServices', () => ({ createPlatformServices: () => ({}) }));
 jest.mock('../firebase/firebaseClient', () => ({ createFirebaseClient: jest.fn() }));
 jest.mock('../firebase/createFirebaseServices', () => ({ createFirebaseServices: () => ({}) }));

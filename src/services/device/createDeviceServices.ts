@@ -5,6 +5,7 @@ import type { Services } from '../Services';
 import { createAuthPersistence } from './authPersistence';
 import { parseBuildSettings, type BuildSettings } from './buildSettings';
 import { createCrashReporter } from './crashReporter';
+import { createAgentServices } from './createAgentServices';
 import { createPlatformServices } from './createPlatformServices';
 import { createDeviceNetwork } from './deviceNetwork';
 import { createDeviceSharing } from './deviceSharing';
@@ -23,6 +24,7 @@ export function createDeviceServices(settings: BuildSettings = parseBuildSetting
     files: { pickFile, shareFile },
     sharing: createDeviceSharing(),
     ...createPlatformServices(),
+    ...createAgentServices(),
     network: createDeviceNetwork(),
     PageView: WebViewPage,
     systemModel: createSystemModel(),
