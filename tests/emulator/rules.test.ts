@@ -218,6 +218,12 @@ describe('configuration', () => {
     expect(await listAllowedOperations(otherUser, document)).toEqual([]);
   });
 
+  test('allows an anonymous user nothing, even with a Pro entitlement', async () => {
+    const anonymousUser = environment.authenticatedContext(uid, ANONYMOUS_TOKEN).firestore();
+
+    expect(await listAllowedOperations(anonymousUser, document)).toEqual([]);
+  });
+
   test('refuses a write from a deleted Pro account', async () => {
     await seedDocument('deletedAccounts/{uid}', {});
 

@@ -48,7 +48,7 @@ test('an update replaces the installed version and keeps its switch off', async 
   await pickArchive({ manifest: { version: '2.0' } });
   await pressButton('Update');
 
-  expect(screen.getByText('Version 2.0')).toBeOnTheScreen();
+  expect(screen.getByText('Version 2.0 · 1 site')).toBeOnTheScreen();
   expect(screen.getByRole('switch', { name: 'Highlighter' })).not.toBeChecked();
 });
 
