@@ -12,6 +12,11 @@
   text-align: right !important;
 }
 
+/* LongText sets a layout direction of its own. */
+.phone > [dir] [data-testid='longText'] > [dir] {
+  text-align: start !important;
+}
+
 /* A native Text skips isolated runs when it chooses a paragraph's direction. */
 .phone div[dir='auto'] {
   unicode-bidi: plaintext;

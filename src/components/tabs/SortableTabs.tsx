@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import Sortable, { type SortableFlexProps } from 'react-native-sortables';
+import Sortable, { type SortableFlexDragEndParams, type SortableFlexProps } from 'react-native-sortables';
 import type { Tab } from '../../domain/browser/tab';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectIsPro } from '../../redux/entitlement/entitlementSlice';
@@ -16,14 +16,15 @@ interface SortableTabsProps extends Pick<SortableFlexProps, 'scrollableRef'> {
   gap: number;
   /** Lays the tabs out in one row. Otherwise they wrap. */
   isSingleRow?: boolean;
-  renderTab(tab: Tab, index: number): ReactNode;
+  isDragDisabled?: boolean;
+  renderTab(tab: Tab): ReactNode;
 }
 
 /**
  * Lays out `tabs`, which the paid tier can drag into order. react-native-sortables assumes a left-to-right container,
  * so a right-to-left layout is a reversed row inside one.
  */
-export function SortableTabs({ tabs, gap, isSingleRow, scrollableRef, renderTab }: SortableTabsProps) {
+export function SortableTabs({ tabs, gap, isSingleRow, isDragDisabled, scrollableRef, renderTab }: SortableTabsProps) {
   const dispatch = useAppDispatch();
   const { direction, isRtl } = useTheme();
   const isPro = useAppSelector(selectIsPro);
@@ -32,14 +33,22 @@ export function SortableTabs({ tabs, gap, isSingleRow, scrollableRef, renderTab 
     flexDirection: isRtl ? 'row-reverse' : 'row',
     flexWrap: isSingleRow ? 'nowrap' : 'wrap',
   } as const;
-  const items = tabs.map((tab, index) => (
+  const items = tabs.map(tab => (
     <View key={tab.id} style={{ direction }}>
-      {renderTab(tab, index)}
+      {renderTab(tab)}
     </View>
   ));
+
+  function moveDraggedTab({ fromIndex, toIndex }: SortableFlexDragEndParams) {
+    const [tab, targetTab] = [tabs.at(fromIndex), tabs.at(toIndex)];
+    if (tab && targetTab && tab !== targetTab) {
+      dispatch(moveTab(tab.id, targetTab.id));
+    }
+  }
+
   return (
     <View role="tablist" style={LEFT_TO_RIGHT}>
-      {isPro ? (
+      {isPro && !isDragDisabled ? (
         <Sortable.Flex
           {...layout}
           scrollableRef={scrollableRef}
@@ -50,7 +59,7 @@ export function SortableTabs({ tabs, gap, isSingleRow, scrollableRef, renderTab 
           dropAnimationDuration={TRANSITION_MS}
           activeItemScale={1.05}
           enableActiveItemSnap={false}
-          onDragEnd={({ key, toIndex }) => dispatch(moveTab(key, tabs.at(toIndex)?.id ?? key))}
+          onDragEnd={moveDraggedTab}
         >
           {items}
         </Sortable.Flex>

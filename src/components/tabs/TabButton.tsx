@@ -12,12 +12,13 @@ interface TabButtonProps {
   tab: Tab;
   isActive: boolean;
   onPress(): void;
+  onLongPress?: () => void;
   style: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** The pressable area of a tab in `SortableTabs`. A long press is an attempt to drag it. */
-export function TabButton({ tab, isActive, ...touchableProps }: TabButtonProps) {
+export function TabButton({ tab, isActive, onLongPress, ...touchableProps }: TabButtonProps) {
   const dispatch = useAppDispatch();
   return (
     <Touchable
@@ -26,7 +27,7 @@ export function TabButton({ tab, isActive, ...touchableProps }: TabButtonProps) 
       aria-selected={isActive}
       accessibilityHint={getDisplayHost(tab.url)}
       delayLongPress={DRAG_ACTIVATION_DELAY_MS}
-      onLongPress={() => dispatch(requestTabReorder())}
+      onLongPress={onLongPress ?? (() => dispatch(requestTabReorder()))}
       {...touchableProps}
     />
   );

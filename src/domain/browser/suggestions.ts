@@ -14,6 +14,8 @@ export const MAX_BOOKMARK_SUGGESTION_COUNT = 6;
 const MAX_HOST_MATCH_COUNT = 3;
 /** Bounds the work for a query that matches much of the library. */
 const MAX_RANKED_MATCH_COUNT = 200;
+/** Small enough that a block rarely has all the words of a query unless one of its bookmarks does. */
+const BLOCK_SIZE = 8;
 
 const HOST_PREFIXES = ['://', '://www.'];
 
@@ -22,10 +24,14 @@ interface Match {
   readonly normalizedTitle: string;
 }
 
-/** Without a JIT, one `includes` over the text of a whole folder is several times faster than one for each bookmark. */
+/** Without a JIT, one `includes` over the text of a block is faster than one for each of its bookmarks. */
 const getGroupText = memoizeByIdentity((group: readonly Bookmark[]) => {
   const entries = getSearchEntries(group);
-  return { entries, joinedText: entries.map(entry => entry.titleAndUrl).join(' ') };
+  const texts = entries.map(entry => entry.titleAndUrl);
+  const blockTexts = Array.from({ length: Math.ceil(texts.length / BLOCK_SIZE) }, (_, blockIndex) =>
+    texts.slice(blockIndex * BLOCK_SIZE, (blockIndex + 1) * BLOCK_SIZE).join(' '),
+  );
+  return { entries, blockTexts };
 });
 
 /** Fills the caches of `suggestBookmarks` ahead of the first keystroke. */
@@ -37,21 +43,27 @@ export function* prepareSuggestions(library: Library, profileIds: readonly strin
   }
 }
 
-/** Returns the first `MAX_RANKED_MATCH_COUNT` bookmarks that have all `words` in their title or URL. */
-function listMatches(library: Library, words: readonly string[]): Match[] {
-  const matches: Match[] = [];
-  library.bookmarkGroups.forEach(group => {
-    if (matches.length === MAX_RANKED_MATCH_COUNT || !containsAllWords(getGroupText(group).joinedText, words)) {
-      return;
+function collectMatches(group: readonly Bookmark[], words: readonly string[], matches: Match[]): void {
+  const { entries, blockTexts } = getGroupText(group);
+  for (let start = 0; start < group.length && matches.length < MAX_RANKED_MATCH_COUNT; start += BLOCK_SIZE) {
+    if (!containsAllWords(blockTexts[start / BLOCK_SIZE], words)) {
+      continue;
     }
-    const { entries } = getGroupText(group);
-    for (let index = 0; index < entries.length && matches.length < MAX_RANKED_MATCH_COUNT; index++) {
+    for (let index = start; index < start + BLOCK_SIZE && index < group.length; index++) {
       const { titleAndUrl, titleLength } = entries[index];
       if (containsAllWords(titleAndUrl, words)) {
         matches.push({ bookmark: group[index], normalizedTitle: titleAndUrl.slice(0, titleLength) });
       }
     }
-  });
+  }
+}
+
+/** Returns bookmarks that have all `words` in their title or URL, and stops once it has `MAX_RANKED_MATCH_COUNT`. */
+function listMatches(library: Library, words: readonly string[]): Match[] {
+  // A longer word is usually rarer, so it rules a text out sooner.
+  const longestWordsFirst = [...words].sort((first, second) => second.length - first.length);
+  const matches: Match[] = [];
+  library.bookmarkGroups.forEach(group => collectMatches(group, longestWordsFirst, matches));
   return matches;
 }
 

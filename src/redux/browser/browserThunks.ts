@@ -1,9 +1,8 @@
 import { isBlankTab, type Tab } from '../../domain/browser/tab';
 import { i18n } from '../../i18n/i18n';
 import { getTabTitle } from '../../i18n/tabNames';
-import { pageDiscarded } from '../pages/pagesSlice';
 import { goBack } from '../pages/pageThunks';
-import { selectActiveTab, selectTabs, tabActivated, tabMoved, tabUpdated } from '../tabs/tabsSlice';
+import { navigationRequested, selectActiveTab, selectTabs, tabActivated, tabMoved } from '../tabs/tabsSlice';
 import { addTab, closeTab, setTabPinned } from '../tabs/tabThunks';
 import { showToast } from '../toast/toastSlice';
 import type { AppThunk } from '../types';
@@ -18,8 +17,7 @@ export function goBackInActiveTab(): AppThunk {
     if (selectActivePage(getState()).canGoBack) {
       dispatch(goBack(tabId));
     } else if (openerTab?.id === tabId) {
-      dispatch(tabUpdated({ tabId, url: '', title: '' }));
-      dispatch(pageDiscarded(tabId));
+      dispatch(navigationRequested({ tabId, url: '', title: '' }));
     } else if (openerTab) {
       dispatch(tabActivated(openerTab.id));
       dispatch(closeTabWithUndo(tabId));

@@ -3,7 +3,7 @@ import { createTestStore, launchTestStore, waitUntilSaved } from '../../../tests
 import { setTier } from '../../../tests/support/setTier';
 import { selectUpgradeRequest } from '../upgrade/upgradeSlice';
 import { selectActiveTab, selectTabs, tabActivated } from './tabsSlice';
-import { addTab, closeTab, moveTab, setTabPinned } from './tabThunks';
+import { addTab, closeTab, moveTab, moveTabBy, setTabPinned } from './tabThunks';
 
 function getTabIds(store) {
   return selectTabs(store.getState()).map(tab => tab.id);
@@ -104,4 +104,13 @@ test('reordering on the free tier shows the Upgrade sheet instead', () => {
 
   expect(getTabIds(store)).toEqual(tabIds);
   expect(selectUpgradeRequest(store.getState())).toEqual({ reason: 'tabReorder' });
+});
+
+test('the first unpinned tab cannot move before a pinned one', () => {
+  const { store, tabIds } = createStoreWithTabs(3, 'pro');
+  store.dispatch(setTabPinned(tabIds[0], true));
+
+  store.dispatch(moveTabBy(selectTabs(store.getState())[1], -1));
+
+  expect(getTabIds(store)).toEqual(tabIds);
 });

@@ -1,6 +1,6 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -24,6 +24,7 @@ export function TabsScreen() {
   const showBrowser = useShowBrowser();
   const tabs = useAppSelector(selectTabs);
   const [isReordering, setIsReordering] = useState(false);
+  const startReordering = useCallback(() => setIsReordering(dispatch(requestTabReorder())), [dispatch]);
   useHardwareBack(() => setIsReordering(false), isReordering);
 
   function openBlankTab() {
@@ -36,11 +37,7 @@ export function TabsScreen() {
     <>
       <TabCountChip tabCount={tabs.length} />
       {tabs.length > 1 && !isReordering && (
-        <IconButton
-          icon={ArrowLeftRight}
-          label={t('browser.tabs.reorder')}
-          onPress={() => setIsReordering(dispatch(requestTabReorder()))}
-        />
+        <IconButton icon={ArrowLeftRight} label={t('browser.tabs.reorder')} onPress={startReordering} />
       )}
     </>
   );
@@ -59,7 +56,7 @@ export function TabsScreen() {
   );
   return (
     <Screen title={t('browser.tabs.title')} actions={actions} footer={footer} isScrollable={false}>
-      <TabGrid tabs={tabs} isReordering={isReordering} />
+      <TabGrid tabs={tabs} isReordering={isReordering} onStartReordering={startReordering} />
     </Screen>
   );
 }

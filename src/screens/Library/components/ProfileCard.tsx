@@ -12,13 +12,13 @@ import { SyncStatusChip } from '../../../components/sync/SyncStatusChip';
 import { Touchable } from '../../../components/Touchable';
 import { getRootLocation } from '../../../domain/library/profiles';
 import { countBookmarks } from '../../../domain/library/tree';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { useLibraryNames } from '../../../hooks/useLibraryNames';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { joinDetails } from '../../../i18n/bidi';
 import { selectLibrary } from '../../../redux/library/librarySelectors';
 import { openLocation } from '../../../redux/libraryLocation/libraryLocationSlice';
 import { SIZE, SPACING } from '../../../theme/tokens';
-import { useIsNarrowWindow } from '../useIsNarrowWindow';
 
 /** Names the current profile, and opens the profile picker. */
 export function ProfileCard({ profileId }: { profileId: string }) {

@@ -3,7 +3,7 @@ import ListX from 'lucide-react-native/icons/list-x';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
-import { useIsNarrowWindow } from '../useIsNarrowWindow';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import type { Selection } from '../useSelection';
 
 /** An icon in a narrow window, where a text label would truncate the count in the title. */

@@ -2,12 +2,11 @@ import { StyleSheet } from 'react-native';
 import type { Theme } from '../../../theme/theme';
 import { SIZE } from '../../../theme/tokens';
 
-export const CARD_HEIGHT = 166;
 const CARD_RADIUS = 20;
 
 export function createStyles({ colors, shadows }: Theme) {
   return StyleSheet.create({
-    card: { height: CARD_HEIGHT, borderRadius: CARD_RADIUS, backgroundColor: colors.surface, ...shadows.card },
+    card: { flex: 1, borderRadius: CARD_RADIUS, backgroundColor: colors.surface, ...shadows.card },
     activeOutline: {
       position: 'absolute',
       inset: -3,

@@ -32,15 +32,15 @@ const LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: COMPACT_MAX_FONT_S
 
 interface TabCardProps {
   tab: Tab;
-  width: number;
   isActive: boolean;
   /** Replaces Pin and Close with arrows that move the tab. */
   isReordering: boolean;
   isFirst: boolean;
   isLast: boolean;
+  onLongPress?: () => void;
 }
 
-export const TabCard = memo(({ tab, width, isActive, isReordering, isFirst, isLast }: TabCardProps) => {
+export const TabCard = memo(({ tab, isActive, isReordering, isFirst, isLast, onLongPress }: TabCardProps) => {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const showBrowser = useShowBrowser();
@@ -82,9 +82,9 @@ export const TabCard = memo(({ tab, width, isActive, isReordering, isFirst, isLa
       ];
 
   return (
-    <View style={[styles.card, { width }]}>
+    <View style={styles.card}>
       {isActive && <View style={styles.activeOutline} />}
-      <TabButton tab={tab} isActive={isActive} onPress={showTab} style={styles.button}>
+      <TabButton tab={tab} isActive={isActive} onPress={showTab} onLongPress={onLongPress} style={styles.button}>
         <View style={[styles.cover, { backgroundColor: background }]}>
           {isBlank ? <Logo size={44} /> : <SiteTile host={host} size={88} />}
         </View>
