@@ -1,0 +1,85 @@
+import { isSameAction } from '../../domain/agent/agentAction';
+import type { ToolName } from '../../domain/agent/requestLog';
+import { TOOL_FAILURES, type ToolResult } from '../../domain/agent/toolResult';
+import { createFailure } from '../../domain/result';
+import { i18n } from '../../i18n/i18n';
+import { requestLogged } from '../agent/agentLogSlice';
+import { selectIsAgentAccessOn, selectIsUserAway } from '../agent/agentSelectors';
+import { selectAgentSettings, unseenChangeMade } from '../agent/agentSlice';
+import type { RootState } from '../rootReducer';
+import { showToast } from '../toast/toastSlice';
+import type { AppThunk } from '../types';
+import type { AgentTool, ToolPlanResult } from './agentTool';
+import { listBookmarksTool, listProfilesTool, searchBookmarksTool } from './bookmarkReadTools';
+import {
+  addBookmarkTool,
+  createFolderTool,
+  deleteBookmarksTool,
+  moveBookmarksTool,
+  updateBookmarkTool,
+} from './bookmarkWriteTools';
+import { navigateTabTool, reloadTabTool } from './navigationTools';
+import { requestApproval } from './requestApproval';
+import { activateTabTool, closeTabTool, listTabsTool, openTabTool } from './tabTools';
+
+export const AGENT_TOOLS: Record<ToolName, AgentTool> = {
+  list_tabs: listTabsTool,
+  open_tab: openTabTool,
+  activate_tab: activateTabTool,
+  close_tab: closeTabTool,
+  navigate_tab: navigateTabTool,
+  reload_tab: reloadTabTool,
+  list_profiles: listProfilesTool,
+  list_bookmarks: listBookmarksTool,
+  search_bookmarks: searchBookmarksTool,
+  add_bookmark: addBookmarkTool,
+  update_bookmark: updateBookmarkTool,
+  move_bookmarks: moveBookmarksTool,
+  create_folder: createFolderTool,
+  delete_bookmarks: deleteBookmarksTool,
+};
+
+function planPermittedCall(state: RootState, tool: AgentTool, input: unknown, signal: AbortSignal): ToolPlanResult {
+  if (signal.aborted || !selectIsAgentAccessOn(state)) {
+    return createFailure('cancelled');
+  }
+  return selectAgentSettings(state).scopes[tool.scope] ? tool.planCall(state, input) : createFailure('scopeOff');
+}
+
+function executeCall(tool: AgentTool, input: unknown, signal: AbortSignal): AppThunk<Promise<ToolResult>> {
+  return async (dispatch, getState) => {
+    let plan = planPermittedCall(getState(), tool, input, signal);
+    if (!plan.ok) {
+      return plan;
+    }
+    const { action, isSensitive } = plan.value;
+    if (action && (isSensitive || selectAgentSettings(getState()).confirmsEveryChange)) {
+      const answer = await dispatch(requestApproval(action, signal));
+      if (answer !== 'allowed') {
+        return createFailure(answer);
+      }
+      // The permissions and the target may have changed while the prompt waited.
+      plan = planPermittedCall(getState(), tool, input, signal);
+      if (!plan.ok || !isSameAction(action, plan.value.action)) {
+        dispatch(showToast({ message: i18n.t('agent.changes.outdated') }));
+        return plan.ok ? createFailure('targetChanged') : plan;
+      }
+    }
+    if (action && selectIsUserAway(getState())) {
+      dispatch(unseenChangeMade());
+    }
+    return dispatch(plan.value.run);
+  };
+}
+
+/** The one path of every call: check the scope, plan, ask the user if needed, check and plan again, run, log. */
+export function callTool(name: ToolName, input: unknown, signal: AbortSignal): AppThunk<Promise<ToolResult>> {
+  return async (dispatch, _getState, { crashReporter }) => {
+    const result = await dispatch(executeCall(AGENT_TOOLS[name], input, signal)).catch(error => {
+      crashReporter.reportError(error);
+      return createFailure('internalError');
+    });
+    dispatch(requestLogged({ method: name, result: result.ok ? 'allowed' : TOOL_FAILURES[result.error].logResult }));
+    return result;
+  };
+}

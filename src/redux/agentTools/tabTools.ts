@@ -1,0 +1,101 @@
+import { z } from 'zod';
+import { MAX_AGENT_TAB_COUNT } from '../../domain/agent/limits';
+import { formatPage } from '../../domain/agent/toolOutput';
+import { hasSameOrigin } from '../../domain/page/navigationPolicy';
+import { createFailure, createSuccess } from '../../domain/result';
+import { i18n } from '../../i18n/i18n';
+import { getTabTitle } from '../../i18n/tabNames';
+import { closeTabWithUndo } from '../browser/browserThunks';
+import { selectPage } from '../pages/pageSelectors';
+import { selectActiveTab, selectTabs, tabActivated } from '../tabs/tabsSlice';
+import {
+  defineTool,
+  DESTRUCTIVE,
+  idSchema,
+  NON_DESTRUCTIVE,
+  pagingFields,
+  planOutput,
+  READ_ONLY,
+  urlSchema,
+} from './agentTool';
+import { announceChange } from './announceChange';
+import { openPage, planOpening } from './pageOpening';
+import { findTargetTab, formatTab } from './tabAccess';
+
+const tabInputSchema = z.strictObject({ tabId: idSchema.describe('An id from list_tabs.') });
+
+export const listTabsTool = defineTool({
+  scope: 'tabs',
+  annotations: READ_ONLY,
+  description: 'Lists the open tabs in display order. A blank tab has an empty url.',
+  inputSchema: z.strictObject(pagingFields),
+  planCall: (state, paging) => planOutput(formatPage(selectTabs(state), paging, tab => formatTab(state, tab))),
+});
+
+export const openTabTool = defineTool({
+  scope: 'tabs',
+  annotations: NON_DESTRUCTIVE,
+  description:
+    'Opens url in a new tab, and returns the tab and the status of its page. ' +
+    'The user must approve a host that no tab shows yet.',
+  inputSchema: z.strictObject({
+    url: urlSchema,
+    background: z.boolean().default(false).describe('Whether the current tab stays active.'),
+  }),
+  planCall: (state, { url: address, background }) =>
+    planOpening(state, address, url => {
+      const tabs = selectTabs(state);
+      if (tabs.length >= MAX_AGENT_TAB_COUNT) {
+        return createFailure('tooManyTabs');
+      }
+      return createSuccess({
+        action: { type: background ? 'openBackgroundTab' : 'openTab', url },
+        isSensitive: !tabs.some(tab => hasSameOrigin(url, tab.url)),
+        run: openPage(url, background ? 'backgroundTab' : 'childTab'),
+      });
+    }),
+});
+
+export const activateTabTool = defineTool({
+  scope: 'tabs',
+  annotations: NON_DESTRUCTIVE,
+  description: 'Makes a tab the active one.',
+  inputSchema: tabInputSchema,
+  planCall(state, { tabId }) {
+    const tab = findTargetTab(state, tabId);
+    if (!tab) {
+      return createFailure('tabNotFound');
+    }
+    return createSuccess({
+      action: { type: 'activateTab', tab },
+      run(dispatch) {
+        const message = i18n.t('agent.changes.activated', { title: getTabTitle(selectPage(state, tabId)) });
+        const previousTabId = selectActiveTab(state).id;
+        dispatch(tabActivated(tabId));
+        dispatch(announceChange(message, () => dispatch(tabActivated(previousTabId))));
+        return createSuccess({ activeTabId: tabId });
+      },
+    });
+  },
+});
+
+export const closeTabTool = defineTool({
+  scope: 'tabs',
+  annotations: DESTRUCTIVE,
+  description: 'Closes a tab once the user approves. Closing the only tab leaves a blank one.',
+  inputSchema: tabInputSchema,
+  planCall(state, { tabId }) {
+    const tab = findTargetTab(state, tabId);
+    if (!tab) {
+      return createFailure('tabNotFound');
+    }
+    return createSuccess({
+      action: { type: 'closeTab', tab },
+      isSensitive: true,
+      run(dispatch, getState) {
+        dispatch(closeTabWithUndo(tabId));
+        return createSuccess({ activeTabId: selectActiveTab(getState()).id });
+      },
+    });
+  },
+});
