@@ -5,7 +5,8 @@ import { expect, test } from './support/fixtures';
 
 async function openSite(page: Page, siteName: string) {
   await openAddress(page, getSiteUrl(page.url(), siteName));
-  const site = page.frameLocator('iframe');
+  // While a page reloads, a second iframe without a title holds the incoming document.
+  const site = page.frameLocator('iframe[title]');
   await expect(site.getByRole('heading', { level: 1 })).toBeVisible();
   return site;
 }
