@@ -10,6 +10,7 @@ const ES_MODULE_PACKAGES = [
   'htmlparser2',
   'immer',
   'lucide-react-native',
+  'pkce-challenge',
   'react-redux',
 ];
 
