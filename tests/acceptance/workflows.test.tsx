@@ -108,13 +108,13 @@ describe('AI draft review', () => {
   });
 
   test('an accepted draft runs after approval', async () => {
+    services.systemModel.queueAnswer(createSuccess(JSON.stringify({ name: 'Rail news', steps: [OPEN_STEP] })));
     await requestDraft();
 
-    await pressButtons('Accept draft', 'Run Stand-in draft');
+    await pressButtons('Accept draft', 'Run Rail news');
     await pressDelayedButton('Allow');
 
-    expect(await screen.findByText('Loaded rail.example')).toBeOnTheScreen();
-    await pressButton('Cancel run');
+    expect(await screen.findByText('All steps done')).toBeOnTheScreen();
   });
 
   test('a cloud draft sends only the description, after consent', async () => {

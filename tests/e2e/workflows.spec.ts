@@ -6,9 +6,13 @@ import { buildMessages } from '../../functions/src/ai/prompts';
 import { chooseMenuItem, getButton } from './support/browserFlows';
 import { expect, test } from './support/fixtures';
 
-async function createWorkflow(page: Page, name: string) {
+async function openWorkflows(page: Page) {
   await page.goto('/');
   await chooseMenuItem(page, 'Workflows');
+}
+
+async function createWorkflow(page: Page, name: string) {
+  await openWorkflows(page);
   await getButton(page, 'New').click();
   await fillField(page, 'Name', name);
 }
@@ -79,4 +83,17 @@ test('dragging an extraction above a summary resolves the order problem', async 
 
   await expect(getButton(page, 'Step 2: Summarize')).toContainText('Text from step 1');
   await expect(page.getByRole('alert')).toBeHidden();
+});
+
+test('a draft from the cloud opens in review', async ({ page }) => {
+  await openWorkflows(page);
+  await getButton(page, 'Draft with AI').click();
+  await fillField(page, 'What should it do?', 'Summarize https://rail.example/news');
+  await page.getByRole('tab', { name: 'Cloud' }).click();
+
+  await getButton(page, 'Write draft').click();
+  await getButton(page, 'Send').click();
+
+  await expect(getButton(page, 'Accept draft')).toBeVisible();
+  await expect(getButton(page, 'Step 1: Open a page')).toContainText('rail.example/news');
 });

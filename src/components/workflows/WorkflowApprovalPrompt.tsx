@@ -21,10 +21,11 @@ interface WorkflowApprovalPromptProps {
 export function WorkflowApprovalPrompt({ run, onAnswer }: WorkflowApprovalPromptProps) {
   const { t } = useTranslation();
   const library = useAppSelector(selectLibrary);
+  const sensitiveStepCount = run.steps.filter(isSensitiveStep).length;
   return (
     <ApprovalDialog
       title={t('workflowRuns.approval.title', { name: run.workflowName })}
-      message={t('workflowRuns.approval.message', { version: run.workflowVersion })}
+      message={t('workflowRuns.approval.message', { count: sensitiveStepCount, version: run.workflowVersion })}
       onAnswer={onAnswer}
     >
       {run.steps.map(

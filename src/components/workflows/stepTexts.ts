@@ -7,7 +7,7 @@ import { isolateLeftToRight, joinDetails } from '../../i18n/bidi';
 import { i18n } from '../../i18n/i18n';
 import { createLibraryNames } from '../../i18n/libraryNames';
 
-const MAX_SHOWN_PATH_LENGTH = 40;
+const MAX_SHOWN_PATH_LENGTH = 24;
 
 export function formatHost(url: string): string {
   return isolateLeftToRight(getDisplayHost(url));

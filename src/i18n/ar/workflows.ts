@@ -52,7 +52,7 @@ export const workflows = {
     beforeFirstPage: 'لم تُفتح صفحة بعد، لذا تستخدم هذه الخطوة الصفحة التي تتصفحها.',
   },
   steps: {
-    openUrl: { name: 'فتح صفحة', purpose: 'تحميل عنوان في تبويب مستقل' },
+    openUrl: { name: 'فتح صفحة', purpose: 'تحميل رابط في تبويب مستقل' },
     extractText: { name: 'استخراج نص', purpose: 'قراءة الصفحة أو جزء منها' },
     summarize: { name: 'تلخيص', purpose: 'اختصار آخر نص مستخرج' },
     addBookmark: { name: 'إضافة إشارة', purpose: 'حفظ صفحة في مجلد' },
@@ -73,7 +73,7 @@ export const workflows = {
   },
   form: {
     openHint: 'تُفتح في تبويب في الخلفية. إن استخدمتها خطوة لاحقة أُغلق التبويب بعد ذلك، وإلا بقي مفتوحًا لك.',
-    invalidAddress: 'أدخل عنوان ويب، مثل example.com.',
+    invalidAddress: 'أدخل رابط ويب، مثل example.com.',
     tooLong: 'هذا أطول من {{limit, number}} حرف.',
     extractScope: 'ما يُستخرج',
     wholePage: 'الصفحة كلها',
@@ -84,7 +84,7 @@ export const workflows = {
     invalidSelector: 'أدخل محدِّد CSS صالحًا، مثل h2.',
     bookmarkTarget: 'ما يُحفظ',
     currentPage: 'الصفحة الحالية',
-    otherAddress: 'عنوان آخر',
+    otherAddress: 'رابط آخر',
     emptyLibrary: 'مكتبتك فارغة، لذا ينشئ أول تشغيل «{{name}}» ويحفظ فيه.',
     useProfile: 'استخدام {{name}}',
     seconds: 'الثواني',
@@ -103,7 +103,7 @@ export const workflows = {
       unreadable: 'لم تكن إجابة النموذج سير عمل. حاول مجددًا، أو صِف الخطوات واحدة تلو الأخرى.',
       noSteps: 'لم يجد النموذج خطوات لذلك. يستطيع سير العمل فتح الصفحات واستخراج النص وتلخيصه وإضافة الإشارات.',
       tooManySteps: 'تتجاوز المسودة {{limit, number}} خطوة. صِف مهمة أصغر.',
-      invalidStep: 'في المسودة خطوة لا تصلح. اكتب العناوين كاملة، واجعل الانتظار {{maxSeconds, number}} ثانية أو أقل.',
+      invalidStep: 'في المسودة خطوة لا تصلح. اكتب الروابط كاملة، واجعل الانتظار {{maxSeconds, number}} ثانية أو أقل.',
     },
   },
 };

@@ -1,7 +1,9 @@
 export const workflowRuns = {
   approval: {
     title: 'Run “{{name, isolate}}”?',
-    message: 'Your approval holds for version {{version}}. After any edit, you are asked again.',
+    message_one: 'One step needs your approval. It holds for version {{version}}, so any edit asks again.',
+    message_other:
+      '{{count, number}} steps need your approval. It holds for version {{version}}, so any edit asks again.',
     openUrl: 'Open {{host}}',
     addBookmark: 'Bookmark {{host}}',
     bookmarkActivePage: 'Bookmark the page you are on',
