@@ -15,6 +15,7 @@ import {
   listeningPortChanged,
   selectAgentSettings,
   selectIsKeychainBusy,
+  selectListeningPort,
   selectTokenHash,
   serverFailed,
 } from './agentSlice';
@@ -56,8 +57,9 @@ function watchPort(server: HttpServer): AppThunk<() => void> {
     let stopListening: (() => void) | undefined;
 
     function selectPortToOpen(state: RootState): number | null {
-      // iOS reclaims the port of a suspended app, and on Android agents work unseen only behind a visible notification.
-      const canListenWhileHidden = notifications.canRunInBackground && !selectIsNotificationBlocked(state);
+      // iOS reclaims the port of a suspended app. Android keeps one that is open already, behind a visible notification.
+      const canListenWhileHidden =
+        notifications.canRunInBackground && !selectIsNotificationBlocked(state) && selectListeningPort(state) !== null;
       const canListen = selectShouldServe(state) && (canListenWhileHidden || !selectIsAppHidden(state));
       const { port, tokenCreatedAt } = selectAgentSettings(state);
       const isLoadingToken = tokenCreatedAt !== null && selectTokenHash(state) === null;

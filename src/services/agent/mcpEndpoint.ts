@@ -67,9 +67,10 @@ export async function createMcpEndpoint(
     const pending = { sessionId, requestId: request.id, controller: new AbortController() };
     signal.addEventListener('abort', () => pending.controller.abort());
     pendingRequests.add(pending);
-    const response = signal.aborted ? undefined : await sendRequest(request, pending.controller.signal);
+    const response = await sendRequest(request, pending.controller.signal);
     pendingRequests.delete(pending);
-    if (!response) {
+    if (pending.controller.signal.aborted) {
+      // MCP sends no response to a cancelled request, but its connection must end.
       return ACCEPTED;
     }
     const report = describeRequest(request, response);
@@ -96,7 +97,8 @@ export async function createMcpEndpoint(
     }
     const message = parsed.value;
     const sessionId = request.headers.get('mcp-session-id');
-    if (isJSONRPCRequest(message)) {
+    // The request can have been aborted while this module loaded.
+    if (isJSONRPCRequest(message) && !signal.aborted) {
       return createSuccess(await answerRequest(message, sessionId, signal));
     }
     if ('method' in message && message.method === 'notifications/cancelled') {

@@ -34,8 +34,13 @@ export interface ToolHost {
   callTool(name: ToolName, input: unknown, signal: AbortSignal): Promise<ToolResult>;
 }
 
-/** Resolves to `undefined` if `signal` aborts first, which cancels the request. */
-type SendRequest = (request: JSONRPCRequest, signal: AbortSignal) => Promise<JSONRPCResponse | undefined>;
+/** A tool that `request` calls receives `signal`. */
+type SendRequest = (request: JSONRPCRequest, signal: AbortSignal) => Promise<JSONRPCResponse>;
+
+interface RunningRequest {
+  readonly signal: AbortSignal;
+  onResponse(response: JSONRPCResponse): void;
+}
 
 function formatToolResult(result: ToolResult): CallToolResult {
   if (result.ok) {
@@ -49,7 +54,11 @@ function formatToolResult(result: ToolResult): CallToolResult {
   };
 }
 
-function createMcpServer({ tools, callTool }: ToolHost): McpServer {
+/** Starts one server for all clients. Each request gets a new id on its way in, because clients' ids can collide. */
+export async function startMcpServer({ tools, callTool }: ToolHost): Promise<SendRequest> {
+  const requestsById = new Map<JSONRPCResponse['id'], RunningRequest>();
+  let requestCount = 0;
+
   const server = new McpServer(
     { name: 'peekmark', version },
     { instructions: INSTRUCTIONS, maxToolInputElements: MAX_ARGUMENT_VALUE_COUNT },
@@ -59,36 +68,26 @@ function createMcpServer({ tools, callTool }: ToolHost): McpServer {
     server.registerTool(
       name,
       { description: `${description} Needs the "${scope}" scope.`, inputSchema, annotations },
-      async (input, { signal }) => formatToolResult(await callTool(name, input, signal)),
+      async (input, context) => {
+        const { signal } = requestsById.get(context.requestId) ?? context;
+        return formatToolResult(await callTool(name, input, signal));
+      },
     );
   });
-  return server;
-}
 
-/** Starts one server for all clients. Each request gets a new id on its way in, because clients' ids can collide. */
-export async function startMcpServer(host: ToolHost): Promise<SendRequest> {
   const [transport, serverTransport] = InMemoryTransport.createLinkedPair();
-  const resolversById = new Map<JSONRPCResponse['id'], (response: JSONRPCResponse) => void>();
-  let requestCount = 0;
-
   transport.onmessage = message => {
     if (!('method' in message)) {
-      resolversById.get(message.id)?.(message);
-      resolversById.delete(message.id);
+      requestsById.get(message.id)?.onResponse(message);
+      requestsById.delete(message.id);
     }
   };
-  await createMcpServer(host).connect(serverTransport);
+  await server.connect(serverTransport);
 
   return (request, signal) =>
     new Promise((resolve, reject) => {
       const id = ++requestCount;
-      resolversById.set(id, response => resolve({ ...response, id: request.id }));
-      signal.addEventListener('abort', () => {
-        if (resolversById.delete(id)) {
-          transport.send({ jsonrpc: '2.0', method: 'notifications/cancelled', params: { requestId: id } });
-          resolve(undefined);
-        }
-      });
+      requestsById.set(id, { signal, onResponse: response => resolve({ ...response, id: request.id }) });
       transport.send({ ...request, id }).catch(reject);
     });
 }

@@ -12,7 +12,8 @@ interface NetSocket {
 interface NetServer {
   readonly listening: boolean;
   on(event: 'error', listener: (error: Error) => void): unknown;
-  listen(options: { port: number; host: string }, onListening: () => void): unknown;
+  on(event: 'listening', listener: () => void): unknown;
+  listen(options: { port: number; host: string }): unknown;
   address(): { port: number } | string | null;
   close(): unknown;
 }
@@ -61,7 +62,9 @@ export function createNetSockets(net: NetModule): SocketService {
       }
 
       server.on('error', error => !isStopped && onError(error));
-      server.listen({ port, host: AGENT_HOST }, () => {
+      server.listen({ port, host: AGENT_HOST });
+      // react-native-tcp-socket would run a callback of `listen` before it sets `listening`.
+      server.on('listening', () => {
         const address = server.address();
         if (isStopped) {
           stopListening();

@@ -1,0 +1,46 @@
+import type { Page } from '@playwright/test';
+import { once } from 'node:events';
+import WebSocket from 'ws';
+import { connectClient, occupyFreePort } from '../support/agentClient';
+import { getButton } from './support/browserFlows';
+import { expect, test } from './support/fixtures';
+import { upgradeFromSettings } from './support/upgradeFlows';
+
+/** Turns agent access on, on a free port. Returns the client configuration that the screen copies. */
+async function enableAgentAccess(page: Page) {
+  const { port, releasePort } = await occupyFreePort();
+  await page.goto('/');
+  await upgradeFromSettings(page);
+  await getButton(page, 'Agent access').click();
+  await getButton(page, 'Port').click();
+  await page.getByRole('textbox', { name: 'Port number' }).fill(String(port));
+  await getButton(page, 'Save').click();
+  await releasePort();
+  const accessSwitch = page.getByRole('switch', { name: 'Allow local agents' });
+  await accessSwitch.click();
+  await expect(accessSwitch).toContainText('Listening on this phone only');
+  await getButton(page, 'Connect a client').click();
+  await getButton(page, 'Copy setup').click();
+  await getButton(page, 'Close').click();
+  return page.evaluate(() => navigator.clipboard.readText());
+}
+
+test('a delete from the official MCP client raises the prompt, and Allow deletes', async ({ page }) => {
+  const client = await connectClient(await enableAgentAccess(page));
+  const added = await client.callTool({ name: 'add_bookmark', arguments: { url: 'wiki.example', title: 'Café 📚' } });
+
+  const deletion = client.callTool({ name: 'delete_bookmarks', arguments: { ids: [added.structuredContent.item.id] } });
+  const prompt = page.getByRole('dialog', { name: 'Delete 1 bookmark?' });
+  await expect(prompt).toContainText('Café 📚');
+  await prompt.getByRole('button', { name: 'Allow' }).click();
+
+  expect((await deletion).structuredContent).toEqual({ changedCount: 1 });
+  await expect(page.getByRole('status')).toContainText('An agent deleted 1 bookmark');
+});
+
+test("the preview's socket relay refuses another origin", async ({ baseURL }) => {
+  const { host, port } = new URL(baseURL);
+  const webSocket = new WebSocket(`ws://${host}/socket-relay/0`, { origin: `http://rail.localhost:${port}` });
+
+  await expect(once(webSocket, 'open')).rejects.toThrow('403');
+});
