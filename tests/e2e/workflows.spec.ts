@@ -74,9 +74,12 @@ test('dragging an extraction above a summary resolves the order problem', async 
   await addStep(page, 'Extract text');
   await expect(page.getByRole('alert')).toContainText('There is no text to summarize yet');
 
-  await getButton(page, 'Reorder Step 2: Extract text').hover();
+  const handle = getButton(page, 'Reorder Step 2: Extract text');
+  await handle.hover();
   const target = await getButton(page, 'Reorder Step 1: Summarize').boundingBox();
   await page.mouse.down();
+  // The step is scaled up once it is lifted.
+  await expect.poll(async () => (await handle.boundingBox()).height).toBeGreaterThan(target.height + 1);
   await page.mouse.move(target.x + target.width / 2, target.y, { steps: 20 });
   await expect.poll(async () => (await getButton(page, 'Step 1: Summarize').boundingBox()).y).toBeGreaterThan(target.y);
   await page.mouse.up();
