@@ -69,6 +69,5 @@ export function ChangeArrow() {
 }
 
 const styles = StyleSheet.create({
-  // Sits on the divider of the next row.
-  arrow: { alignItems: 'center', marginTop: -6, marginBottom: -8, zIndex: 1 },
+  arrow: { alignItems: 'center', paddingBottom: 8 },
 });

@@ -14,7 +14,7 @@ interface AgentState {
   tokenHash: string | null;
   isKeychainBusy: boolean;
   listeningPort: number | null;
-  /** Keeps the server stopped until the user retries or changes a setting. */
+  /** Keeps the server stopped until the user acts on it. */
   failure: ServerFailure | null;
   /** When the latest prompts ended without Allow, in epoch milliseconds. */
   denialTimes: number[];
@@ -37,9 +37,11 @@ export const agentSlice = createSlice({
   name: 'agent',
   initialState,
   reducers: create => ({
-    changeAgentSettings: create.reducer((state, action: PayloadAction<Partial<AgentSettings>>) => {
-      Object.assign(state.settings, action.payload);
-      state.failure = null;
+    changeAgentSettings: create.reducer((state, { payload: changes }: PayloadAction<Partial<AgentSettings>>) => {
+      Object.assign(state.settings, changes);
+      if ('port' in changes || 'isEnabled' in changes) {
+        state.failure = null;
+      }
     }),
     keychainAccessStarted: create.reducer(state => {
       state.isKeychainBusy = true;

@@ -16,7 +16,7 @@ interface CodeBlockProps {
 export function CodeBlock({ code, isInset, trailing }: CodeBlockProps) {
   return (
     <Card isInset={isInset} style={styles.card}>
-      <View style={[styles.row, LEFT_TO_RIGHT]}>
+      <View testID="codeBlock" style={[styles.row, LEFT_TO_RIGHT]}>
         <AppText variant="secondary" style={styles.code}>
           {code}
         </AppText>
@@ -31,6 +31,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   code: {
     flex: 1,
+    minWidth: 0,
     padding: 14,
     fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }),
     fontSize: 12,
