@@ -7,17 +7,12 @@ import { PromptHost } from './src/components/prompts/PromptHost';
 import { KeyboardShortcuts } from './src/components/shortcuts/KeyboardShortcuts';
 import { OtherAccountPrompt } from './src/components/sync/OtherAccountPrompt';
 import { UpgradePrompt } from './src/components/upgrade/UpgradePrompt';
-import { useAccountSession } from './src/hooks/root/useAccountSession';
-import { useAgentServer } from './src/hooks/root/useAgentServer';
+import { useAgentChangesToast } from './src/hooks/root/useAgentChangesToast';
 import { useAppStatus } from './src/hooks/root/useAppStatus';
-import { useConfigSync } from './src/hooks/root/useConfigSync';
-import { useEntitlement } from './src/hooks/root/useEntitlement';
 import { useIncomingLinks } from './src/hooks/root/useIncomingLinks';
-import { useLibrarySync } from './src/hooks/root/useLibrarySync';
-import { usePrivacyMode } from './src/hooks/root/usePrivacyMode';
 import { useSaveFailureToast } from './src/hooks/root/useSaveFailureToast';
 import { useToggleNotification } from './src/hooks/root/useToggleNotification';
-import { useWindowControl } from './src/hooks/root/useWindowControl';
+import { useWatchers } from './src/hooks/root/useWatchers';
 import { useAppDispatch, useAppSelector } from './src/hooks/useStore';
 import { AppNavigator } from './src/navigation/AppNavigator';
 import { createStore } from './src/redux/createStore';
@@ -68,15 +63,10 @@ function StartedApp() {
 /** A component of its own, so that the state these hooks select re-renders no screen. */
 function RootEffects() {
   useAppStatus();
-  useAccountSession();
-  useLibrarySync();
-  useConfigSync();
-  useEntitlement();
+  useWatchers();
   useIncomingLinks();
   useToggleNotification();
-  useWindowControl();
-  usePrivacyMode();
-  useAgentServer();
+  useAgentChangesToast();
   useSaveFailureToast();
   return null;
 }

@@ -2,19 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { selectIsUserAway } from '../../redux/agent/agentSelectors';
-import { startAgentServer } from '../../redux/agent/agentServer';
 import { selectUnseenChangeCount, unseenChangesReported } from '../../redux/agent/agentSlice';
 import { showToast } from '../../redux/toast/toastSlice';
 import { useAppDispatch, useAppSelector } from '../useStore';
 
-/** Runs the agent server, and tells a returning user how many changes agents have made meanwhile. */
-export function useAgentServer(): void {
+/** Tells a returning user how many changes agents have made meanwhile. */
+export function useAgentChangesToast(): void {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const count = useAppSelector(state => (selectIsUserAway(state) ? 0 : selectUnseenChangeCount(state)));
-
-  useEffect(() => dispatch(startAgentServer()), [dispatch]);
 
   useEffect(() => {
     if (count > 0) {
