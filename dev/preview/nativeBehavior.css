@@ -12,8 +12,8 @@
   text-align: right !important;
 }
 
-/* LongText sets a layout direction of its own. */
-.phone > [dir] [data-testid='longText'] > [dir] {
+/* LongText and CodeBlock set a layout direction of their own. */
+.phone > [dir] :is([data-testid='longText'], [data-testid='codeBlock']) > [dir] {
   text-align: start !important;
 }
 

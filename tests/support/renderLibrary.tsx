@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { render } from '@testing-library/react-native';
 import { AppProviders } from '../../src/components/AppProviders';
 import { libraryScreens } from '../../src/navigation/libraryScreens';
 import { Stack } from '../../src/navigation/Stack';

@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Sortable, { type SortableFlexDragEndParams, type SortableFlexProps } from 'react-native-sortables';
 import type { Tab } from '../../domain/browser/tab';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { selectIsPro } from '../../redux/entitlement/entitlementSlice';
+import { useAppDispatch } from '../../hooks/useStore';
 import { moveTab } from '../../redux/tabs/tabThunks';
 import { useTheme } from '../../theme/ThemeContext';
 import { TRANSITION_MS } from '../../theme/tokens';
@@ -16,18 +15,17 @@ interface SortableTabsProps extends Pick<SortableFlexProps, 'scrollableRef'> {
   gap: number;
   /** Lays the tabs out in one row. Otherwise they wrap. */
   isSingleRow?: boolean;
-  isDragDisabled?: boolean;
+  isDraggable: boolean;
   renderTab(tab: Tab): ReactNode;
 }
 
 /**
- * Lays out `tabs`, which the paid tier can drag into order. react-native-sortables assumes a left-to-right container,
+ * Lays out `tabs`, and stores their order after a drag. react-native-sortables assumes a left-to-right container,
  * so a right-to-left layout is a reversed row inside one.
  */
-export function SortableTabs({ tabs, gap, isSingleRow, isDragDisabled, scrollableRef, renderTab }: SortableTabsProps) {
+export function SortableTabs({ tabs, gap, isSingleRow, isDraggable, scrollableRef, renderTab }: SortableTabsProps) {
   const dispatch = useAppDispatch();
   const { direction, isRtl } = useTheme();
-  const isPro = useAppSelector(selectIsPro);
   const layout = {
     gap,
     flexDirection: isRtl ? 'row-reverse' : 'row',
@@ -48,7 +46,7 @@ export function SortableTabs({ tabs, gap, isSingleRow, isDragDisabled, scrollabl
 
   return (
     <View role="tablist" style={LEFT_TO_RIGHT}>
-      {isPro && !isDragDisabled ? (
+      {isDraggable ? (
         <Sortable.Flex
           {...layout}
           scrollableRef={scrollableRef}

@@ -9,9 +9,16 @@ import { normalizeSearchText, splitQuery } from './searchText';
 import { listChildBookmarks } from './tree';
 
 interface SearchEntry {
-  readonly item: Item;
   readonly titleAndUrl: string;
   readonly titleLength: number;
+}
+
+/** The entries of a group of siblings, joined. Without a JIT, one search of that is faster than one for each entry. */
+interface GroupText {
+  readonly text: string;
+  /** Where each entry starts in `text`, and then where another one would. */
+  readonly startOffsets: readonly number[];
+  readonly titleLengths: readonly number[];
 }
 
 const MAX_SMALL_GROUP_SIZE = 200;
@@ -24,7 +31,7 @@ function appendDecodedUrl(url: string): string {
 function createSearchEntry(item: Item): SearchEntry {
   const title = normalizeSearchText(item.title);
   const titleAndUrl = isBookmark(item) ? `${title} ${normalizeSearchText(appendDecodedUrl(item.url))}` : title;
-  return { item, titleAndUrl, titleLength: title.length };
+  return { titleAndUrl, titleLength: title.length };
 }
 
 /** The entries of a large group are also cached singly, so that they can be prepared in batches and outlast an edit. */
@@ -35,15 +42,27 @@ function isLargeGroup(siblings: readonly Item[]): boolean {
 }
 
 /** An edit replaces only its own group of siblings, so all other normalized text stays cached. */
-const entriesByGroup = new WeakMap<readonly Item[], SearchEntry[]>();
+const textsByGroup = new WeakMap<readonly Item[], GroupText>();
 
-export function getSearchEntries(siblings: readonly Item[]): SearchEntry[] {
-  let entries = entriesByGroup.get(siblings);
-  if (!entries) {
-    entries = siblings.map(isLargeGroup(siblings) ? getCachedSearchEntry : createSearchEntry);
-    entriesByGroup.set(siblings, entries);
+function createGroupText(siblings: readonly Item[]): GroupText {
+  const entries = siblings.map(isLargeGroup(siblings) ? getCachedSearchEntry : createSearchEntry);
+  const startOffsets = [0];
+  entries.forEach((entry, index) => startOffsets.push(startOffsets[index] + entry.titleAndUrl.length + 1));
+  return {
+    // No word has a space, so none can match across two entries.
+    text: entries.map(entry => entry.titleAndUrl).join(' '),
+    startOffsets,
+    titleLengths: entries.map(entry => entry.titleLength),
+  };
+}
+
+function getGroupText(siblings: readonly Item[]): GroupText {
+  let groupText = textsByGroup.get(siblings);
+  if (!groupText) {
+    groupText = createGroupText(siblings);
+    textsByGroup.set(siblings, groupText);
   }
-  return entries;
+  return groupText;
 }
 
 function listSiblingGroups(library: Library, location: FolderLocation): (readonly Item[])[] {
@@ -58,49 +77,72 @@ const getSiblingGroupCache = memoizeByIdentity((_library: Library) => new Map<st
 
 function listProfileSiblingGroups(library: Library, profileIds: readonly string[]): (readonly Item[])[] {
   const cache = getSiblingGroupCache(library);
-  return profileIds.flatMap(profileId => {
+  const groupsByProfile = profileIds.map(profileId => {
     const groups = cache.get(profileId) ?? listSiblingGroups(library, getRootLocation(profileId));
     cache.set(profileId, groups);
     return groups;
   });
+  // `concat` copies thousands of groups much faster than `flat`.
+  return new Array<readonly Item[]>().concat(...groupsByProfile);
 }
 
 /** Normalizes the text of the profiles ahead of the first keystroke. */
 export function* prepareSearch(library: Library, profileIds: readonly string[]): Task<void> {
-  const groups = listProfileSiblingGroups(library, profileIds).filter(siblings => !entriesByGroup.has(siblings));
+  const groups = listProfileSiblingGroups(library, profileIds).filter(siblings => !textsByGroup.has(siblings));
   for (const [index, siblings] of groups.entries()) {
     const progress = index / groups.length;
     yield progress;
     if (isLargeGroup(siblings)) {
       yield* visitInBatches(siblings, getCachedSearchEntry, progress, progress + 1 / groups.length);
     }
-    getSearchEntries(siblings);
+    getGroupText(siblings);
   }
 }
 
 /** Each list is in the order of the searched profiles, and within a profile in the order of its folder tree. */
-export interface SearchResults {
+export interface SearchResults<Value = Item> {
   /** Bookmarks and folders whose title has every word. */
-  readonly titleMatches: Item[];
+  readonly titleMatches: Value[];
   /** Bookmarks that have at least one of the words only in their URL. */
-  readonly urlMatches: Item[];
+  readonly urlMatches: Value[];
 }
 
-/** Adds the `entries` that have all `words` to `results`. Without a JIT, indexed loops are much faster than callbacks. */
-function collectMatches(entries: readonly SearchEntry[], words: readonly string[], results: SearchResults): void {
-  const { titleMatches, urlMatches } = results;
-  for (let entryIndex = 0; entryIndex < entries.length; entryIndex++) {
-    const entry = entries[entryIndex];
-    let matches: Item[] | undefined = titleMatches;
+/**
+ * Adds the `siblings` that have all `words` to the results, until those hold `maxCount` items. Without a JIT, indexed
+ * loops are much faster than callbacks.
+ */
+export function collectMatches<Value extends Item>(
+  siblings: readonly Value[],
+  words: readonly string[],
+  { titleMatches, urlMatches }: SearchResults<Value>,
+  maxCount = Infinity,
+): void {
+  const { text, startOffsets, titleLengths } = getGroupText(siblings);
+  let remainingCount = maxCount - titleMatches.length - urlMatches.length;
+  let index = 0;
+  while (index < siblings.length && remainingCount > 0) {
+    const startOffset = startOffsets[index];
+    let matches: Value[] | undefined = titleMatches;
     for (let wordIndex = 0; matches && wordIndex < words.length; wordIndex++) {
-      const offset = entry.titleAndUrl.indexOf(words[wordIndex]);
+      const offset = text.indexOf(words[wordIndex], startOffset);
       if (offset < 0) {
+        return;
+      }
+      if (offset >= startOffsets[index + 1]) {
+        // Skips to the next sibling that has this word.
         matches = undefined;
-      } else if (offset >= entry.titleLength) {
+        while (offset >= startOffsets[index + 1]) {
+          index++;
+        }
+      } else if (offset >= startOffset + titleLengths[index]) {
         matches = urlMatches;
       }
     }
-    matches?.push(entry.item);
+    if (matches) {
+      matches.push(siblings[index]);
+      remainingCount--;
+      index++;
+    }
   }
 }
 
@@ -110,7 +152,7 @@ export function searchLibrary(library: Library, query: string, profileIds: reado
   const results: SearchResults = { titleMatches: [], urlMatches: [] };
   if (words.length > 0) {
     for (const siblings of listProfileSiblingGroups(library, profileIds)) {
-      collectMatches(getSearchEntries(siblings), words, results);
+      collectMatches(siblings, words, results);
     }
   }
   return results;

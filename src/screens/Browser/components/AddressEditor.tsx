@@ -21,7 +21,8 @@ export function AddressEditor() {
   const openUrl = useOpenUrl();
   const inputRef = useRef<TextInput>(null);
   const { searchEngine } = useAppSelector(selectSettings);
-  const text = useAppSelector(state => selectTypedAddress(state) ?? selectActivePage(state).url);
+  const pageUrl = useAppSelector(state => selectActivePage(state).url);
+  const text = useAppSelector(selectTypedAddress) ?? pageUrl;
   const destination = resolveAddress(text, searchEngine);
 
   function clearText() {
@@ -37,9 +38,9 @@ export function AddressEditor() {
           label={t('browser.address.label')}
           placeholder={t('browser.address.label')}
           value={text}
-          isLeftToRight={destination?.kind === 'page'}
+          isLeftToRight={/^\w/.test(text)}
           autoFocus
-          selectTextOnFocus
+          selectTextOnFocus={text !== '' && text === pageUrl}
           autoCapitalize="none"
           autoComplete="off"
           autoCorrect={false}

@@ -18,7 +18,7 @@ import { useStyles } from '../../../theme/useStyles';
 import { StarButton } from './StarButton';
 
 /** Shows that a load has started before the page reports any progress. */
-const MIN_PROGRESS_PERCENT = 15;
+const MIN_PROGRESS_PERCENT = 20;
 
 const SECURITY_ICONS = {
   secure: { icon: Lock, color: 'textMuted' },
@@ -37,6 +37,17 @@ export function AddressPill() {
   const percent = Math.max(Math.round(progress * 100), MIN_PROGRESS_PERCENT);
   return (
     <View style={styles.pill}>
+      {status === 'loading' && (
+        <View
+          accessible
+          role="progressbar"
+          aria-label={t('browser.address.loading')}
+          aria-valuemin={0}
+          aria-valuemax={100}
+          aria-valuenow={percent}
+          style={[styles.progress, { width: `${percent}%` }]}
+        />
+      )}
       <Touchable
         aria-label={url ? [label, getDisplayHost(url), t(`browser.connection.${security}`)].join(', ') : label}
         onPress={() => dispatch(startAddressEditing())}
@@ -62,17 +73,6 @@ export function AddressPill() {
         )}
       </Touchable>
       {url ? <StarButton url={url} /> : null}
-      {status === 'loading' && (
-        <View
-          accessible
-          role="progressbar"
-          aria-label={t('browser.address.loading')}
-          aria-valuemin={0}
-          aria-valuemax={100}
-          aria-valuenow={percent}
-          style={[styles.progress, { width: `${percent}%` }]}
-        />
-      )}
     </View>
   );
 }
@@ -97,6 +97,14 @@ function createStyles({ colors }: Theme) {
     // The host may extend into the padding of the star's touch target.
     host: { marginEnd: -8, fontSize: 14 },
     placeholder: { flexShrink: 1 },
-    progress: { position: 'absolute', start: 0, bottom: 0, height: 3, backgroundColor: colors.accentBright },
+    progress: {
+      position: 'absolute',
+      start: 0,
+      top: 0,
+      bottom: 0,
+      borderBottomWidth: 2,
+      borderColor: colors.accentBright,
+      backgroundColor: colors.accentContainer,
+    },
   });
 }

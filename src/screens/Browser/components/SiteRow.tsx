@@ -6,7 +6,8 @@ import { getDisplayHost } from '../../../domain/url';
 import { useOpenBookmark } from '../../../hooks/useOpenBookmark';
 import { isolateLeftToRight } from '../../../i18n/bidi';
 
-interface SiteRowProps extends Pick<ListRowProps, 'accessibilityLabel' | 'hasChevron' | 'trailing' | 'onPress'> {
+interface SiteRowProps
+  extends Pick<ListRowProps, 'accessibilityLabel' | 'hasChevron' | 'isSingleLine' | 'trailing' | 'onPress'> {
   /** A bookmark, a tab or a page. */
   site: { readonly title: string; readonly url: string };
   /** The normalized words to highlight. */

@@ -36,6 +36,7 @@ export function InitialSuggestions({ library }: { library: Library }) {
         <Section title={t('browser.suggestions.currentPage')}>
           <SiteRow
             site={page}
+            isSingleLine={false}
             trailing={
               <IconButton
                 icon={Link}

@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
@@ -7,6 +7,7 @@ import { IconButton } from '../../../components/IconButton';
 import { LEFT_TO_RIGHT, SortableTabs } from '../../../components/tabs/SortableTabs';
 import { listTabsAround, splitByPinned, type Tab } from '../../../domain/browser/tab';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { selectIsPro } from '../../../redux/entitlement/entitlementSlice';
 import { selectActiveTab, selectTabs } from '../../../redux/tabs/tabsSlice';
 import { addTab } from '../../../redux/tabs/tabThunks';
 import { useTheme } from '../../../theme/ThemeContext';
@@ -20,20 +21,28 @@ export function TabStrip() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { isRtl } = useTheme();
+  const isPro = useAppSelector(selectIsPro);
   const activeTab = useAppSelector(selectActiveTab);
   const tabs = listTabsAround(useAppSelector(selectTabs), activeTab);
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const [viewportWidth, setViewportWidth] = useState(0);
+  // The strip must not slide into position each time it appears.
+  const wasTouched = useRef(false);
 
   const maxOffset = Math.max(measureChips(tabs, activeTab) - viewportWidth, 0);
   const startOffset = Math.min(getStartOffset(tabs, activeTab, viewportWidth), maxOffset);
   const leftOffset = isRtl ? maxOffset - startOffset : startOffset;
-  const revealActiveChip = useCallback(() => scrollRef.current?.scrollTo({ x: leftOffset }), [leftOffset, scrollRef]);
+  const revealActiveChip = useCallback(
+    () => scrollRef.current?.scrollTo({ x: leftOffset, animated: wasTouched.current }),
+    [leftOffset, scrollRef],
+  );
   useEffect(revealActiveChip, [activeTab.id, revealActiveChip]);
 
   return (
-    <View style={styles.strip}>
+    <View onTouchStart={() => (wasTouched.current = true)} style={styles.strip}>
       <Animated.ScrollView
+        // A new sortable layout learns the offset only from a scroll event, which a new view sends.
+        key={String(isPro)}
         ref={scrollRef}
         horizontal
         showsHorizontalScrollIndicator={false}
@@ -49,6 +58,7 @@ export function TabStrip() {
             tabs={group.tabs}
             gap={CHIP_GAP}
             isSingleRow
+            isDraggable={isPro}
             scrollableRef={scrollRef}
             renderTab={tab => <TabChip tab={tab} isActive={tab === activeTab} />}
           />

@@ -6,6 +6,7 @@ import { SectionTitle } from '../../../components/SectionTitle';
 import { SortableTabs } from '../../../components/tabs/SortableTabs';
 import { splitByPinned, type Tab } from '../../../domain/browser/tab';
 import { useAppSelector } from '../../../hooks/useStore';
+import { selectIsPro } from '../../../redux/entitlement/entitlementSlice';
 import { selectActiveTab } from '../../../redux/tabs/tabsSlice';
 import { SPACING } from '../../../theme/tokens';
 import { LazyCell, TopRowIndexContext } from './LazyCell';
@@ -35,14 +36,8 @@ export function TabGrid({ tabs, isReordering, onStartReordering }: TabGridProps)
   const cardWidth = Math.floor((width - 2 * SPACING.gutter + CARD_GAP) / columnCount - CARD_GAP);
   const rowIndexAboveActiveTab = Math.max(Math.floor(tabs.indexOf(activeTab) / columnCount) - 1, 0);
   const [topRowIndex, setTopRowIndex] = useState(rowIndexAboveActiveTab);
-  const hasScrolled = useRef(false);
-  const isDragDisabled = tabs.length > MAX_ALWAYS_DRAGGABLE_TAB_COUNT && !isReordering;
-
-  function revealActiveTab() {
-    if (!hasScrolled.current) {
-      scrollRef.current?.scrollTo({ y: rowIndexAboveActiveTab * ROW_HEIGHT, animated: false });
-    }
-  }
+  const scrollOffset = useRef(rowIndexAboveActiveTab * ROW_HEIGHT);
+  const isDraggable = useAppSelector(selectIsPro) && (isReordering || tabs.length <= MAX_ALWAYS_DRAGGABLE_TAB_COUNT);
 
   // Scrolling must not hand the sortable layouts new children.
   const sections = useMemo(
@@ -53,7 +48,7 @@ export function TabGrid({ tabs, isReordering, onStartReordering }: TabGridProps)
           <SortableTabs
             tabs={group.tabs}
             gap={CARD_GAP}
-            isDragDisabled={isDragDisabled}
+            isDraggable={isDraggable}
             scrollableRef={scrollRef}
             renderTab={tab => (
               <LazyCell rowIndex={Math.floor(tabs.indexOf(tab) / columnCount)} width={cardWidth} height={CARD_HEIGHT}>
@@ -63,25 +58,27 @@ export function TabGrid({ tabs, isReordering, onStartReordering }: TabGridProps)
                   isReordering={isReordering}
                   isFirst={tab === group.tabs[0]}
                   isLast={tab === group.tabs.at(-1)}
-                  onLongPress={isDragDisabled ? onStartReordering : undefined}
+                  onLongPress={isDraggable ? undefined : onStartReordering}
                 />
               </LazyCell>
             )}
           />
         </View>
       )),
-    [activeTab, cardWidth, columnCount, isDragDisabled, isReordering, onStartReordering, scrollRef, t, tabs],
+    [activeTab, cardWidth, columnCount, isDraggable, isReordering, onStartReordering, scrollRef, t, tabs],
   );
 
   return (
     <Animated.ScrollView
+      // A new sortable layout learns the offset only from a scroll event. Restoring the offset of a new view sends one.
+      key={String(isDraggable)}
       ref={scrollRef}
-      scrollEventThrottle={50}
+      scrollEventThrottle={16}
       onLayout={event => setWidth(event.nativeEvent.layout.width)}
-      onContentSizeChange={revealActiveTab}
+      onContentSizeChange={() => scrollRef.current?.scrollTo({ y: scrollOffset.current, animated: false })}
       onScroll={event => {
-        hasScrolled.current = true;
-        setTopRowIndex(Math.floor(event.nativeEvent.contentOffset.y / ROW_HEIGHT));
+        scrollOffset.current = event.nativeEvent.contentOffset.y;
+        setTopRowIndex(Math.floor(scrollOffset.current / ROW_HEIGHT));
       }}
       contentContainerStyle={styles.content}
     >
