@@ -15,23 +15,24 @@ function groupLiveBookmarks(bookmarks: readonly Bookmark[]): Map<string, Bookmar
   );
 }
 
+/** A version that is in both `addedVersions` and `replacedVersions` is left out. */
 export function updateBookmarkGroups(
   previousGroups: BookmarkGroups,
+  addedVersions: readonly Bookmark[],
   replacedVersions: readonly Bookmark[],
-  newVersions: readonly Bookmark[],
 ): BookmarkGroups {
+  const addedByKey = groupLiveBookmarks(addedVersions);
+  const replacedByKey = groupLiveBookmarks(replacedVersions);
   const groups = new Map(previousGroups);
-  groupLiveBookmarks(replacedVersions).forEach((bookmarks, key) => {
-    const replaced = new Set(bookmarks);
-    const remaining = (groups.get(key) ?? []).filter(bookmark => !replaced.has(bookmark));
-    if (remaining.length > 0) {
-      groups.set(key, remaining);
+  new Set([...addedByKey.keys(), ...replacedByKey.keys()]).forEach(key => {
+    const replaced = new Set(replacedByKey.get(key));
+    const versions = (groups.get(key) ?? []).concat(addedByKey.get(key) ?? []);
+    const group = replaced.size === 0 ? versions : versions.filter(bookmark => !replaced.has(bookmark));
+    if (group.length > 0) {
+      groups.set(key, group.sort(compareItems));
     } else {
       groups.delete(key);
     }
-  });
-  groupLiveBookmarks(newVersions).forEach((bookmarks, key) => {
-    groups.set(key, (groups.get(key) ?? []).concat(bookmarks).sort(compareItems));
   });
   return groups;
 }

@@ -1,16 +1,6 @@
 import { updateBookmarkGroups, type BookmarkGroups } from './bookmarkGroups';
-import {
-  countRecords,
-  type Bookmark,
-  type Folder,
-  type Item,
-  type LibraryRecord,
-  type Profile,
-  type RecordSet,
-  type Source,
-} from './records';
-import { createRecordTable, findRecord, listRecords, putRecords, type RecordTable } from './recordTable';
-import { isNewerVersion } from './recordVersions';
+import type { Bookmark, Folder, Item, LibraryRecord, Profile, RecordSet, Source } from './records';
+import { createRecordTable, findRecord, listRecords, mergeIntoTable, type RecordTable } from './recordTable';
 
 /** The latest known version of every record, soft-deleted ones included. Immutable. */
 export interface Library {
@@ -30,59 +20,24 @@ export const EMPTY_LIBRARY: Library = {
   bookmarkGroups: new Map(),
 };
 
-function filterNewerVersions<Value extends LibraryRecord>(
-  table: RecordTable<Value>,
-  records: readonly Value[],
-): Value[] {
-  const newestById = new Map<string, Value>();
-  records.forEach(record => {
-    if (isNewerVersion(record, newestById.get(record.id) ?? findRecord(table, record.id))) {
-      newestById.set(record.id, record);
-    }
-  });
-  return Array.from(newestById.values());
-}
-
-/** Returns those of `records` that `library` lacks or holds an older version of, one version for each id. */
-export function filterNewerRecords(library: Library, records: RecordSet): RecordSet {
-  return {
-    sources: filterNewerVersions(library.sources, records.sources),
-    profiles: filterNewerVersions(library.profiles, records.profiles),
-    folders: filterNewerVersions(library.folders, records.folders),
-    bookmarks: filterNewerVersions(library.bookmarks, records.bookmarks),
-  };
-}
-
-function findVersions<Value extends LibraryRecord>(table: RecordTable<Value>, records: readonly Value[]): Value[] {
-  return records.map(record => findRecord(table, record.id)).filter(record => record !== undefined);
-}
-
-/** Returns the version that `library` holds of each of `records`, omitting the ones it lacks. */
-export function findCurrentRecords(library: Library, records: RecordSet): RecordSet {
-  return {
-    sources: findVersions(library.sources, records.sources),
-    profiles: findVersions(library.profiles, records.profiles),
-    folders: findVersions(library.folders, records.folders),
-    bookmarks: findVersions(library.bookmarks, records.bookmarks),
-  };
-}
-
 /**
  * Returns `library` with the newer version of each of `records`. Merging is idempotent and commutative, so local edits,
  * retries and changes from other phones all use it, in any order.
  */
 export function mergeRecords(library: Library, records: RecordSet): Library {
-  const newer = filterNewerRecords(library, records);
-  if (countRecords(newer) === 0) {
+  const sources = mergeIntoTable(library.sources, records.sources);
+  const profiles = mergeIntoTable(library.profiles, records.profiles);
+  const folders = mergeIntoTable(library.folders, records.folders);
+  const bookmarks = mergeIntoTable(library.bookmarks, records.bookmarks);
+  if ([sources, profiles, folders, bookmarks].every(merge => merge.addedVersions.length === 0)) {
     return library;
   }
-  const replacedBookmarks = findVersions(library.bookmarks, newer.bookmarks);
   return {
-    sources: putRecords(library.sources, newer.sources),
-    profiles: putRecords(library.profiles, newer.profiles),
-    folders: putRecords(library.folders, newer.folders),
-    bookmarks: putRecords(library.bookmarks, newer.bookmarks),
-    bookmarkGroups: updateBookmarkGroups(library.bookmarkGroups, replacedBookmarks, newer.bookmarks),
+    sources: sources.table,
+    profiles: profiles.table,
+    folders: folders.table,
+    bookmarks: bookmarks.table,
+    bookmarkGroups: updateBookmarkGroups(library.bookmarkGroups, bookmarks.addedVersions, bookmarks.replacedVersions),
   };
 }
 

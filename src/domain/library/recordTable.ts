@@ -1,10 +1,8 @@
-import { groupBy } from '../groupBy';
 import type { LibraryRecord } from './records';
-
-export type Bucket<Value> = ReadonlyMap<string, Value>;
+import { isNewerVersion } from './recordVersions';
 
 /** An immutable map from id to record, split into buckets so that a write copies and stores only one of them. */
-export type RecordTable<Value> = readonly Bucket<Value>[];
+export type RecordTable<Value> = readonly ReadonlyMap<string, Value>[];
 
 /** Ids differ in their last characters, so hashing the rest would only cost time. */
 const HASHED_SUFFIX_LENGTH = 5;
@@ -31,19 +29,35 @@ export function listRecords<Value>(table: RecordTable<Value>): Value[] {
   return table.flatMap(bucket => Array.from(bucket.values()));
 }
 
-/** Returns `table` with `records` inserted or replaced. Unchanged buckets keep their identity. */
-export function putRecords<Value extends LibraryRecord>(
+interface TableMerge<Value> {
+  /** It keeps its identity if nothing changed, and so does each unchanged bucket. */
+  readonly table: RecordTable<Value>;
+  readonly addedVersions: readonly Value[];
+  /** Includes each of `addedVersions` that a later one replaced. */
+  readonly replacedVersions: readonly Value[];
+}
+
+/** Stores those of `records` that `table` lacks or holds an older version of. */
+export function mergeIntoTable<Value extends LibraryRecord>(
   table: RecordTable<Value>,
   records: readonly Value[],
-): RecordTable<Value> {
-  if (records.length === 0) {
-    return table;
-  }
-  const buckets = [...table];
-  groupBy(records, record => getBucketIndex(record.id, table.length)).forEach((group, bucketIndex) => {
-    const bucket = new Map(table[bucketIndex]);
-    group.forEach(record => bucket.set(record.id, record));
-    buckets[bucketIndex] = bucket;
+): TableMerge<Value> {
+  const bucketCopies = new Array<Map<string, Value> | undefined>(table.length);
+  const addedVersions: Value[] = [];
+  const replacedVersions: Value[] = [];
+  records.forEach(record => {
+    const index = getBucketIndex(record.id, table.length);
+    const current = (bucketCopies[index] ?? table[index]).get(record.id);
+    if (!isNewerVersion(record, current)) {
+      return;
+    }
+    bucketCopies[index] ??= new Map(table[index]);
+    bucketCopies[index].set(record.id, record);
+    addedVersions.push(record);
+    if (current) {
+      replacedVersions.push(current);
+    }
   });
-  return buckets;
+  const mergedTable = addedVersions.length === 0 ? table : table.map((bucket, index) => bucketCopies[index] ?? bucket);
+  return { table: mergedTable, addedVersions, replacedVersions };
 }

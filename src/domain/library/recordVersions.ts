@@ -1,12 +1,17 @@
 import type { LibraryRecord } from './records';
 
-/** Returns the next version of `record`. It outranks the previous version even if the clock is behind. */
+/** Returns an `updatedAt` that outranks that of `record`, even if the clock is behind. */
+export function getNextUpdatedAt(record: LibraryRecord, now: number): number {
+  return Math.max(now, record.updatedAt + 1);
+}
+
 export function updateRecord<Value extends LibraryRecord>(record: Value, fields: Partial<Value>, now: number): Value {
-  return { ...record, ...fields, updatedAt: Math.max(now, record.updatedAt + 1) };
+  return { ...record, ...fields, updatedAt: getNextUpdatedAt(record, now) };
 }
 
 export function deleteRecord<Value extends LibraryRecord>(record: Value, now: number): Value {
-  return updateRecord({ ...record, deleted: true, deletedAt: now }, {}, now);
+  // In V8, adding a field after a spread gives each record its own hidden class, which slows every later read.
+  return Object.assign({}, record, { deleted: true, deletedAt: now, updatedAt: getNextUpdatedAt(record, now) });
 }
 
 export function restoreRecord<Value extends LibraryRecord>(record: Value, now: number): Value {
@@ -22,8 +27,16 @@ function serializeContent(record: LibraryRecord): string {
   return JSON.stringify(record, keys.sort());
 }
 
+/** Compares every field but `updatedAt`. */
 export function hasSameContent(first: LibraryRecord, second: LibraryRecord): boolean {
-  return first === second || serializeContent(first) === serializeContent(second);
+  if (first === second) {
+    return true;
+  }
+  const keys = Object.keys(first);
+  return (
+    keys.length === Object.keys(second).length &&
+    keys.every(key => key === 'updatedAt' || Reflect.get(first, key) === Reflect.get(second, key))
+  );
 }
 
 /**
@@ -40,5 +53,5 @@ export function isNewerVersion(candidate: LibraryRecord, current: LibraryRecord 
   if (candidate.deleted !== current.deleted) {
     return candidate.deleted;
   }
-  return candidate !== current && serializeContent(candidate) > serializeContent(current);
+  return !hasSameContent(candidate, current) && serializeContent(candidate) > serializeContent(current);
 }

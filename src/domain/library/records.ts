@@ -68,7 +68,7 @@ export function isFolder(item: Item): item is Folder {
   return !('url' in item);
 }
 
-export function countRecords(records: RecordSet): number {
+export function countRecords(records: Readonly<Record<RecordKind, readonly unknown[]>>): number {
   return RECORD_KINDS.reduce((count, kind) => count + records[kind].length, 0);
 }
 

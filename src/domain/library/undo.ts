@@ -1,25 +1,51 @@
 import type { Change, ChangeSummary } from './change';
-import { filterNewerRecords, findCurrentRecords, type Library } from './library';
-import { countRecords, type LibraryRecord, type RecordSet } from './records';
+import type { Library } from './library';
+import { countRecords, type Bookmark, type Folder, type LibraryRecord, type Profile, type Source } from './records';
 import { findRecord, type RecordTable } from './recordTable';
-import { deleteRecord, hasSameContent, updateRecord } from './recordVersions';
+import { deleteRecord, getNextUpdatedAt, hasSameContent, isNewerVersion } from './recordVersions';
 
 export const MAX_UNDO_ENTRY_COUNT = 50;
+
+interface RecordWrite<Value> {
+  /** `undefined` if the change created the record. */
+  readonly before: Value | undefined;
+  readonly after: Value;
+}
 
 export interface UndoEntry {
   /** The id of the change that the entry reverts. */
   readonly id: string;
   readonly summary: ChangeSummary;
-  /** The previous versions of the records in `after`. A record that the change created has none. */
-  readonly before: RecordSet;
-  readonly after: RecordSet;
+  readonly writes: {
+    readonly sources: readonly RecordWrite<Source>[];
+    readonly profiles: readonly RecordWrite<Profile>[];
+    readonly folders: readonly RecordWrite<Folder>[];
+    readonly bookmarks: readonly RecordWrite<Bookmark>[];
+  };
 }
 
-/** Returns `undoStack` plus an entry for `change`, which is about to be merged into `library`. */
-export function pushUndoEntry(undoStack: readonly UndoEntry[], library: Library, change: Change): UndoEntry[] {
-  const after = filterNewerRecords(library, change.records);
-  const entry = { id: change.id, summary: change.summary, before: findCurrentRecords(library, after), after };
-  return [...undoStack, entry].slice(-MAX_UNDO_ENTRY_COUNT);
+function listWrites<Value extends LibraryRecord>(
+  table: RecordTable<Value>,
+  records: readonly Value[],
+): RecordWrite<Value>[] {
+  return records
+    .map(after => ({ before: findRecord(table, after.id), after }))
+    .filter(({ before, after }) => isNewerVersion(after, before));
+}
+
+/** Returns `undoStack` plus an entry for a change that is about to be merged into `library`. */
+export function pushUndoEntry(
+  undoStack: readonly UndoEntry[],
+  library: Library,
+  { id, summary, records }: Change,
+): UndoEntry[] {
+  const writes = {
+    sources: listWrites(library.sources, records.sources),
+    profiles: listWrites(library.profiles, records.profiles),
+    folders: listWrites(library.folders, records.folders),
+    bookmarks: listWrites(library.bookmarks, records.bookmarks),
+  };
+  return [...undoStack, { id, summary, writes }].slice(-MAX_UNDO_ENTRY_COUNT);
 }
 
 /** Returns whether `after` is what `renumberItem` makes of `before`. */
@@ -31,31 +57,27 @@ function wasOnlyRenumbered(before: LibraryRecord, after: LibraryRecord): boolean
   return hasSameContent(renumbered, after);
 }
 
-function revertRecords<Value extends LibraryRecord>(
+function revertWrites<Value extends LibraryRecord>(
   table: RecordTable<Value>,
-  beforeRecords: readonly Value[],
-  afterRecords: readonly Value[],
+  writes: readonly RecordWrite<Value>[],
   now: number,
 ): Value[] {
-  const beforeById = new Map(beforeRecords.map(record => [record.id, record]));
-  function revertRecord(after: Value): Value | undefined {
+  function revertWrite({ before, after }: RecordWrite<Value>): Value | undefined {
     const current = findRecord(table, after.id);
     // Undoing a later entry restores this content under a new `updatedAt`, so only the content is compared.
     if (!current || !hasSameContent(current, after)) {
       return undefined;
     }
-    const before = beforeById.get(after.id);
     if (!before) {
       return deleteRecord(current, now);
     }
-    return wasOnlyRenumbered(before, after)
-      ? { ...before, updatedAt: current.updatedAt + 1 }
-      : updateRecord({ ...before, updatedAt: current.updatedAt }, {}, now);
+    const updatedAt = wasOnlyRenumbered(before, after) ? current.updatedAt + 1 : getNextUpdatedAt(current, now);
+    return { ...before, updatedAt };
   }
-  return afterRecords.map(revertRecord).filter(record => record !== undefined);
+  return writes.map(revertWrite).filter(record => record !== undefined);
 }
 
-export interface UndoPlan {
+interface UndoPlan {
   /** `undefined` if every record was skipped. */
   readonly change: Change | undefined;
   /** The number of records that stay as they are because another phone has changed them since. */
@@ -68,14 +90,14 @@ export function getUndoChangeId(changeId: string): string {
 }
 
 /** Plans the inverse of `entry` as a new change, so that it is stored and synced like any other. */
-export function planUndo(library: Library, { id, summary, before, after }: UndoEntry, now: number): UndoPlan {
+export function planUndo(library: Library, { id, summary, writes }: UndoEntry, now: number): UndoPlan {
   const records = {
-    sources: revertRecords(library.sources, before.sources, after.sources, now),
-    profiles: revertRecords(library.profiles, before.profiles, after.profiles, now),
-    folders: revertRecords(library.folders, before.folders, after.folders, now),
-    bookmarks: revertRecords(library.bookmarks, before.bookmarks, after.bookmarks, now),
+    sources: revertWrites(library.sources, writes.sources, now),
+    profiles: revertWrites(library.profiles, writes.profiles, now),
+    folders: revertWrites(library.folders, writes.folders, now),
+    bookmarks: revertWrites(library.bookmarks, writes.bookmarks, now),
   };
   const change: Change = { id: getUndoChangeId(id), summary: { ...summary, operation: 'undo' }, records };
   const revertedCount = countRecords(records);
-  return { change: revertedCount > 0 ? change : undefined, skippedCount: countRecords(after) - revertedCount };
+  return { change: revertedCount > 0 ? change : undefined, skippedCount: countRecords(writes) - revertedCount };
 }

@@ -1,12 +1,12 @@
 import { createFailure, createSuccess } from '../../result';
 import { createChange, type PlanContext } from '../change';
-import { getContentLocation, getFolderHeight, getFolderPath, getItemLocation, listCyclicFolders } from '../folderTree';
+import { getContentLocation, getFolderHeight, getFolderPath, listCyclicFolders } from '../folderTree';
 import type { Library } from '../library';
 import { MAX_FOLDER_DEPTH } from '../limits';
 import { getNextOrder, ORDER_GAP } from '../ordering';
 import type { LibraryFailure, PlanResult } from '../planResult';
 import { hasLocation } from '../profiles';
-import { getLocationId, isFolder, partitionItems, setStoredLocation, type FolderLocation, type Item } from '../records';
+import { isFolder, partitionItems, setStoredLocation, type FolderLocation, type Item } from '../records';
 import { updateRecord } from '../recordVersions';
 import { listNestedItems, resolveSelection, summarizeItems } from '../selection';
 import { listChildren } from '../tree';
@@ -50,14 +50,15 @@ export function planMove(library: Library, { itemIds, destination }: Transfer, c
   if (failure) {
     return createFailure(failure);
   }
-  const destinationId = getLocationId(destination);
-  const items = selectedItems.filter(item => getLocationId(getItemLocation(library, item)) !== destinationId);
+  const siblings = listChildren(library, destination);
+  const siblingSet = new Set(siblings);
+  const items = selectedItems.filter(item => !siblingSet.has(item));
   if (items.length === 0) {
     return createFailure('unchanged');
   }
 
   const { profileId } = destination;
-  const firstOrder = getNextOrder(listChildren(library, destination));
+  const firstOrder = getNextOrder(siblings);
   const itemsFromOtherProfiles = items.filter(item => item.profileId !== profileId);
   const records = partitionItems([
     ...items.map((item, index) =>
