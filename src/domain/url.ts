@@ -2,6 +2,7 @@
 import { URL as WhatwgUrl } from 'whatwg-url-minimum';
 import { MAX_URL_LENGTH } from './library/limits';
 import { isStorableUrl } from './library/recordParsing';
+import { memoizeByText } from './memoizeByText';
 import { createFailure, createSuccess, type Result } from './result';
 
 /** The parts of an http or https URL, as the WHATWG URL Standard serializes them. */
@@ -15,7 +16,6 @@ export interface WebUrl {
 
 export type WebAddressFailure = 'emptyUrl' | 'invalidUrl' | 'unsupportedScheme' | 'urlTooLong';
 
-const MAX_CACHED_HOST_COUNT = 5_000;
 /** DNS allows 253 characters in a host name; the rest is for credentials. */
 const MAX_AUTHORITY_LENGTH = 1_024;
 
@@ -31,8 +31,6 @@ const DOMAIN_AUTHORITY_PATTERN = /^(?:[^\s.:@\\]+\.)+[^\s.:@\\\d][^\s.:@\\]*\.?(
 const OVERLONG_AUTHORITY_PATTERN = new RegExp(String.raw`^[^:]*:[/\\\s]*[^/\\?#]{${MAX_AUTHORITY_LENGTH + 1}}`);
 /** An origin and its slash, then only characters that the URL Standard never rewrites in a path, query or fragment. */
 const PLAIN_URL_PATTERN = /^(https?:\/\/[\w.:-]+\/)([\w~/.?=&#+,-]*)$/i;
-
-const displayHostsByUrl = new Map<string, string>();
 
 /** Rejects an overlong authority without parsing it, because converting a host to Punycode takes quadratic time. */
 function parseUrl(text: string): WhatwgUrl | null {
@@ -53,10 +51,10 @@ export function getScheme(text: string): string | undefined {
   return SCHEME_PATTERN.exec(text)?.[0].toLowerCase();
 }
 
-/** Succeeds only if a bookmark can store `address` exactly as it is written. */
-function parseStorableUrl(address: string): Result<WhatwgUrl, WebAddressFailure> {
+/** Returns the `href` of `address`, but only if a bookmark can store `address` exactly as it is written. */
+function parseStorableUrl(address: string): Result<string, WebAddressFailure> {
   const url = isStorableUrl(address) ? parseUrl(address) : null;
-  return url === null ? createFailure(classifyRejectedAddress(address)) : createSuccess(url);
+  return url === null ? createFailure(classifyRejectedAddress(address)) : createSuccess(url.href);
 }
 
 function classifyRejectedAddress(address: string): WebAddressFailure {
@@ -87,15 +85,18 @@ function addMissingScheme(text: string): string {
   return DOMAIN_AUTHORITY_PATTERN.test(authority) ? `https://${address}` : text;
 }
 
-/** Returns the `href` of `address`. Parsing takes half of an import's time, so of a plain URL only the origin is parsed. */
+const parseCachedOrigin = memoizeByText(parseStorableUrl);
+
+/** Returns the `href` of `address`. Parsing dominates an import's time, so of a plain URL only the origin is parsed. */
 function serializeStorableUrl(address: string): Result<string, WebAddressFailure> {
   // The parser resolves the path segments `.` and `..`.
   const needsFullParse = address.length > MAX_URL_LENGTH || address.includes('/.');
   const match = needsFullParse ? null : PLAIN_URL_PATTERN.exec(address);
-  const parsedText = match ? match[1] : address;
-  const verbatimText = match ? match[2] : '';
-  const url = parseStorableUrl(parsedText);
-  return url.ok ? createSuccess(url.value.href + verbatimText) : url;
+  if (!match) {
+    return parseStorableUrl(address);
+  }
+  const origin = parseCachedOrigin(match[1]);
+  return origin.ok ? createSuccess(origin.value + match[2]) : origin;
 }
 
 /**
@@ -114,14 +115,4 @@ export function getDuplicateKey(address: string): Result<string, WebAddressFailu
 }
 
 /** Returns the host of `url` without `www.`, or an empty string if `url` is not a web URL. */
-export function getDisplayHost(url: string): string {
-  let displayHost = displayHostsByUrl.get(url);
-  if (displayHost === undefined) {
-    displayHost = parseWebUrl(url)?.host.replace(/^www\.(?=.*\.)/, '') ?? '';
-    if (displayHostsByUrl.size >= MAX_CACHED_HOST_COUNT) {
-      displayHostsByUrl.clear();
-    }
-    displayHostsByUrl.set(url, displayHost);
-  }
-  return displayHost;
-}
+export const getDisplayHost = memoizeByText(url => parseWebUrl(url)?.host.replace(/^www\.(?=.*\.)/, '') ?? '');

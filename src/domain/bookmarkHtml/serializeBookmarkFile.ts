@@ -34,20 +34,27 @@ export function* serializeBookmarkFile(outline: readonly OutlineEntry[]): Task<s
   const lines = [HEADER];
   let openListCount = 0;
 
+  function addLine(text: string): void {
+    // `+` would keep every piece of the line in memory until the end; `join` makes one flat string.
+    lines.push([INDENT.repeat(openListCount), text].join(''));
+  }
+
   function openList(): void {
-    lines.push(`${INDENT.repeat(openListCount++)}<DL><p>`);
+    addLine('<DL><p>');
+    openListCount++;
   }
 
   function closeLists(remainingCount: number): void {
     while (openListCount > remainingCount) {
-      lines.push(`${INDENT.repeat(--openListCount)}</DL><p>`);
+      openListCount--;
+      addLine('</DL><p>');
     }
   }
 
   openList();
   yield* visitInBatches(outline, entry => {
     closeLists(entry.depth);
-    lines.push(INDENT.repeat(entry.depth) + formatEntry(entry));
+    addLine(formatEntry(entry));
     if (entry.url === undefined) {
       openList();
     }
