@@ -1,11 +1,16 @@
-import type { KeyValueStorage } from '../../src/services/storage/KeyValueStorage';
+import { MAX_KEY_COUNT_PER_CALL, type KeyValueStorage } from '../../src/services/storage/KeyValueStorage';
 
-// The limits of AsyncStorage on Android.
-const MAX_BATCH_KEY_COUNT = 999;
+/** The limit of AsyncStorage on Android. */
 const MAX_ENTRY_BYTES = 2_000_000;
 
 export interface MemoryStorage extends KeyValueStorage {
   readonly entries: Map<string, string>;
+}
+
+function assertKeyCount(keys: readonly string[]): void {
+  if (keys.length > MAX_KEY_COUNT_PER_CALL) {
+    throw new RangeError(`The call has ${keys.length} keys; the limit is ${MAX_KEY_COUNT_PER_CALL}`);
+  }
 }
 
 /** Pass the `entries` of another instance to get what a restarted app would read. */
@@ -14,12 +19,13 @@ export function createMemoryStorage(initialEntries: Iterable<[string, string]> =
   return {
     entries,
     getAllKeys: async () => Array.from(entries.keys()),
-    getMany: async keys => Object.fromEntries(keys.map(key => [key, entries.get(key) ?? null])),
+    async getMany(keys) {
+      assertKeyCount(keys);
+      return Object.fromEntries(keys.map(key => [key, entries.get(key) ?? null]));
+    },
     async setMany(newEntries) {
+      assertKeyCount(Object.keys(newEntries));
       const batch = Object.entries(newEntries);
-      if (batch.length > MAX_BATCH_KEY_COUNT) {
-        throw new RangeError(`setMany received ${batch.length} keys; the limit is ${MAX_BATCH_KEY_COUNT}`);
-      }
       const oversizedEntry = batch.find(([, value]) => Buffer.byteLength(value) > MAX_ENTRY_BYTES);
       if (oversizedEntry) {
         throw new RangeError(`The value of key ${oversizedEntry[0]} exceeds ${MAX_ENTRY_BYTES} bytes`);
@@ -27,6 +33,7 @@ export function createMemoryStorage(initialEntries: Iterable<[string, string]> =
       batch.forEach(([key, value]) => entries.set(key, value));
     },
     async removeMany(keys) {
+      assertKeyCount(keys);
       keys.forEach(key => entries.delete(key));
     },
   };

@@ -1,5 +1,6 @@
 import { createMemoryStorage } from '../../../dev/standIns/memoryStorage';
 import { createDocumentStore, MAX_PART_LENGTH } from './documentStore';
+import { MAX_KEY_COUNT_PER_CALL } from './KeyValueStorage';
 
 function createStores() {
   const storage = createMemoryStorage();
@@ -49,4 +50,27 @@ test('a document that lacks a middle part is unreadable', async () => {
   storage.entries.delete('document/note#1');
 
   expect(await documentStore.readDocuments()).toEqual(new Map([['note', undefined]]));
+});
+
+describe('with more keys than one storage call accepts', () => {
+  const names = Array.from({ length: MAX_KEY_COUNT_PER_CALL + 1 }, (_, index) => `change-${index}`);
+  let storage;
+  let documentStore;
+
+  beforeEach(async () => {
+    ({ storage, documentStore } = createStores());
+    for (const name of names) {
+      await documentStore.writeDocuments(new Map([[name, 'text']]));
+    }
+  });
+
+  test('every document is read', async () => {
+    expect(await documentStore.readDocuments()).toEqual(new Map(names.map(name => [name, 'text'])));
+  });
+
+  test('one write can remove every document', async () => {
+    await documentStore.writeDocuments(new Map(names.map(name => [name, undefined])));
+
+    expect(storage.entries.size).toBe(0);
+  });
 });

@@ -1,7 +1,7 @@
 import { groupBy } from '../../domain/groupBy';
 import { truncateText } from '../../domain/unicode';
 import type { CrashReporter } from '../Services';
-import type { KeyValueStorage } from './KeyValueStorage';
+import { MAX_KEY_COUNT_PER_CALL, type KeyValueStorage } from './KeyValueStorage';
 
 /** In UTF-16 code units. A part is at most 1.2 MB of UTF-8; Android cannot read an entry of 2 MB. */
 export const MAX_PART_LENGTH = 400_000;
@@ -53,13 +53,25 @@ function parseDocument(parts: readonly (string | null)[]): unknown {
   }
 }
 
+/** Each queued change has its own key, so the number of keys has no bound. */
+function splitIntoChunks(keys: readonly string[]): string[][] {
+  return Array.from({ length: Math.ceil(keys.length / MAX_KEY_COUNT_PER_CALL) }, (_, index) =>
+    keys.slice(index * MAX_KEY_COUNT_PER_CALL, (index + 1) * MAX_KEY_COUNT_PER_CALL),
+  );
+}
+
+async function readEntries(storage: KeyValueStorage, keys: readonly string[]): Promise<Record<string, string | null>> {
+  const entryChunks = await Promise.all(splitIntoChunks(keys).map(chunk => storage.getMany(chunk)));
+  return Object.fromEntries(entryChunks.flatMap(entries => Object.entries(entries)));
+}
+
 export function createDocumentStore(storage: KeyValueStorage, crashReporter: CrashReporter): DocumentStore {
   let storedKeysByName = new Map<string, string[]>();
 
   return {
     async readDocuments() {
       const keys = (await storage.getAllKeys()).filter(key => key.startsWith(DOCUMENT_KEY_PREFIX));
-      const entries = keys.length > 0 ? await storage.getMany(keys) : {};
+      const entries = await readEntries(storage, keys);
       storedKeysByName = groupBy(keys, getDocumentName);
       const documents: Documents = new Map();
       storedKeysByName.forEach(({ length }, name) => {
@@ -85,14 +97,15 @@ export function createDocumentStore(storage: KeyValueStorage, crashReporter: Cra
         await storage.setMany(entries);
       }
       newKeysByName.forEach((keys, name) => storedKeysByName.set(name, keys));
-      if (obsoleteKeys.length > 0) {
+      for (const chunk of splitIntoChunks(obsoleteKeys)) {
         // The batch is stored, and reading ignores obsolete keys, so a failure here is not a failed write.
-        await storage.removeMany(obsoleteKeys).catch(error => crashReporter.reportError(error));
+        await storage.removeMany(chunk).catch(error => crashReporter.reportError(error));
       }
     },
 
     async backUpDocuments(names, backupId) {
-      const entries = await storage.getMany(names.flatMap(name => storedKeysByName.get(name) ?? []));
+      const keys = names.flatMap(name => storedKeysByName.get(name) ?? []);
+      const entries = await readEntries(storage, keys);
       const backups = Object.entries(entries).map(([key, text]) => [
         `${BACKUP_KEY_PREFIX}${backupId}/${key}`,
         text ?? '',
