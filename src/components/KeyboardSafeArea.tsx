@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react';
-import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useKeyboardHeight } from '../hooks/useKeyboardHeight';
 import { SPACING } from '../theme/tokens';
 
 /** Returns the padding that keeps content clear of the status bar, display cutouts and the home indicator. */
@@ -14,16 +15,14 @@ export function useSafePadding() {
 }
 
 /**
- * Fills the window and shrinks above the keyboard. An edge-to-edge Android window does not resize for the keyboard, so
- * both platforms need padding. `children` apply `useSafePadding`; the keyboard may cover all of that but one gap.
+ * Fills the window and shrinks above the keyboard, for which an edge-to-edge window does not resize. `children` apply
+ * `useSafePadding`; the keyboard may cover all of that but one gap. `KeyboardAvoidingView` would ignore a keyboard that
+ * is already open when it mounts.
  */
 export function KeyboardSafeArea({ children }: PropsWithChildren) {
-  const { paddingBottom } = useSafePadding();
-  return (
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={SPACING.gap - paddingBottom} style={styles.area}>
-      {children}
-    </KeyboardAvoidingView>
-  );
+  const coverableHeight = useSafePadding().paddingBottom - SPACING.gap;
+  const paddingBottom = Math.max(useKeyboardHeight() - coverableHeight, 0);
+  return <View style={[styles.area, { paddingBottom }]}>{children}</View>;
 }
 
 const styles = StyleSheet.create({
