@@ -7,6 +7,9 @@ import { COMPACT_MAX_FONT_SCALE, SIZE, SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
+/** A longer title is truncated instead. React Native ignores `minimumFontScale`, and would shrink it to 4 points. */
+const MAX_SHRINKABLE_TITLE_LENGTH = 24;
+
 export interface ScreenHeaderProps {
   title: string;
   /** Replaces the Back button, which every screen but the first has. */
@@ -22,8 +25,7 @@ export function ScreenHeader({ title, leading, actions }: ScreenHeaderProps) {
         role="heading"
         variant="screenTitle"
         numberOfLines={1}
-        adjustsFontSizeToFit
-        minimumFontScale={0.7}
+        adjustsFontSizeToFit={title.length <= MAX_SHRINKABLE_TITLE_LENGTH}
         maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
         style={styles.title}
       >
