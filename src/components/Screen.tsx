@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { createContext, type PropsWithChildren, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedRef, type AnimatedRef } from 'react-native-reanimated';
 import { useIsTopmost } from '../hooks/useIsTopmost';
 import type { Theme } from '../theme/theme';
 import { SPACING } from '../theme/tokens';
@@ -7,6 +8,9 @@ import { useStyles } from '../theme/useStyles';
 import { KeyboardSafeArea, useSafePadding } from './KeyboardSafeArea';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { Toast } from './Toast';
+
+/** Lets a drag scroll the screen that contains it. */
+export const ScreenScrollRefContext = createContext<AnimatedRef<Animated.ScrollView> | undefined>(undefined);
 
 interface ScreenProps extends ScreenHeaderProps {
   /** Stays below the content and above the keyboard. */
@@ -26,19 +30,23 @@ export function Screen({ footer, isScrollable = true, children, ...headerProps }
         <View style={[styles.fill, safePadding]}>
           <ScreenHeader {...headerProps} />
           <View style={styles.fill}>
-            {isScrollable ? (
-              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-                {children}
-              </ScrollView>
-            ) : (
-              children
-            )}
+            {isScrollable ? <ScrollableContent>{children}</ScrollableContent> : children}
             {isTopmost && <Toast style={styles.toast} />}
           </View>
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </View>
       </KeyboardSafeArea>
     </View>
+  );
+}
+
+function ScrollableContent({ children }: PropsWithChildren) {
+  const styles = useStyles(createStyles);
+  const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  return (
+    <Animated.ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <ScreenScrollRefContext value={scrollRef}>{children}</ScreenScrollRefContext>
+    </Animated.ScrollView>
   );
 }
 

@@ -3,11 +3,12 @@ import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
-import { useRef, useState, type ReactNode } from 'react';
+import { useContext, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import Sortable from 'react-native-sortables';
 import { IconButton } from './IconButton';
 import { MenuSheet } from './MenuSheet';
+import { ScreenScrollRefContext } from './Screen';
 
 interface SortableListProps<Item> {
   items: Item[];
@@ -28,6 +29,7 @@ export function SortableList<Item extends { id: string }>({
   onMove,
 }: SortableListProps<Item>) {
   const { t } = useTranslation();
+  const scrollRef = useContext(ScreenScrollRefContext);
   const [menuItemId, setMenuItemId] = useState<string | null>(null);
   const isDragging = useRef(false);
   const menuIndex = items.findIndex(item => item.id === menuItemId);
@@ -53,7 +55,10 @@ export function SortableList<Item extends { id: string }>({
         renderItem={({ item, index }) => renderItem(item, index, renderHandle(item))}
         rowGap={rowGap}
         customHandle
+        scrollableRef={scrollRef}
         dragActivationDelay={0}
+        // Activation still takes a frame, and by default a touch that moves 5 points in that time starts no drag.
+        dragActivationFailOffset={Infinity}
         enableActiveItemSnap={false}
         overDrag="vertical"
         activeItemScale={1.03}
