@@ -1,14 +1,12 @@
 import { useEffect, useState } from 'react';
 import type { Library } from '../domain/library/library';
 import { listProfiles } from '../domain/library/profiles';
-import { runTaskInSlices, type Task } from '../domain/task';
+import { prepareSearch } from '../domain/library/search';
+import { runTaskInSlices } from '../domain/task';
 import { useServices } from './useServices';
 
 /** Runs `prepareSearch` for all profiles in time slices. Returns `true` while a search would block the screen. */
-export function useSearchPreparation(
-  library: Library,
-  prepareSearch: (library: Library, profileIds: readonly string[]) => Task<void>,
-): boolean {
+export function useSearchPreparation(library: Library): boolean {
   const { crashReporter } = useServices();
   const [isPreparing, setIsPreparing] = useState(false);
 
@@ -33,7 +31,7 @@ export function useSearchPreparation(
     return () => {
       isCancelled = true;
     };
-  }, [crashReporter, library, prepareSearch]);
+  }, [crashReporter, library]);
 
   return isPreparing;
 }

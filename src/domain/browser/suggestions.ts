@@ -52,5 +52,3 @@ export function suggestTabs(tabs: readonly Tab[], query: string): Tab[] {
     )
     .slice(0, MAX_TAB_SUGGESTION_COUNT);
 }
-
-export { prepareSearch as prepareSuggestions } from '../library/search';

@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { createStoreWithLibrary, findItemIds, seedProfile } from '../../../tests/support/libraryFixtures';
 import { deleteItems, editBookmark } from '../../redux/library/itemThunks';
 import { selectLibrary } from '../../redux/library/librarySelectors';
@@ -86,4 +87,25 @@ test('results follow edits and deletions made after an earlier search', () => {
   store.dispatch(editBookmark({ bookmarkId: busesId, title: 'Night buses' }));
 
   expect(searchTitles(store, 'night')).toEqual(['Night buses']);
+});
+
+test('skipping through the joined text finds the same bookmarks as checking each one', () => {
+  const word = fc.stringMatching(/^[abc]{1,3}$/);
+  const bookmark = fc.tuple(
+    word,
+    word.map(path => `https://x.org/${path}`),
+  );
+
+  fc.assert(
+    fc.property(fc.array(bookmark), fc.array(word, { minLength: 1, maxLength: 3 }), (bookmarks, words) => {
+      const hasAllWords = text => words.every(searchedWord => text.includes(searchedWord));
+      const titleMatches = bookmarks.filter(([title]) => hasAllWords(title));
+      const urlMatches = bookmarks.filter(([title, url]) => !hasAllWords(title) && hasAllWords(`${title} ${url}`));
+
+      const titles = searchTitles(createStoreWithLibrary(bookmarks), words.join(' '));
+
+      expect(titles).toEqual([...titleMatches, ...urlMatches].map(([title]) => title));
+    }),
+    { seed: 1, numRuns: 200 },
+  );
 });

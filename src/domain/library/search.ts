@@ -18,7 +18,7 @@ interface GroupText {
   readonly text: string;
   /** Where each entry starts in `text`, and then where another one would. */
   readonly startOffsets: readonly number[];
-  readonly titleLengths: readonly number[];
+  readonly titleEndOffsets: readonly number[];
 }
 
 const MAX_SMALL_GROUP_SIZE = 200;
@@ -52,7 +52,7 @@ function createGroupText(siblings: readonly Item[]): GroupText {
     // No word has a space, so none can match across two entries.
     text: entries.map(entry => entry.titleAndUrl).join(' '),
     startOffsets,
-    titleLengths: entries.map(entry => entry.titleLength),
+    titleEndOffsets: entries.map((entry, index) => startOffsets[index] + entry.titleLength),
   };
 }
 
@@ -65,12 +65,15 @@ function getGroupText(siblings: readonly Item[]): GroupText {
   return groupText;
 }
 
-function listSiblingGroups(library: Library, location: FolderLocation): (readonly Item[])[] {
-  const folders = listChildFolders(library, location);
-  const groups: (readonly Item[])[] = [folders, listChildBookmarks(library, location)];
-  return groups
-    .filter(group => group.length > 0)
-    .concat(folders.flatMap(folder => listSiblingGroups(library, getContentLocation(folder))));
+function listSiblingGroups(library: Library, root: FolderLocation): (readonly Item[])[] {
+  const groups: (readonly Item[])[] = [];
+  function visitLocation(location: FolderLocation): void {
+    const folders = listChildFolders(library, location);
+    groups.push(folders, listChildBookmarks(library, location));
+    folders.forEach(folder => visitLocation(getContentLocation(folder)));
+  }
+  visitLocation(root);
+  return groups.filter(group => group.length > 0);
 }
 
 const getSiblingGroupCache = memoizeByIdentity((_library: Library) => new Map<string, (readonly Item[])[]>());
@@ -83,7 +86,7 @@ function listProfileSiblingGroups(library: Library, profileIds: readonly string[
     return groups;
   });
   // `concat` copies thousands of groups much faster than `flat`.
-  return new Array<readonly Item[]>().concat(...groupsByProfile);
+  return groupsByProfile.reduce((allGroups, groups) => allGroups.concat(groups), []);
 }
 
 /** Normalizes the text of the profiles ahead of the first keystroke. */
@@ -117,31 +120,33 @@ export function collectMatches<Value extends Item>(
   { titleMatches, urlMatches }: SearchResults<Value>,
   maxCount = Infinity,
 ): void {
-  const { text, startOffsets, titleLengths } = getGroupText(siblings);
+  const { text, startOffsets, titleEndOffsets } = getGroupText(siblings);
+  const [firstWord] = words;
+  const wordCount = words.length;
   let remainingCount = maxCount - titleMatches.length - urlMatches.length;
   let index = 0;
-  while (index < siblings.length && remainingCount > 0) {
-    const startOffset = startOffsets[index];
-    let matches: Value[] | undefined = titleMatches;
-    for (let wordIndex = 0; matches && wordIndex < words.length; wordIndex++) {
-      const offset = text.indexOf(words[wordIndex], startOffset);
-      if (offset < 0) {
-        return;
-      }
-      if (offset >= startOffsets[index + 1]) {
-        // Skips to the next sibling that has this word.
-        matches = undefined;
-        while (offset >= startOffsets[index + 1]) {
-          index++;
-        }
-      } else if (offset >= startOffset + titleLengths[index]) {
-        matches = urlMatches;
+  while (remainingCount > 0) {
+    let maxOffset = text.indexOf(firstWord, startOffsets[index]);
+    const endOffset = startOffsets[index + 1];
+    for (let wordIndex = 1; wordIndex < wordCount && maxOffset >= 0 && maxOffset < endOffset; wordIndex++) {
+      const offset = text.indexOf(words[wordIndex], startOffsets[index]);
+      if (offset < 0 || offset > maxOffset) {
+        maxOffset = offset;
       }
     }
-    if (matches) {
+    if (maxOffset < 0) {
+      return;
+    }
+    if (maxOffset < endOffset) {
+      const matches = maxOffset < titleEndOffsets[index] ? titleMatches : urlMatches;
       matches.push(siblings[index]);
       remainingCount--;
       index++;
+    } else {
+      // This sibling lacks a word, so the search skips to the next one that has it.
+      while (maxOffset >= startOffsets[index + 1]) {
+        index++;
+      }
     }
   }
 }

@@ -1,6 +1,6 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 import { listProfiles } from '../../domain/library/profiles';
-import { prepareSearch, searchLibrary } from '../../domain/library/search';
+import { searchLibrary } from '../../domain/library/search';
 import { splitQuery } from '../../domain/library/searchText';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectLibrary } from '../../redux/library/librarySelectors';
@@ -12,7 +12,7 @@ export type LibrarySearch = ReturnType<typeof useLibrarySearch>;
 
 export function useLibrarySearch(currentProfileId: string) {
   const library = useAppSelector(selectLibrary);
-  const isPreparing = useSearchPreparation(library, prepareSearch);
+  const isPreparing = useSearchPreparation(library);
   const [scope, setScope] = useState<(typeof SEARCH_SCOPES)[number]>('thisProfile');
   const [query, setQuery] = useState('');
   // The field shows each keystroke before its results are computed.

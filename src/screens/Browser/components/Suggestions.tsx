@@ -7,7 +7,6 @@ import { Card } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { resolveAddress } from '../../../domain/browser/address';
 import { SEARCH_ENGINES } from '../../../domain/browser/searchEngines';
-import { prepareSuggestions } from '../../../domain/browser/suggestions';
 import { useOpenUrl } from '../../../hooks/useOpenUrl';
 import { useSearchPreparation } from '../../../hooks/useSearchPreparation';
 import { useAppSelector } from '../../../hooks/useStore';
@@ -25,7 +24,7 @@ export function Suggestions() {
   const styles = useStyles(createStyles);
   const openUrl = useOpenUrl();
   const library = useLibraryWhileFocused();
-  const isPreparing = useSearchPreparation(library, prepareSuggestions);
+  const isPreparing = useSearchPreparation(library);
   const { searchEngine } = useAppSelector(selectSettings);
   const query = useAppSelector(selectTypedAddress)?.trim() ?? '';
   // The field shows each keystroke before its matches are computed.
