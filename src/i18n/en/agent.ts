@@ -20,8 +20,8 @@ export const agent = {
       message: 'Retry, or choose another port.',
     },
     keychainFailed: {
-      title: 'This phone’s secure storage did not respond.',
-      message: 'No agent can connect for now. Retry, and rotate the token if that does not help.',
+      title: 'Secure storage did not respond.',
+      message: 'Retry, or rotate the token.',
     },
   },
   notificationsOff: {
@@ -40,8 +40,7 @@ export const agent = {
     none: 'Created when you allow agents',
     created: 'Created {{time}}',
     shownMessage: 'Anyone with this token can act as your agent. You can copy it until Peekmark closes.',
-    hiddenMessage:
-      'Peekmark keeps no copy of your token. It still works. If you need it again, rotate it for a new one.',
+    hiddenMessage: 'Your token still works, but Peekmark keeps no copy. Rotate it to get a new one.',
     copy: 'Copy',
     copied: 'Token copied',
     rotate: 'Rotate',
