@@ -15,6 +15,21 @@ const NATIVE_ONLY_PACKAGES = [
   'react-native-webview',
 ];
 
+/** Dependencies bring Node's types into the type check, so it accepts these, which fail only on a phone. */
+const MISSING_ON_PHONE = 'Hermes and React Native do not implement it.';
+const RESTRICTED_GLOBALS = [
+  { name: 'URL', message: 'Use src/domain/url.ts.' },
+  ...['Buffer', 'crypto', 'ReadableStream', 'structuredClone', 'TextDecoder'].map(name => ({
+    name,
+    message: MISSING_ON_PHONE,
+  })),
+];
+const RESTRICTED_PROPERTIES = [
+  { object: 'AbortSignal' },
+  { object: 'signal', property: 'reason' },
+  { property: 'throwIfAborted' },
+].map(property => ({ ...property, message: MISSING_ON_PHONE }));
+
 const USER_INTERFACE = ['./src/screens', './src/navigation', './src/components', './src/hooks'];
 
 /** Each zone forbids files in `target` to import from `from`. */
@@ -52,7 +67,14 @@ module.exports = {
       excludedFiles: ['src/services/device/**', '*.test.*'],
       rules: {
         'no-restricted-imports': ['error', ...NATIVE_ONLY_PACKAGES],
-        'no-restricted-globals': ['error', { name: 'URL', message: 'Use src/domain/url.ts.' }],
+      },
+    },
+    {
+      files: ['src/**', 'App.tsx'],
+      excludedFiles: ['*.test.*'],
+      rules: {
+        'no-restricted-globals': ['error', ...RESTRICTED_GLOBALS],
+        'no-restricted-properties': ['error', ...RESTRICTED_PROPERTIES],
       },
     },
     {
