@@ -1,6 +1,6 @@
 /** The entry point of debug builds: the device services, with the Firebase emulators and the fake store. */
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
-import { AppRegistry, Platform } from 'react-native';
+import { AppRegistry, LogBox, Platform } from 'react-native';
 import Config from 'react-native-config';
 import { App } from '../App';
 import { name as appName } from '../app.json';
@@ -11,6 +11,9 @@ import { createFakeBilling } from './standIns/fakeBilling';
 
 // The Android emulator reaches the development computer's loopback interface at 10.0.2.2.
 const DEFAULT_EMULATOR_HOST = Platform.OS === 'android' ? '10.0.2.2' : '127.0.0.1';
+
+// react-native-sortables passes dependency lists that only the web needs. They have no effect on a phone.
+LogBox.ignoreLogs(['Dependencies should only be used on the web']);
 
 const services = {
   ...createDeviceServices({ firebaseOptions: null, sentryDsn: null, supportEmail: 'support@example.com' }),
