@@ -27,3 +27,16 @@ export function watchState<Value>(
     };
   };
 }
+
+/** Like `watchState`, but also calls `onValue` with the current value. */
+export function watchStateImmediately<Value>(
+  selectValue: (state: RootState) => Value,
+  onValue: (value: Value) => unknown,
+  isEqual?: (first: Value, second: Value) => boolean,
+): AppThunk<() => void> {
+  return (dispatch, getState) => {
+    const unsubscribe = dispatch(watchState(selectValue, onValue, isEqual));
+    onValue(selectValue(getState()));
+    return unsubscribe;
+  };
+}

@@ -1,3 +1,5 @@
+import { createFailure, createSuccess, type Result } from '../domain/result';
+
 export const NETWORK_TIMEOUT_MS = 15_000;
 
 export class TimeoutError extends Error {
@@ -13,4 +15,64 @@ export function applyTimeout<Value>(promise: Promise<Value>, timeoutMs = NETWORK
     const timer = setTimeout(() => reject(new TimeoutError(timeoutMs)), timeoutMs);
     promise.then(resolve, reject).finally(() => clearTimeout(timer));
   });
+}
+
+type AbortReason = 'timeout' | 'cancelled';
+
+export type AbortableResult<Value> = Result<Value, AbortReason>;
+
+/**
+ * Resolves to the value of `operation`. Fails without waiting for it if `callerSignal` aborts, or if the timeout that
+ * `operation` starts elapses. The `signal` of `operation` aborts in every case, so that it can release its resources.
+ */
+export function runAbortable<Value>(
+  operation: (signal: AbortSignal, startTimeout: (timeoutMs: number) => void) => Promise<Value>,
+  callerSignal?: AbortSignal,
+): Promise<AbortableResult<Value>> {
+  if (callerSignal?.aborted) {
+    return Promise.resolve(createFailure('cancelled'));
+  }
+  return new Promise((resolve, reject) => {
+    const controller = new AbortController();
+    const cancelOperation = () => abortOperation('cancelled');
+    let timer: ReturnType<typeof setTimeout> | undefined;
+
+    function startTimeout(timeoutMs: number): void {
+      timer = setTimeout(() => abortOperation('timeout'), timeoutMs);
+    }
+
+    function abortOperation(reason: AbortReason): void {
+      resolve(createFailure(reason));
+      releaseResources();
+    }
+
+    function releaseResources(): void {
+      clearTimeout(timer);
+      callerSignal?.removeEventListener('abort', cancelOperation);
+      controller.abort();
+    }
+
+    callerSignal?.addEventListener('abort', cancelOperation);
+    operation(controller.signal, startTimeout)
+      .finally(releaseResources)
+      .then(value => resolve(createSuccess(value)), reject);
+  });
+}
+
+/** Like `runAbortable`, with a timeout that starts immediately. */
+export function runWithTimeout<Value>(
+  operation: (signal: AbortSignal) => Promise<Value>,
+  timeoutMs: number,
+  callerSignal?: AbortSignal,
+): Promise<AbortableResult<Value>> {
+  return runAbortable((signal, startTimeout) => {
+    startTimeout(timeoutMs);
+    return operation(signal);
+  }, callerSignal);
+}
+
+/** Resolves after `delayMs`, or as soon as `signal` aborts. */
+export async function waitForDelay(delayMs: number, signal: AbortSignal): Promise<void> {
+  const waitForever = () => new Promise<never>(() => {});
+  await runWithTimeout(waitForever, delayMs, signal);
 }

@@ -4,6 +4,7 @@ import { isRoutedExternally } from '../../domain/browser/routing';
 import { createFailure, createSuccess } from '../../domain/result';
 import { completeWebAddress, getDisplayHost, parseWebUrl } from '../../domain/url';
 import { i18n } from '../../i18n/i18n';
+import { runWithTimeout } from '../../services/timeout';
 import { selectPage } from '../pages/pageSelectors';
 import { waitForPageLoad } from '../pages/waitForPageLoad';
 import type { RootState } from '../rootReducer';
@@ -19,10 +20,7 @@ import { findPermittedTab, formatTab } from './tabAccess';
 /** Waits up to `PAGE_WAIT_TIMEOUT_MS` for the tab's page. The output describes the tab only with the `tabs` scope. */
 export function reportPageLoad(tabId: string): AppThunk<Promise<ToolResult>> {
   return async (dispatch, getState) => {
-    const controller = new AbortController();
-    const timer = setTimeout(() => controller.abort(), PAGE_WAIT_TIMEOUT_MS);
-    await dispatch(waitForPageLoad(tabId, controller.signal));
-    clearTimeout(timer);
+    await runWithTimeout(signal => dispatch(waitForPageLoad(tabId, signal)), PAGE_WAIT_TIMEOUT_MS);
     const tab = findPermittedTab(getState(), tabId);
     return createSuccess({ status: selectPage(getState(), tabId).status, tab: tab && formatTab(getState(), tab) });
   };

@@ -1,6 +1,7 @@
 import type { AgentAction } from '../../domain/agent/agentAction';
 import { APPROVAL_TIMEOUT_MS, canQueuePrompt } from '../../domain/agent/limits';
 import type { ToolFailure } from '../../domain/agent/toolResult';
+import { runWithTimeout } from '../../services/timeout';
 import { selectAgentPrompts } from '../agent/agentSelectors';
 import { promptDenied, selectDenialTimes } from '../agent/agentSlice';
 import { requestPermission } from '../prompts/requestPermission';
@@ -12,19 +13,18 @@ export function requestApproval(action: AgentAction, signal: AbortSignal): AppTh
     if (!canQueuePrompt(selectAgentPrompts(getState()).length, selectDenialTimes(getState()), Date.now())) {
       return 'tooManyPrompts';
     }
-    const controller = new AbortController();
-    const withdrawPrompt = () => controller.abort();
-    const timer = setTimeout(withdrawPrompt, APPROVAL_TIMEOUT_MS);
-    signal.addEventListener('abort', withdrawPrompt);
-    const isAllowed = await dispatch(requestPermission({ kind: 'agentApproval', action }, controller.signal));
-    clearTimeout(timer);
-    if (isAllowed) {
+    const answer = await runWithTimeout(
+      promptSignal => dispatch(requestPermission({ kind: 'agentApproval', action }, promptSignal)),
+      APPROVAL_TIMEOUT_MS,
+      signal,
+    );
+    if (answer.ok && answer.value) {
       return 'allowed';
     }
     dispatch(promptDenied(Date.now()));
-    if (signal.aborted) {
-      return 'cancelled';
+    if (answer.ok) {
+      return 'userDenied';
     }
-    return controller.signal.aborted ? 'approvalTimeout' : 'userDenied';
+    return answer.error === 'timeout' ? 'approvalTimeout' : 'cancelled';
   };
 }

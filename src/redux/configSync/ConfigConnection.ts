@@ -1,8 +1,7 @@
 import { parseConfigDocument } from '../../domain/configSync/configDocument';
 import { ConditionWaiter } from '../../services/sync/conditionWaiter';
-import { waitForDelay } from '../../services/sync/keepConnected';
 import { assertActive, ConnectionError, type AccountSession } from '../../services/sync/syncSession';
-import { applyTimeout } from '../../services/timeout';
+import { applyTimeout, waitForDelay } from '../../services/timeout';
 import { selectIsInBackground } from '../appState/appStateSlice';
 import { accountSwitched } from '../library/librarySlice';
 import type { RootState } from '../rootReducer';

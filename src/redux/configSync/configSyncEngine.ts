@@ -6,7 +6,7 @@ import { selectOnlineUid } from '../entitlement/watchEntitlement';
 import type { RootState } from '../rootReducer';
 import { selectIsAccountChoicePending, selectIsConfigSyncOn } from '../sync/syncSelectors';
 import type { AppThunk } from '../types';
-import { watchState } from '../watchState';
+import { watchStateImmediately } from '../watchState';
 import { ConfigConnection } from './ConfigConnection';
 import { configConnectionFailed, configSessionEnded } from './configSyncSlice';
 
@@ -48,8 +48,7 @@ export function startConfigSync(): AppThunk<() => void> {
       }
     }
 
-    const stopWatchingInputs = dispatch(watchState(selectSessionInputs, restartSession, shallowEqual));
-    restartSession();
+    const stopWatchingInputs = dispatch(watchStateImmediately(selectSessionInputs, restartSession, shallowEqual));
     return () => {
       stopWatchingInputs();
       controller?.abort();

@@ -49,8 +49,11 @@ export const entitlementSlice = createSlice({
     selectPurchaserUid: state => state.purchaserUid,
     selectTier: state => state.current?.tier ?? 'free',
     selectIsPro: state => state.current?.tier === 'pro',
+    /** Pro has expired, but the store has not confirmed its end: after that, the server clears `expiresAt`. */
+    selectIsRenewalPending: state => state.current?.tier === 'free' && state.current.expiresAt !== null,
   },
 });
 
 export const { entitlementLoaded, entitlementChanged, entitlementExpired, purchaserChanged } = entitlementSlice.actions;
-export const { selectEntitlement, selectPurchaserUid, selectTier, selectIsPro } = entitlementSlice.selectors;
+export const { selectEntitlement, selectPurchaserUid, selectTier, selectIsPro, selectIsRenewalPending } =
+  entitlementSlice.selectors;

@@ -2,8 +2,8 @@ import { shallowEqual } from 'react-redux';
 import type { RootState } from '../rootReducer';
 import type { AppThunk } from '../types';
 import { selectBillingOperation } from '../upgrade/upgradeSlice';
-import { watchState } from '../watchState';
-import { selectEntitlement, selectPurchaserUid } from './entitlementSlice';
+import { watchStateImmediately } from '../watchState';
+import { selectEntitlement, selectIsRenewalPending, selectPurchaserUid } from './entitlementSlice';
 import { selectOnlineUid } from './watchEntitlement';
 
 export const VERIFICATION_INTERVAL_MS = 60 * 60 * 1000;
@@ -32,13 +32,11 @@ function verifyPurchases(uid: string): AppThunk<Promise<boolean>> {
 
 /** A change in any of these values makes a verification due. */
 function selectInputs(state: RootState) {
-  const entitlement = selectEntitlement(state);
   return {
     uid: selectOnlineUid(state),
     isBillingBusy: selectBillingOperation(state) !== null,
-    hasDocument: entitlement !== null,
-    // The server clears `expiresAt` once the store confirms that a subscription has ended.
-    mayHaveRenewed: entitlement?.tier === 'free' && entitlement.expiresAt !== null,
+    hasDocument: selectEntitlement(state) !== null,
+    isRenewalPending: selectIsRenewalPending(state),
   };
 }
 
@@ -68,8 +66,7 @@ export function scheduleVerification(): AppThunk<() => void> {
     }
 
     const timer = setInterval(verifyIfDue, VERIFICATION_RETRY_DELAY_MS);
-    const stopWatchingInputs = dispatch(watchState(selectInputs, verifyNow, shallowEqual));
-    verifyNow();
+    const stopWatchingInputs = dispatch(watchStateImmediately(selectInputs, verifyNow, shallowEqual));
     return () => {
       stopWatchingInputs();
       clearInterval(timer);

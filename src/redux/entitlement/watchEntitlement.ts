@@ -3,7 +3,7 @@ import { selectAccount } from '../account/accountSlice';
 import { selectIsInBackground } from '../appState/appStateSlice';
 import type { RootState } from '../rootReducer';
 import type { AppThunk } from '../types';
-import { watchState } from '../watchState';
+import { watchStateImmediately } from '../watchState';
 import { entitlementChanged, entitlementExpired, selectEntitlement } from './entitlementSlice';
 
 export const RESUBSCRIBE_DELAY_MS = 60_000;
@@ -45,8 +45,7 @@ export function watchEntitlementDocument(): AppThunk<() => void> {
       }
     }
 
-    const stopWatchingUid = dispatch(watchState(selectOnlineUid, subscribe));
-    subscribe();
+    const stopWatchingUid = dispatch(watchStateImmediately(selectOnlineUid, subscribe));
     return () => {
       stopWatchingUid();
       unsubscribe();
@@ -75,8 +74,7 @@ export function watchEntitlementExpiry(): AppThunk<() => void> {
 
     // Timers stop in the background, so a return from there checks too.
     const selectInputs = (state: RootState) => [selectEntitlement(state), selectIsInBackground(state)];
-    const stopWatchingInputs = dispatch(watchState(selectInputs, checkExpiry, shallowEqual));
-    checkExpiry();
+    const stopWatchingInputs = dispatch(watchStateImmediately(selectInputs, checkExpiry, shallowEqual));
     return () => {
       stopWatchingInputs();
       clearTimeout(timer);

@@ -5,9 +5,9 @@ import { createFailure, createSuccess, type Result } from '../../domain/result';
 import { replaceLoneSurrogates, truncateText } from '../../domain/unicode';
 import { createId } from '../../services/createId';
 import type { AppThunk } from '../types';
+import { waitForAction } from '../waitForAction';
 import { selectPage } from './pageSelectors';
 import { selectLivePage, textReplyReceived } from './pagesSlice';
-import { waitForAction } from './waitForAction';
 import { waitForPageLoad, type LoadedPage, type PageLoadFailure } from './waitForPageLoad';
 
 export const READ_TEXT_TIMEOUT_MS = 5_000;

@@ -1,9 +1,9 @@
 import { createFailure, createSuccess, type Result } from '../../domain/result';
 import { NETWORK_TIMEOUT_MS } from '../../services/timeout';
 import type { AppThunk } from '../types';
+import { waitForState } from '../waitForAction';
 import { selectPage, selectPageLoad } from './pageSelectors';
 import { ensureLivePage } from './pageThunks';
-import { waitForAction } from './waitForAction';
 
 /** `noPage`: the tab is blank or closed, or its page was discarded. */
 export type PageLoadFailure = 'noPage' | 'loadFailed' | 'timeout' | 'cancelled';
@@ -26,10 +26,7 @@ export function waitForPageLoad(
       return createFailure('cancelled');
     }
     dispatch(ensureLivePage(tabId));
-    const isLoading = () => selectPage(getState(), tabId).status === 'loading';
-    if (isLoading()) {
-      await dispatch(waitForAction(action => (isLoading() ? undefined : action), NETWORK_TIMEOUT_MS, signal));
-    }
+    await dispatch(waitForState(state => selectPage(state, tabId).status !== 'loading', NETWORK_TIMEOUT_MS, signal));
     const { url, title, status, isCommitted } = selectPage(getState(), tabId);
     if (signal?.aborted) {
       return createFailure('cancelled');

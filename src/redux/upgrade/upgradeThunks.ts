@@ -7,7 +7,7 @@ import { purchaserChanged, selectIsPro } from '../entitlement/entitlementSlice';
 import { selectOnlineUid } from '../entitlement/watchEntitlement';
 import { showToast } from '../toast/toastSlice';
 import type { AppThunk } from '../types';
-import { watchState } from '../watchState';
+import { waitForState } from '../waitForAction';
 import {
   operationFinished,
   operationStarted,
@@ -35,8 +35,9 @@ export function runBillingOperation(operation: BillingOperation): AppThunk<Promi
     let result: UpgradeResult;
     try {
       result = await dispatch(acquireEntitlement(operation, billing, cloud.entitlements));
-      if (result.ok) {
-        result = await dispatch(waitUntilPro());
+      // The tier arrives with the entitlement document, which can come after the function's reply.
+      if (result.ok && !(await dispatch(waitForState(selectIsPro, NETWORK_TIMEOUT_MS)))) {
+        result = createFailure('unverified');
       }
     } catch (error) {
       crashReporter.reportError(error);
@@ -87,21 +88,4 @@ function acquireEntitlement(
     const result = await entitlements.verifyReceipt(receipt.value, { isRestore: operation === 'restore' });
     return !result.ok && result.error === 'unreachable' ? createFailure('unverified') : result;
   };
-}
-
-/** The tier arrives with the entitlement document, which can come after the function's reply. */
-function waitUntilPro(): AppThunk<Promise<UpgradeResult>> {
-  return (dispatch, getState) =>
-    new Promise(resolve => {
-      const timer = setTimeout(finishWaiting, NETWORK_TIMEOUT_MS);
-      const stopWatching = dispatch(watchState(selectIsPro, finishWaiting));
-      function finishWaiting(): void {
-        clearTimeout(timer);
-        stopWatching();
-        resolve(selectIsPro(getState()) ? createSuccess(undefined) : createFailure('unverified'));
-      }
-      if (selectIsPro(getState())) {
-        finishWaiting();
-      }
-    });
 }

@@ -1,15 +1,12 @@
 import { AuthErrorCodes } from 'firebase/auth';
 import { z } from 'zod';
 import { createFailure, createSuccess, type Result } from '../../domain/result';
-import { applyTimeout, TimeoutError } from '../timeout';
+import { NETWORK_TIMEOUT_MS, runWithTimeout } from '../timeout';
 import { hasErrorCode } from './errorCodes';
 import type { FirebaseClient } from './firebaseClient';
 import { refreshSession } from './session';
 
-/** The `HttpsError` codes that a function throws on purpose. */
-type FunctionRefusal = 'failedPrecondition' | 'resourceExhausted' | 'unauthenticated' | 'unavailable';
-
-export type FunctionFailure = FunctionRefusal | 'cancelled' | 'timeout' | 'unreachable';
+export type FunctionFailure = 'cancelled' | 'timeout' | 'unauthenticated' | 'unavailable' | 'unreachable';
 
 export interface FunctionCall<Value> {
   readonly name: string;
@@ -24,8 +21,6 @@ type FunctionClient = Pick<FirebaseClient, 'auth' | 'functionsUrl'>;
 
 const FAILURES_BY_STATUS: Partial<Record<string, FunctionFailure>> = {
   DEADLINE_EXCEEDED: 'timeout',
-  FAILED_PRECONDITION: 'failedPrecondition',
-  RESOURCE_EXHAUSTED: 'resourceExhausted',
   UNAUTHENTICATED: 'unauthenticated',
   UNAVAILABLE: 'unavailable',
 };
@@ -43,30 +38,18 @@ export async function callFunction<Value>(
   client: FunctionClient,
   call: FunctionCall<Value>,
 ): Promise<Result<Value, FunctionFailure>> {
-  if (call.signal?.aborted) {
-    return createFailure('cancelled');
-  }
-  const controller = new AbortController();
-  const abortRequest = () => controller.abort();
-  // Fetching the ID token cannot be aborted, so a cancellation must not wait for the request.
-  const cancellation = new Promise<Result<never, 'cancelled'>>(resolve => {
-    controller.signal.addEventListener('abort', () => resolve(createFailure('cancelled')));
-  });
-  call.signal?.addEventListener('abort', abortRequest);
   try {
-    const request = sendRequest(client, { ...call, signal: controller.signal });
-    return await applyTimeout(Promise.race([request, cancellation]));
+    const reply = await runWithTimeout(
+      signal => sendRequest(client, { ...call, signal }),
+      NETWORK_TIMEOUT_MS,
+      call.signal,
+    );
+    return reply.ok ? reply.value : reply;
   } catch (error) {
-    if (error instanceof TimeoutError) {
-      return createFailure('timeout');
-    }
     if (hasErrorCode(error, [AuthErrorCodes.NETWORK_REQUEST_FAILED])) {
       return createFailure('unreachable');
     }
     throw error;
-  } finally {
-    call.signal?.removeEventListener('abort', abortRequest);
-    abortRequest();
   }
 }
 

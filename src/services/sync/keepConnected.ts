@@ -1,4 +1,4 @@
-import { NETWORK_TIMEOUT_MS, TimeoutError } from '../timeout';
+import { NETWORK_TIMEOUT_MS, TimeoutError, waitForDelay } from '../timeout';
 import { ConnectionError, type AccountSession } from './syncSession';
 
 const FIRST_RETRY_DELAY_MS = 1_000;
@@ -11,19 +11,6 @@ interface ConnectionCallbacks {
   /** The backoff starts over after an attempt that has changed this value. */
   getProgressKey(): string | number;
   onFailure(): void;
-}
-
-/** Resolves after `delayMs`, or as soon as `signal` aborts. */
-export function waitForDelay(delayMs: number, signal: AbortSignal): Promise<void> {
-  return new Promise(resolve => {
-    const timer = setTimeout(finishDelay, delayMs);
-    signal.addEventListener('abort', finishDelay);
-    function finishDelay(): void {
-      clearTimeout(timer);
-      signal.removeEventListener('abort', finishDelay);
-      resolve();
-    }
-  });
 }
 
 /** Connects again after each failure, with exponential backoff, until `session` is aborted. */

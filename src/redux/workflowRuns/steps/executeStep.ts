@@ -1,47 +1,31 @@
 import { createFailure, createSuccess } from '../../../domain/result';
 import { STEP_TIMEOUT_MS, type Step } from '../../../domain/workflows/step';
+import { runAbortable, waitForDelay } from '../../../services/timeout';
 import { stepStarted } from '../workflowRunsSlice';
 import { executeAddBookmark } from './addBookmarkStep';
 import { executeOpenUrl } from './openUrlStep';
-import type { StepContext, StepResult, StepThunk } from './stepContext';
+import type { StepContext, StepThunk } from './stepContext';
 import { executeExtractText, executeSummarize } from './textSteps';
 
 /** Executes the step at `context.index`, and aborts it after `STEP_TIMEOUT_MS` or when `context.signal` aborts. */
 export function executeStep(context: StepContext): StepThunk {
   return async dispatch => {
-    const { run, index, signal: runSignal } = context;
-    if (runSignal.aborted) {
-      return createFailure('cancelled');
-    }
+    const { run, index } = context;
     const step = run.steps[index];
-    const controller = new AbortController();
-    const abortStep = () => controller.abort();
-    let timer: ReturnType<typeof setTimeout> | undefined;
-
-    function startTimer(): void {
-      dispatch(stepStarted({ runId: run.id }));
-      timer = setTimeout(abortStep, STEP_TIMEOUT_MS);
-    }
-
-    const abortResult = new Promise<StepResult>(resolve =>
-      controller.signal.addEventListener('abort', () =>
-        resolve(createFailure(runSignal.aborted ? 'cancelled' : 'stepTimeout')),
-      ),
-    );
-    runSignal.addEventListener('abort', abortStep);
-    if (step.type === 'summarize') {
-      // Its timer starts with the model, so that a consent prompt does not count.
-      dispatch(stepStarted({ runId: run.id }));
-    } else {
-      startTimer();
-    }
-    try {
-      const thunk = createStepThunk(step, { ...context, signal: controller.signal }, startTimer);
-      return await Promise.race([abortResult, dispatch(thunk)]);
-    } finally {
-      clearTimeout(timer);
-      runSignal.removeEventListener('abort', abortStep);
-    }
+    const result = await runAbortable((signal, startTimeout) => {
+      function startTimedStep(): void {
+        dispatch(stepStarted({ runId: run.id }));
+        startTimeout(STEP_TIMEOUT_MS);
+      }
+      if (step.type === 'summarize') {
+        // Its timeout starts with the model, so that a consent prompt does not count.
+        dispatch(stepStarted({ runId: run.id }));
+      } else {
+        startTimedStep();
+      }
+      return dispatch(createStepThunk(step, { ...context, signal }, startTimedStep));
+    }, context.signal);
+    return result.ok ? result.value : createFailure(result.error === 'timeout' ? 'stepTimeout' : 'cancelled');
   };
 }
 
@@ -61,12 +45,8 @@ function createStepThunk(step: Step, context: StepContext, onModelStart: () => v
 }
 
 function executeWait({ seconds }: Step<'wait'>, { signal }: StepContext): StepThunk {
-  return () =>
-    new Promise(resolve => {
-      const timer = setTimeout(() => resolve(createSuccess({ outcome: { kind: 'waited', seconds } })), seconds * 1_000);
-      signal.addEventListener('abort', () => {
-        clearTimeout(timer);
-        resolve(createFailure('cancelled'));
-      });
-    });
+  return async () => {
+    await waitForDelay(seconds * 1_000, signal);
+    return signal.aborted ? createFailure('cancelled') : createSuccess({ outcome: { kind: 'waited', seconds } });
+  };
 }
