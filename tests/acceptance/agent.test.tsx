@@ -94,7 +94,7 @@ test('agent access turns off when the server revokes Pro', async () => {
 
   await act(async () => server.entitlements.revokePro(uid));
 
-  expect(await screen.findByText('Paused until you have Pro again')).toBeOnTheScreen();
+  expect(await screen.findByText('Part of Peekmark Pro')).toBeOnTheScreen();
   expect(getSwitch()).not.toBeChecked();
 });
 

@@ -1,9 +1,12 @@
 import net from 'node:net';
 import { createMemoryNotifications } from '../../dev/standIns/memoryNotifications';
+import { accountChanged } from '../../src/redux/account/accountSlice';
+import { selectAgentStatus } from '../../src/redux/agent/agentSelectors';
 import { changeAgentSettings, retryServer, selectServerFailure } from '../../src/redux/agent/agentSlice';
 import { rotateToken, setAgentAccessEnabled } from '../../src/redux/agent/agentThunks';
 import { callTool } from '../../src/redux/agentTools/callTool';
 import { appStatusChanged } from '../../src/redux/appState/appStateSlice';
+import { entitlementExpired } from '../../src/redux/entitlement/entitlementSlice';
 import { selectCurrentPrompt } from '../../src/redux/prompts/promptsSlice';
 import { notificationPermissionChecked } from '../../src/redux/quickAccess/quickAccessSlice';
 import { selectUpgradeRequest } from '../../src/redux/upgrade/upgradeSlice';
@@ -74,15 +77,27 @@ describe.each([SWITCHING_OFF, LOSING_PRO])('%s', (_description, revokeAccess) =>
   });
 });
 
-test('the server resumes with the same token when Pro returns', async () => {
+test('the server resumes with the same token after a renewal', async () => {
   const phone = await launchPhone();
   const headers = { Authorization: `Bearer ${phone.getToken()}` };
-  setTier(phone.store, 'free');
+  phone.store.dispatch(entitlementExpired());
 
   setTier(phone.store, 'pro');
   await phone.waitForServer();
 
   expect(await sendRequest(phone, { headers })).toMatchObject({ status: 200 });
+});
+
+test.each([
+  ['the subscription has ended', store => setTier(store, 'free')],
+  ['a sign-out', store => store.dispatch(accountChanged(null))],
+])('access stays off when Pro returns after %s', async (_description, removePro) => {
+  const { store } = await launchPhone();
+  removePro(store);
+
+  setTier(store, 'pro');
+
+  expect(selectAgentStatus(store.getState())).toBe('off');
 });
 
 test('a call that outlives Pro cannot raise the Upgrade sheet', async () => {
@@ -152,7 +167,7 @@ describe('on Android', () => {
   test('a server that stopped in the background waits for the foreground to start again', async () => {
     const phone = await launchPhone();
     phone.store.dispatch(appStatusChanged('background'));
-    setTier(phone.store, 'free');
+    phone.store.dispatch(entitlementExpired());
     const listen = jest.spyOn(phone.services.sockets, 'listen');
 
     setTier(phone.store, 'pro');

@@ -5,7 +5,7 @@ export const agent = {
   statuses: {
     off: 'دع أداة ذكاء اصطناعي تستخدم تبويباتك وإشاراتك',
     needsPro: 'من مزايا Peekmark Pro',
-    paused: 'متوقف حتى تعود إلى Pro',
+    paused: 'متوقف مؤقتًا حتى يتجدد اشتراك Pro',
     starting: 'جارٍ البدء…',
     listening: 'يستقبل الطلبات من هذا الهاتف فقط',
     failed: 'لا يعمل',

@@ -5,7 +5,7 @@ export const agent = {
   statuses: {
     off: 'Let an AI tool use your tabs and bookmarks',
     needsPro: 'Part of Peekmark Pro',
-    paused: 'Paused until you have Pro again',
+    paused: 'Paused until Pro renews',
     starting: 'Starting…',
     listening: 'Listening on this phone only',
     failed: 'Not running',

@@ -4,9 +4,9 @@ import { selectIsInBackground } from '../appState/appStateSlice';
 import { selectIsNotificationBlocked } from '../quickAccess/quickAccessSlice';
 import type { RootState } from '../rootReducer';
 import type { AppThunk } from '../types';
+import { watchStateImmediately } from '../watchState';
 import { selectAgentPrompts, selectShouldServe } from './agentSelectors';
 import { selectListeningPort } from './agentSlice';
-import { followState } from './followState';
 
 type AgentNotificationKind = 'agentService' | 'approval';
 type Visibility = 'shown' | 'hidden' | 'unchanged';
@@ -39,7 +39,7 @@ function watchNotification(
       }
     }
 
-    const unsubscribe = dispatch(followState(selectVisibility, applyVisibility));
+    const unsubscribe = dispatch(watchStateImmediately(selectVisibility, applyVisibility));
     i18n.on('languageChanged', refreshText);
     return () => {
       unsubscribe();

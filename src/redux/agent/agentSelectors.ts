@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { isProfilePermitted } from '../../domain/agent/agentSettings';
 import { selectIsInBackground } from '../appState/appStateSlice';
-import { selectIsPro } from '../entitlement/entitlementSlice';
+import { selectIsPro, selectIsRenewalPending } from '../entitlement/entitlementSlice';
 import { selectProfiles } from '../library/librarySelectors';
 import { selectIsPrivacyCoverShown } from '../privacy/privacySlice';
 import { selectPromptQueue, type QueuedPrompt } from '../prompts/promptsSlice';
@@ -10,9 +10,13 @@ import { selectAgentSettings, selectListeningPort, selectServerFailure } from '.
 
 type AgentStatus = 'off' | 'needsPro' | 'paused' | 'starting' | 'listening' | 'failed';
 
-/** Losing the paid tier leaves the setting as it is, because the tier can lapse for a moment at a renewal. */
 export function selectIsAgentAccessOn(state: RootState): boolean {
   return selectAgentSettings(state).isEnabled && selectIsPro(state);
+}
+
+/** Only a pending renewal keeps the setting on. Otherwise a later purchase or another account would reopen the port. */
+export function selectShouldDisableAccess(state: RootState): boolean {
+  return selectAgentSettings(state).isEnabled && !selectIsPro(state) && !selectIsRenewalPending(state);
 }
 
 export function selectShouldServe(state: RootState): boolean {

@@ -7,10 +7,10 @@ import { selectIsAppHidden } from '../appState/appStateSlice';
 import { selectIsNotificationBlocked } from '../quickAccess/quickAccessSlice';
 import type { RootState } from '../rootReducer';
 import type { AppThunk } from '../types';
-import { watchState } from '../watchState';
+import { watchState, watchStateImmediately } from '../watchState';
 import { requestLogged } from './agentLogSlice';
 import { watchApprovalNotification, watchServiceNotification } from './agentNotifications';
-import { selectIsAgentAccessOn, selectShouldServe } from './agentSelectors';
+import { selectIsAgentAccessOn, selectShouldDisableAccess, selectShouldServe } from './agentSelectors';
 import {
   listeningPortChanged,
   selectAgentSettings,
@@ -19,8 +19,7 @@ import {
   selectTokenHash,
   serverFailed,
 } from './agentSlice';
-import { loadToken } from './agentThunks';
-import { followState } from './followState';
+import { loadToken, setAgentAccessEnabled } from './agentThunks';
 
 /** The socket library gives no error code, but both platforms use the C library's message. */
 const PORT_IN_USE_PATTERN = /address already in use/i;
@@ -87,7 +86,7 @@ function watchPort(server: HttpServer): AppThunk<() => void> {
       }
     }
 
-    const unsubscribe = dispatch(followState(selectPortToOpen, switchPort));
+    const unsubscribe = dispatch(watchStateImmediately(selectPortToOpen, switchPort));
     return () => {
       unsubscribe();
       switchPort(null);
@@ -106,7 +105,11 @@ export function startAgentServer(): AppThunk<() => void> {
     const stopFunctions = [
       watchState(selectIsAgentAccessOn, () => server.abortRequests('accessOff')),
       watchState(selectTokenHash, tokenHash => tokenHash === null && server.abortRequests('wrongToken')),
-      followState(selectNeedsToken, needsToken => needsToken && dispatch(loadToken())),
+      watchStateImmediately(
+        selectShouldDisableAccess,
+        shouldDisable => shouldDisable && dispatch(setAgentAccessEnabled(false)),
+      ),
+      watchStateImmediately(selectNeedsToken, needsToken => needsToken && dispatch(loadToken())),
       watchPort(server),
       watchServiceNotification(),
       watchApprovalNotification(),
