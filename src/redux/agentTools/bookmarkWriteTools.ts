@@ -10,10 +10,11 @@ import { planEditBookmark, planRenameFolder } from '../../domain/library/planner
 import { planMove } from '../../domain/library/planners/planTransfer';
 import { getLocationId, isFolder } from '../../domain/library/records';
 import { createFailure } from '../../domain/result';
+import { createLibraryNames } from '../../i18n/libraryNames';
 import { createCurrentPlanContext } from '../library/changeThunks';
 import { selectLibrary } from '../library/librarySelectors';
 import { defineTool, DESTRUCTIVE, idSchema, NON_DESTRUCTIVE, urlSchema } from './agentTool';
-import { createItemSnapshot, describeLocation } from './itemSnapshots';
+import { createItemSnapshot } from './itemSnapshots';
 import {
   findPermittedItem,
   findPermittedSelection,
@@ -121,7 +122,7 @@ export const moveBookmarksTool = defineTool({
       items: items
         .filter(item => getLocationId(getItemLocation(library, item)) !== getLocationId(destination))
         .map(item => createItemSnapshot(library, item)),
-      destinationPath: describeLocation(library, destination),
+      destinationPath: createLibraryNames(library).getLocationPath(destination),
     }));
   },
 });

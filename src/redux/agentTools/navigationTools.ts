@@ -7,7 +7,7 @@ import { reloadTab } from '../pages/pageThunks';
 import { defineTool, DESTRUCTIVE, idSchema, NON_DESTRUCTIVE, urlSchema } from './agentTool';
 import { announceChange } from './announceChange';
 import { openPage, planOpening, reportPageLoad } from './pageOpening';
-import { findTargetTab } from './tabAccess';
+import { planTabCall } from './tabAccess';
 
 const tabIdSchema = idSchema.optional().describe('An id from list_tabs. Omit it for the active tab.');
 
@@ -18,19 +18,16 @@ export const navigateTabTool = defineTool({
     'Loads url in a tab in place of its page, and returns the status of the new page. ' +
     'The user must approve a host other than the one that the tab shows.',
   inputSchema: z.strictObject({ url: urlSchema, tabId: tabIdSchema }),
-  planCall(state, input) {
-    const tab = findTargetTab(state, input.tabId);
-    if (!tab) {
-      return createFailure('tabNotFound');
-    }
-    return planOpening(state, input.url, url =>
-      createSuccess({
-        action: { type: 'navigateTab', tab, url },
-        isSensitive: !hasSameOrigin(url, tab.url),
-        run: openPage(url, { tabId: tab.id }),
-      }),
-    );
-  },
+  planCall: (state, input) =>
+    planTabCall(state, input.tabId, tab =>
+      planOpening(state, input.url, url =>
+        createSuccess({
+          action: { type: 'navigateTab', tab, url },
+          isSensitive: !hasSameOrigin(url, tab.url),
+          run: openPage(url, { tabId: tab.id }),
+        }),
+      ),
+    ),
 });
 
 export const reloadTabTool = defineTool({
@@ -38,21 +35,18 @@ export const reloadTabTool = defineTool({
   annotations: NON_DESTRUCTIVE,
   description: 'Reloads the page of a tab, and returns its status.',
   inputSchema: z.strictObject({ tabId: tabIdSchema }),
-  planCall(state, { tabId }) {
-    const tab = findTargetTab(state, tabId);
-    if (!tab) {
-      return createFailure('tabNotFound');
-    }
-    if (tab.url === '') {
-      return createFailure('blankTab');
-    }
-    return createSuccess({
-      action: { type: 'reloadTab', tab },
-      run(dispatch) {
-        dispatch(reloadTab(tab.id));
-        dispatch(announceChange(i18n.t('agent.changes.reloaded', { host: getDisplayHost(tab.url) })));
-        return dispatch(reportPageLoad(tab.id));
-      },
-    });
-  },
+  planCall: (state, { tabId }) =>
+    planTabCall(state, tabId, tab => {
+      if (tab.url === '') {
+        return createFailure('blankTab');
+      }
+      return createSuccess({
+        action: { type: 'reloadTab', tab },
+        run(dispatch) {
+          dispatch(reloadTab(tab.id));
+          dispatch(announceChange(i18n.t('agent.changes.reloaded', { host: getDisplayHost(tab.url) })));
+          return dispatch(reportPageLoad(tab.id));
+        },
+      });
+    }),
 });

@@ -2,20 +2,29 @@ import type { TabSnapshot } from '../../domain/agent/agentAction';
 import { formatTexts } from '../../domain/agent/toolOutput';
 import type { ToolOutput } from '../../domain/agent/toolResult';
 import type { Tab } from '../../domain/browser/tab';
+import { createFailure } from '../../domain/result';
 import { selectAgentSettings } from '../agent/agentSlice';
 import { selectPage } from '../pages/pageSelectors';
 import type { RootState } from '../rootReducer';
 import { selectActiveTab, selectTab } from '../tabs/tabsSlice';
+import type { ToolPlanResult } from './agentTool';
 
 /** Without the `tabs` scope, no `tabId` matches. */
 export function findPermittedTab(state: RootState, tabId: string): Tab | undefined {
   return selectAgentSettings(state).scopes.tabs ? selectTab(state, tabId) : undefined;
 }
 
-/** Returns the tab that a call acts on: the permitted tab with `tabId`, or the active tab if there is no `tabId`. */
-export function findTargetTab(state: RootState, tabId: string | undefined): TabSnapshot | undefined {
+/** Plans a call on the permitted tab with `tabId`, or on the active tab if there is no `tabId`. */
+export function planTabCall(
+  state: RootState,
+  tabId: string | undefined,
+  planCall: (tab: TabSnapshot) => ToolPlanResult,
+): ToolPlanResult {
   const tab = tabId === undefined ? selectActiveTab(state) : findPermittedTab(state, tabId);
-  return tab && { id: tab.id, url: selectPage(state, tab.id).url, isPinned: tab.pinned };
+  if (!tab) {
+    return createFailure('tabNotFound');
+  }
+  return planCall({ id: tab.id, url: selectPage(state, tab.id).url, isPinned: tab.pinned });
 }
 
 export function formatTab(state: RootState, { id, pinned }: Tab): ToolOutput {

@@ -20,7 +20,7 @@ import {
 } from './agentTool';
 import { announceChange } from './announceChange';
 import { openPage, planOpening } from './pageOpening';
-import { findTargetTab, formatTab } from './tabAccess';
+import { formatTab, planTabCall } from './tabAccess';
 
 const tabInputSchema = z.strictObject({ tabId: idSchema.describe('An id from list_tabs.') });
 
@@ -61,22 +61,19 @@ export const activateTabTool = defineTool({
   annotations: NON_DESTRUCTIVE,
   description: 'Makes a tab the active one.',
   inputSchema: tabInputSchema,
-  planCall(state, { tabId }) {
-    const tab = findTargetTab(state, tabId);
-    if (!tab) {
-      return createFailure('tabNotFound');
-    }
-    return createSuccess({
-      action: { type: 'activateTab', tab },
-      run(dispatch) {
-        const message = i18n.t('agent.changes.activated', { title: getTabTitle(selectPage(state, tabId)) });
-        const previousTabId = selectActiveTab(state).id;
-        dispatch(tabActivated(tabId));
-        dispatch(announceChange(message, () => dispatch(tabActivated(previousTabId))));
-        return createSuccess({ activeTabId: tabId });
-      },
-    });
-  },
+  planCall: (state, { tabId }) =>
+    planTabCall(state, tabId, tab =>
+      createSuccess({
+        action: { type: 'activateTab', tab },
+        run(dispatch) {
+          const message = i18n.t('agent.changes.activated', { title: getTabTitle(selectPage(state, tabId)) });
+          const previousTabId = selectActiveTab(state).id;
+          dispatch(tabActivated(tabId));
+          dispatch(announceChange(message, () => dispatch(tabActivated(previousTabId))));
+          return createSuccess({ activeTabId: tabId });
+        },
+      }),
+    ),
 });
 
 export const closeTabTool = defineTool({
@@ -84,18 +81,15 @@ export const closeTabTool = defineTool({
   annotations: DESTRUCTIVE,
   description: 'Closes a tab once the user approves. Closing the only tab leaves a blank one.',
   inputSchema: tabInputSchema,
-  planCall(state, { tabId }) {
-    const tab = findTargetTab(state, tabId);
-    if (!tab) {
-      return createFailure('tabNotFound');
-    }
-    return createSuccess({
-      action: { type: 'closeTab', tab },
-      isSensitive: true,
-      run(dispatch, getState) {
-        dispatch(closeTabWithUndo(tabId));
-        return createSuccess({ activeTabId: selectActiveTab(getState()).id });
-      },
-    });
-  },
+  planCall: (state, { tabId }) =>
+    planTabCall(state, tabId, tab =>
+      createSuccess({
+        action: { type: 'closeTab', tab },
+        isSensitive: true,
+        run(dispatch, getState) {
+          dispatch(closeTabWithUndo(tabId));
+          return createSuccess({ activeTabId: selectActiveTab(getState()).id });
+        },
+      }),
+    ),
 });
