@@ -17,6 +17,8 @@ test.each([
   ['https://example.com', 'https://example.com/'],
   ['https://example.com/wiki/مصر', 'https://example.com/wiki/%D9%85%D8%B5%D8%B1'],
   ['https://example.com/50%-off café', 'https://example.com/50%-off%20caf%C3%A9'],
+  ['https://example.com/docs/../guide', 'https://example.com/guide'],
+  ['https://example.com/docs\\guide', 'https://example.com/docs/guide'],
   ['https://bücher.example/', 'https://xn--bcher-kva.example/'],
 ])('a bookmark of %s is found for the page at %s', (url, pageUrl) => {
   const libraryWithUrl = createLibrary({ bookmarks: [createBookmarkRecord('saved', { url })] });

@@ -18,6 +18,11 @@ function getLastPathWord(url: string): string {
   return url.replace(ORIGIN_PATTERN, '').replace(PERCENT_ESCAPES_PATTERN, ' ').match(/\w+/g)?.at(-1) ?? '';
 }
 
+/** The parser resolves dot segments and backslashes, so the spelling of such a path rules out no duplicate. */
+function needsPathResolution(url: string): boolean {
+  return url.includes('/.') || url.includes('\\');
+}
+
 /** One search of this text rules out a whole group. */
 const joinLowercaseUrls = memoizeByIdentity((group: readonly Bookmark[]) => ({
   text: group
@@ -47,12 +52,12 @@ export function findDuplicateBookmark(library: Library, address: string, profile
   const lastPathWord = getLastPathWord(href);
   const pathSpelling = getPathSpelling(href);
   const isPunycode = hostname.includes('xn--');
-  const isDuplicate = ({ url }: Bookmark) =>
-    url.length <= maxLength &&
-    url.includes(lastPathWord) &&
-    (url.toLowerCase().includes(hostname) || (isPunycode && NON_ASCII_PATTERN.test(url))) &&
-    getPathSpelling(url) === pathSpelling &&
-    hasSameKey(url, href);
+  const mayHaveSamePath = (url: string) =>
+    needsPathResolution(url) ||
+    (url.length <= maxLength && url.includes(lastPathWord) && getPathSpelling(url) === pathSpelling);
+  const mayHaveSameHost = (url: string) =>
+    url.toLowerCase().includes(hostname) || (isPunycode && NON_ASCII_PATTERN.test(url));
+  const isDuplicate = ({ url }: Bookmark) => mayHaveSamePath(url) && mayHaveSameHost(url) && hasSameKey(url, href);
 
   return Array.from(library.bookmarkGroups.values())
     .filter(group => profileId === undefined || group[0].profileId === profileId)
