@@ -17,10 +17,14 @@ const LETTER_REPLACEMENTS: Readonly<Record<string, string>> = {
 /** Latin, Greek and Cyrillic accents, Arabic diacritics and tatweel, and the emoji variation selector. */
 const IGNORED_MARKS = '\u0300-\u036F\u0610-\u061A\u0640\u064B-\u065F\u0670\u06D6-\u06ED\uFE0F';
 
+const PRINTABLE_ASCII_TEXT = /^[ -~]*$/;
 const REPLACED_CHARACTERS = new RegExp(`[${IGNORED_MARKS}${Object.keys(LETTER_REPLACEMENTS).join('')}]`, 'g');
 
 /** Returns `text` without the differences that search ignores: case, accents, diacritics and character width. */
 export function normalizeSearchText(text: string): string {
+  if (PRINTABLE_ASCII_TEXT.test(text)) {
+    return text.toLowerCase();
+  }
   return text
     .normalize('NFKD')
     .toLowerCase()
@@ -35,13 +39,7 @@ export function splitQuery(query: string): string[] {
 }
 
 export function containsAllWords(normalizedText: string, words: readonly string[]): boolean {
-  // This runs for every bookmark on every keystroke. Without a JIT an indexed loop is much faster than `every`.
-  for (let index = 0; index < words.length; index++) {
-    if (!normalizedText.includes(words[index])) {
-      return false;
-    }
-  }
-  return true;
+  return words.every(word => normalizedText.includes(word));
 }
 
 /** UTF-16 offsets; `end` is exclusive. */
