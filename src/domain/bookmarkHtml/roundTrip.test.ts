@@ -65,3 +65,16 @@ test('export then import, duplicates included, returns the same tree', () => {
 
   fc.assert(property, { seed: 20270108, numRuns: 200 });
 });
+
+test('an export of several chunks keeps every bookmark in order', () => {
+  const nodes = Array.from({ length: 500 }, (_, index) => ({
+    title: `${index}`,
+    addedAt: 1000,
+    url: 'https://a.example',
+  }));
+  const library = createLibrary(partitionItems(createItems(nodes)));
+
+  const html = runTask(serializeBookmarkFile(createProfileOutline(library, 'Work')));
+
+  expect(listNodes(importIntoEmptyProfile(html))).toEqual(nodes);
+});

@@ -13,9 +13,12 @@ export interface OutlineEntry {
 const HEADER = `<!DOCTYPE NETSCAPE-Bookmark-file-1>
 <META HTTP-EQUIV="Content-Type" CONTENT="text/html; charset=UTF-8">
 <TITLE>Bookmarks</TITLE>
-<H1>Bookmarks</H1>`;
+<H1>Bookmarks</H1>
+`;
 
 const INDENT = '    ';
+/** Joining lines early frees their pieces, which the garbage collector would otherwise copy until the end. */
+const CHUNK_LINE_COUNT = 200;
 
 /** Writes the same five character references as browsers do, since their importers may decode no others. */
 function escapeHtml(text: string): string {
@@ -31,12 +34,15 @@ function formatEntry({ title, url, addedAt }: OutlineEntry): string {
 
 /** Returns `outline` as a Netscape bookmark file. The format stores dates in whole seconds. */
 export function* serializeBookmarkFile(outline: readonly OutlineEntry[]): Task<string> {
-  const lines = [HEADER];
+  const chunks = [HEADER];
+  const lines: string[] = [];
   let openListCount = 0;
 
   function addLine(text: string): void {
-    // `+` would keep every piece of the line in memory until the end; `join` makes one flat string.
-    lines.push([INDENT.repeat(openListCount), text].join(''));
+    lines.push(`${INDENT.repeat(openListCount)}${text}\n`);
+    if (lines.length === CHUNK_LINE_COUNT) {
+      chunks.push(lines.splice(0).join(''));
+    }
   }
 
   function openList(): void {
@@ -60,5 +66,5 @@ export function* serializeBookmarkFile(outline: readonly OutlineEntry[]): Task<s
     }
   });
   closeLists(0);
-  return `${lines.join('\n')}\n`;
+  return chunks.concat(lines).join('');
 }
