@@ -28,14 +28,16 @@ body,
     align-items: center;
     justify-content: center;
     gap: 40px;
+    padding-inline: 32px;
     background: light-dark(#e6ebe8, #1b2420);
   }
 
   .phone {
+    flex: none;
     width: 390px;
     height: var(--phone-height);
     border-radius: 44px;
-    box-shadow: 0 0 0 8px #050807, 0 24px 60px #0005;
+    box-shadow: 0 0 0 8px #000, 0 16px 36px #0004;
   }
 
   /* Simulates a status bar and a home indicator: react-native-safe-area-context measures this element's padding. */
@@ -44,38 +46,29 @@ body,
     padding: calc(var(--frame-offset) + 44px) 0 calc(var(--frame-offset) + 26px) !important;
   }
 
-  .dev-panel {
-    display: grid;
-    gap: 12px;
-    width: 300px;
-    max-height: calc(100vh - 40px);
-    overflow-y: auto;
-    font: 14px/1.45 system-ui, sans-serif;
+  /* The camera cutout and the home indicator. */
+  .phone::before,
+  .phone::after {
+    content: '';
+    position: absolute;
+    z-index: 1;
+    border-radius: 12px;
+    pointer-events: none;
   }
-}
 
-.dev-panel section {
-  display: grid;
-  gap: 8px;
-  padding: 16px;
-  border-radius: 18px;
-  background: Canvas;
-}
+  .phone::before {
+    inset: 10px 150px auto;
+    height: 24px;
+    background: #000;
+  }
 
-.dev-panel :is(h2, p) {
-  margin: 0;
-  font-size: inherit;
-}
+  .phone::after {
+    inset: auto 130px 8px;
+    height: 5px;
+    background: #8889;
+  }
 
-.dev-panel a {
-  color: light-dark(#047857, #34d399);
-}
-
-.dev-panel button {
-  padding: 8px;
-  font: inherit;
-}
-
-.dev-panel code {
-  user-select: all;
+  .dev-panel {
+    display: block;
+  }
 }

@@ -1,6 +1,6 @@
 /** The description of each sample site, by the first label of its host. */
 export const SAMPLE_SITES = {
-  rail: 'An article, links of every kind, a form',
+  rail: 'An article, links and a form',
   oven: 'A second host, for routing rules',
   radio: 'An audio player',
   device: 'Screen size and user agent',

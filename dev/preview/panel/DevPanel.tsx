@@ -10,14 +10,19 @@ import { TestLoginsSection } from './TestLoginsSection';
 export function DevPanel() {
   return (
     <aside className="dev-panel" aria-label="Developer tools">
-      <SampleSitesSection />
-      <SampleFileSection />
-      <TestLoginsSection />
-      <ConnectionSection />
-      <StoreSection />
-      <SystemSection />
-      <ModelSection />
-      <SampleExtensionSection />
+      <h1>
+        Peekmark preview <small>These controls stand in for the phone and its services.</small>
+      </h1>
+      <div className="sections">
+        <SampleSitesSection />
+        <SampleFileSection />
+        <SampleExtensionSection />
+        <SystemSection />
+        <ModelSection />
+        <TestLoginsSection />
+        <ConnectionSection />
+        <StoreSection />
+      </div>
     </aside>
   );
 }

@@ -1,15 +1,9 @@
 import { useState, useSyncExternalStore } from 'react';
 import { TOGGLE_URL } from '../../../src/domain/quickAccess/incomingLink';
 import { previewServices } from '../services/previewServices';
+import { sendLink } from './sendLink';
 
-const { links, notifications, window: appWindow } = previewServices;
-
-/** Shows the window before it delivers `text`, as the system does. */
-function sendLink(text: string): void {
-  const wasVisible = appWindow.getState().isVisible;
-  appWindow.setState({ isVisible: true });
-  links.receive(text, { wasVisible });
-}
+const { notifications, window: appWindow } = previewServices;
 
 export function SystemSection() {
   const [text, setText] = useState('');

@@ -22,6 +22,17 @@ function createBrowserKeyboard() {
   return keyboard;
 }
 
+/** Hiding this window puts the app in the background: react-native-web's `AppState` reads `visibilityState`. */
+function createBrowserWindow() {
+  const appWindow = createMemoryWindow();
+  Object.defineProperty(document, 'visibilityState', {
+    get: () => (appWindow.getState().isVisible && !document.hidden ? 'visible' : 'hidden'),
+    configurable: true,
+  });
+  appWindow.watchState(() => document.dispatchEvent(new Event('visibilitychange')));
+  return appWindow;
+}
+
 async function openInNewWindow(url: string): Promise<boolean> {
   window.open(url, '_blank', 'noopener,noreferrer');
   return true;
@@ -31,7 +42,7 @@ async function openInNewWindow(url: string): Promise<boolean> {
 export function createBrowserPlatform() {
   return {
     links: createMemoryLinks({ openInExternalBrowser: openInNewWindow, openInApp: openInNewWindow }),
-    window: createMemoryWindow(),
+    window: createBrowserWindow(),
     keyboard: createBrowserKeyboard(),
     notifications: createMemoryNotifications(),
   };
