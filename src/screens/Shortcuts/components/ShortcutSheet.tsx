@@ -40,7 +40,6 @@ export function ShortcutSheet({ action, onClose }: { action: ShortcutAction; onC
       subtitle={t('shortcuts.instructions')}
       footer={
         <>
-          {' '}
           <ComboRecorder combo={combo} failure={assignment.ok ? undefined : assignment.error} onChange={setCombo} />
           <ButtonRow>
             <Button
