@@ -10,7 +10,7 @@ test('prints the plan of a bookmark file as JSON', () => {
   const { items, ...counts } = JSON.parse(stdout);
   expect(status).toBe(0);
   expect(counts).toEqual({ added: 23, duplicates: 1, skipped: 1 });
-  expect(items[0]).toEqual({
+  expect(items[2]).toEqual({
     url: 'https://palette.example.org/contrast',
     title: 'Color contrast in practice',
     folderPath: ['Bookmarks bar', 'Design systems'],

@@ -2,7 +2,9 @@
 import sampleHtml from '../samples/bookmarks.html?raw';
 import { previewServices } from '../services/previewServices';
 
-const sampleFile = new File([sampleHtml], 'sample-bookmarks.html', { type: 'text/html' });
+// The top-level links lead to the sample sites, which share the preview's port.
+const html = sampleHtml.replace(/\.localhost:\d+/g, `.localhost:${window.location.port}`);
+const sampleFile = new File([html], 'sample-bookmarks.html', { type: 'text/html' });
 const sampleUrl = URL.createObjectURL(sampleFile);
 
 export function SampleFileSection() {
