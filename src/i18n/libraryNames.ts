@@ -24,7 +24,7 @@ export interface LibraryNames {
   getProfileLabel(profileId: string): string;
   /** "Running", or "Work" for the root of that profile. */
   getLocationName(location: FolderLocation): string;
-  /** "Work › Health › Running", or "Work › … › Running › Plans" for a long path. */
+  /** "Chrome · Work › … › Running › Plans". The source is named because profiles of two sources can share a name. */
   getLocationPath(location: FolderLocation): string;
 }
 
@@ -51,7 +51,8 @@ export function createLibraryNames(library: Library): LibraryNames {
   function getLocationPath(location: FolderLocation): string {
     const pathNames = listPathNames(location);
     const isTooLong = pathNames.length > MAX_PATH_NAME_COUNT;
-    return joinPath(isTooLong ? [pathNames[0], '…', ...pathNames.slice(-2)] : pathNames);
+    const path = joinPath(isTooLong ? [pathNames[0], '…', ...pathNames.slice(-2)] : pathNames);
+    return joinDetails([getProfileSourceName(location.profileId), path]);
   }
 
   return {

@@ -31,6 +31,14 @@ async function createFolder(name) {
 }
 
 describe('jumping to a folder', () => {
+  test('a search result names its source and profile', () => {
+    renderSheet(createStoreWithLibrary([{ News: [] }]));
+
+    fireEvent.changeText(screen.getByRole('searchbox'), 'news');
+
+    expect(screen.getByRole('button', { name: 'News' })).toHaveTextContent(/Chrome · Work/);
+  });
+
   test('one tap selects a folder of another profile', async () => {
     const store = createStoreWithLibrary([]);
     seedProfile(store, [{ Recipes: [] }], 'Home');

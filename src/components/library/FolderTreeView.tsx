@@ -41,7 +41,6 @@ function FolderList({ tree, rowRole, selectedLocation, onPressRow }: FolderTreeV
   const isScrollPendingRef = useRef(!tree.isSearching);
   const rowHeight = getRowHeight(useWindowDimensions().fontScale);
   const selectedId = selectedLocation && getLocationId(selectedLocation);
-  const emptyTextKey = tree.isSearching ? 'folderTree.noMatches' : 'folderTree.empty';
 
   // `initialScrollIndex` renders the rows above it only after a scroll event, which a list that fits never emits.
   function scrollToSelectionOnce() {
@@ -72,7 +71,11 @@ function FolderList({ tree, rowRole, selectedLocation, onPressRow }: FolderTreeV
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       ListEmptyComponent={
-        <EmptyState icon={FolderSearch} title={t(`${emptyTextKey}.title`)} message={t(`${emptyTextKey}.message`)} />
+        <EmptyState
+          icon={FolderSearch}
+          title={t('folderTree.noMatches.title')}
+          message={t('folderTree.noMatches.message')}
+        />
       }
       style={styles.list}
     />

@@ -11,5 +11,4 @@ export const folderTree = {
   newFolderIn: 'مجلد جديد في {{name, isolate}}',
   folderName: 'اسم المجلد',
   noMatches: { title: 'لم يُعثر على مجلدات', message: 'تحقق من الإملاء، أو جرّب كلمات أقل.' },
-  empty: { title: 'لا مجلدات بعد', message: 'أضف إشارات أو استوردها، وستظهر مجلداتها هنا.' },
 };

@@ -11,5 +11,4 @@ export const folderTree = {
   newFolderIn: 'New folder in {{name, isolate}}',
   folderName: 'Folder name',
   noMatches: { title: 'No folders found', message: 'Check the spelling, or try fewer words.' },
-  empty: { title: 'No folders yet', message: 'Add or import bookmarks, and their folders will show here.' },
 };

@@ -45,7 +45,7 @@ test('an address that the profile already has names its folder', async () => {
   await pressButton('Add');
   fillField('Address', 'alpha.example');
 
-  expect(screen.getByText('Already bookmarked in Work › News.')).toBeOnTheScreen();
+  expect(screen.getByText('Already bookmarked in Chrome · Work › News.')).toBeOnTheScreen();
 });
 
 test('an edit saves the title and the folder', async () => {

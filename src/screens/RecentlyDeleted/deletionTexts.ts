@@ -54,8 +54,8 @@ export function describeOrigin(library: Library, entries: readonly DeletedEntry[
   if (entries.some(({ record }) => !('profileId' in record) || record.profileId !== profileId)) {
     return i18n.t('recentlyDeleted.severalOrigins');
   }
-  const path = hasSeveralLocations(entries)
-    ? names.getProfileName(profileId)
+  const name = hasSeveralLocations(entries)
+    ? names.getProfileLabel(profileId)
     : names.getLocationPath(getStoredLocation(first));
-  return i18n.t('recentlyDeleted.origin', { name: joinDetails([names.getProfileSourceName(profileId), path]) });
+  return i18n.t('recentlyDeleted.origin', { name });
 }
