@@ -49,6 +49,11 @@ describe('rejected sync write', () => {
     expect(listRowTitles()).toEqual(STORED_TITLES);
   });
 
+  test('a toast about the rejection replaces the toast about the change', () => {
+    expect(screen.getByText('A change did not sync. You can retry it in the Library.')).toBeOnTheScreen();
+    expect(screen.queryByText('Copied 1 bookmark')).not.toBeOnTheScreen();
+  });
+
   test('Retry applies the change once, on the phone and on the server', async () => {
     await pressButton('Retry');
     await findSyncChip('Synced just now');

@@ -6,6 +6,7 @@ import { scheduleVerification } from '../../redux/entitlement/scheduleVerificati
 import { watchEntitlementDocument, watchEntitlementExpiry } from '../../redux/entitlement/watchEntitlement';
 import { startPrivacyMode } from '../../redux/privacy/privacyThunks';
 import { startWindowControl } from '../../redux/quickAccess/windowThunks';
+import { watchRejections } from '../../redux/sync/rejectionToast';
 import { startLibrarySync } from '../../redux/sync/syncEngine';
 import { useAppDispatch } from '../useStore';
 
@@ -13,6 +14,7 @@ import { useAppDispatch } from '../useStore';
 const WATCHERS = [
   watchAccountSession,
   startLibrarySync,
+  watchRejections,
   startConfigSync,
   watchEntitlementDocument,
   watchEntitlementExpiry,

@@ -55,6 +55,7 @@ export const sync = {
   rejection: {
     title: '“{{name}}” did not sync.',
     rolledBack: 'Your library is as it was before.',
+    toast: 'A change did not sync. You can retry it in the Library.',
     uploadKept: 'Everything is still on this phone.',
     othersHeld_one: '{{count, number}} later change is on hold with it.',
     othersHeld_other: '{{count, number}} later changes are on hold with it.',
