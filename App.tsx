@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { AppProviders } from './src/components/AppProviders';
 import { FullScreenError } from './src/components/FullScreenError';
+import { BusyDialog } from './src/components/library/BusyDialog';
 import { OffscreenPages } from './src/components/page/OffscreenPages';
 import { PageBriefSheet } from './src/components/pageBrief/PageBriefSheet';
 import { PromptHost } from './src/components/prompts/PromptHost';
@@ -56,6 +57,7 @@ function StartedApp() {
       <OtherAccountPrompt />
       <UpgradePrompt />
       <PromptHost />
+      <BusyDialog />
     </>
   );
 }

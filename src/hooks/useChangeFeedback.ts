@@ -3,7 +3,7 @@ import type { Change } from '../domain/library/change';
 import type { PlanResult } from '../domain/library/planResult';
 import { describeChange, describeLibraryFailure, getChangeName } from '../i18n/describeChange';
 import { i18n } from '../i18n/i18n';
-import { undoIfLatest, undoWithToast } from '../redux/library/undoThunks';
+import { undoIfLatest } from '../redux/library/undoThunks';
 import { showToast } from '../redux/toast/toastSlice';
 import { useAppDispatch } from './useStore';
 
@@ -12,8 +12,6 @@ export interface ChangeFeedback {
   showChange(change: Change): void;
   /** Shows the change or the failure of a library thunk. Returns `result.ok`. */
   showResult(result: PlanResult): boolean;
-  /** Undoes the last change, and shows a toast that names it. */
-  undoChange(): void;
 }
 
 export function useChangeFeedback(): ChangeFeedback {
@@ -33,6 +31,6 @@ export function useChangeFeedback(): ChangeFeedback {
       return result.ok;
     }
 
-    return { showChange, showResult, undoChange: () => dispatch(undoWithToast()) };
+    return { showChange, showResult };
   }, [dispatch]);
 }

@@ -4,6 +4,7 @@ import { agentLogSlice } from './agent/agentLogSlice';
 import { agentSlice } from './agent/agentSlice';
 import { appStateSlice } from './appState/appStateSlice';
 import { browserSlice } from './browser/browserSlice';
+import { busySlice } from './busy/busySlice';
 import { configSyncSlice } from './configSync/configSyncSlice';
 import { emulationsSlice } from './emulations/emulationsSlice';
 import { entitlementSlice } from './entitlement/entitlementSlice';
@@ -33,6 +34,7 @@ export const rootReducer = combineReducers({
   agent: agentSlice.reducer,
   appState: appStateSlice.reducer,
   browser: browserSlice.reducer,
+  busy: busySlice.reducer,
   configSync: configSyncSlice.reducer,
   emulations: emulationsSlice.reducer,
   entitlement: entitlementSlice.reducer,

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { MIN_BUSY_RECORD_COUNT } from '../../src/redux/busy/busyThunks';
 import { createBookmarkHtml, createPickedFile, wrapBookmarkMarkup } from '../support/bookmarkFiles';
 import { createTestServices } from '../support/createTestServices';
 import { launchTestStore, waitUntilSaved } from '../support/createTestStore';
@@ -107,6 +108,15 @@ describe('import', () => {
     expect(screen.getByText('This file has tags or notes. They are not kept.')).toBeOnTheScreen();
   });
 
+  test('the preview names the encoding as the cause of unreadable letters', async () => {
+    const { services } = await renderAppAtLibrary();
+    await chooseImportFile(services, Buffer.from(createBookmarkHtml(['Café']), 'latin1'));
+
+    await openPreview();
+
+    expect(screen.getByText(/old Windows text encoding.*save the file as UTF-8/)).toBeOnTheScreen();
+  });
+
   test('the switch in the preview imports duplicates too', async () => {
     const { services } = await renderAppWithProfile(['Alpha']);
     await chooseImportFile(services, createBookmarkHtml(['Alpha']));
@@ -117,6 +127,27 @@ describe('import', () => {
     await pressButton('Add to profile');
 
     expect(listRowTitles()).toEqual(['Alpha', 'Alpha']);
+  });
+});
+
+describe('a large import', () => {
+  beforeEach(() => {
+    jest.useFakeTimers();
+  });
+
+  afterEach(() => {
+    jest.useRealTimers();
+  });
+
+  test('Confirm shows the busy dialog until the import is applied', async () => {
+    const { services } = await renderAppAtLibrary();
+    await chooseImportFile(services, createBookmarkHtml([{ News: createTitles(MIN_BUSY_RECORD_COUNT) }]));
+    await openPreview();
+
+    await pressButton('Add to profile');
+
+    expect(screen.getByText('Updating your library')).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'News' })).toBeOnTheScreen();
   });
 });
 

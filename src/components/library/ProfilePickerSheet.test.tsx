@@ -5,14 +5,11 @@ import { renderWithProviders } from '../../../tests/support/renderWithProviders'
 import { pressButton } from '../../../tests/support/screenActions';
 import { selectProfiles, selectSources } from '../../redux/library/librarySelectors';
 import { addSource } from '../../redux/library/profileThunks';
+import { selectCurrentLocation } from '../../redux/libraryLocation/libraryLocationSelectors';
 import { ProfilePickerSheet } from './ProfilePickerSheet';
 
 function renderPicker(store) {
-  const onSelect = jest.fn();
-  renderWithProviders(<ProfilePickerSheet selectedProfileId="Work" onSelect={onSelect} onClose={jest.fn()} />, {
-    store,
-  });
-  return onSelect;
+  renderWithProviders(<ProfilePickerSheet onClose={jest.fn()} />, { store });
 }
 
 function submitName(label, name) {
@@ -30,19 +27,19 @@ test('profiles are grouped under their sources', () => {
   expect(screen.getByLabelText('Profiles')).toHaveTextContent(/Chrome.*Work.*Personal.*Firefox.*Home/);
 });
 
-test('a tap selects a profile', () => {
+test('a tap opens a profile', () => {
   const store = createStoreWithLibrary([]);
   seedProfile(store, [], 'Home');
-  const onSelect = renderPicker(store);
+  renderPicker(store);
 
   fireEvent.press(screen.getByRole('radio', { name: 'Home', checked: false }));
 
-  expect(onSelect).toHaveBeenCalledWith('Home');
+  expect(selectCurrentLocation(store.getState()).profileId).toBe('Home');
 });
 
-test('a profile is created under a new custom source, and selected', async () => {
+test('a profile is created under a new custom source, and opened', async () => {
   const store = createTestStore();
-  const onSelect = renderPicker(store);
+  renderPicker(store);
 
   await pressButton('New profile');
   await pressButton('Another browser');
@@ -51,7 +48,7 @@ test('a profile is created under a new custom source, and selected', async () =>
 
   const [profile] = selectProfiles(store.getState());
   expect(selectSources(store.getState()).at(-1)).toMatchObject({ id: profile.sourceId, name: 'Arc' });
-  expect(onSelect).toHaveBeenCalledWith(profile.id);
+  expect(selectCurrentLocation(store.getState()).profileId).toBe(profile.id);
 });
 
 test('a renamed profile shows its new name', async () => {

@@ -3,10 +3,13 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { groupBy } from '../../domain/groupBy';
+import { getRootLocation } from '../../domain/library/profiles';
 import type { Source } from '../../domain/library/records';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectProfiles, selectSources } from '../../redux/library/librarySelectors';
 import { addProfile } from '../../redux/library/profileThunks';
+import { selectCurrentLocation } from '../../redux/libraryLocation/libraryLocationSelectors';
+import { openLocation } from '../../redux/libraryLocation/libraryLocationSlice';
 import { BottomSheet } from '../BottomSheet';
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
@@ -14,18 +17,11 @@ import { NameDialog } from './NameDialog';
 import { SourcePickerSheet } from './SourcePickerSheet';
 import { SourceSection } from './SourceSection';
 
-interface ProfilePickerSheetProps {
-  selectedProfileId?: string;
-  /** Receives the profile that the user tapped or created. */
-  onSelect(profileId: string): void;
-  /** Also called before `onSelect`. */
-  onClose(): void;
-}
-
-/** Switches between profiles, and manages them and the custom sources. */
-export function ProfilePickerSheet({ selectedProfileId, onSelect, onClose }: ProfilePickerSheetProps) {
+/** Opens a profile in the Library, and manages the profiles and custom sources. */
+export function ProfilePickerSheet({ onClose }: { onClose(): void }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const selectedProfileId = useAppSelector(selectCurrentLocation)?.profileId;
   const profilesBySourceId = groupBy(useAppSelector(selectProfiles), profile => profile.sourceId);
   const sources = useAppSelector(selectSources).filter(source => source.isCustom || profilesBySourceId.has(source.id));
   const [isChoosingSource, setIsChoosingSource] = useState(false);
@@ -33,7 +29,7 @@ export function ProfilePickerSheet({ selectedProfileId, onSelect, onClose }: Pro
 
   function selectProfile(profileId: string) {
     onClose();
-    onSelect(profileId);
+    dispatch(openLocation(getRootLocation(profileId)));
   }
 
   return (

@@ -4,8 +4,12 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PlanResult } from '../../domain/library/planResult';
+import { countProfileContent } from '../../domain/library/profileContent';
 import type { Profile } from '../../domain/library/records';
 import { useChangeFeedback } from '../../hooks/useChangeFeedback';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { runWithBusyDialog } from '../../redux/busy/busyThunks';
+import { selectLibrary } from '../../redux/library/librarySelectors';
 import { IconButton } from '../IconButton';
 import { MenuSheet } from '../MenuSheet';
 import { DeleteWithContentDialog } from './DeleteWithContentDialog';
@@ -23,6 +27,8 @@ interface RenameDeleteMenuProps {
 /** The options button of a profile or a custom source, with the menu and dialogs that it opens. */
 export function RenameDeleteMenu({ subject, name, profiles, saveName, deleteRecord }: RenameDeleteMenuProps) {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const library = useAppSelector(selectLibrary);
   const { showResult } = useChangeFeedback();
   const [overlay, setOverlay] = useState<'menu' | 'rename' | 'delete'>();
 
@@ -32,7 +38,8 @@ export function RenameDeleteMenu({ subject, name, profiles, saveName, deleteReco
 
   function confirmDeletion() {
     closeOverlay();
-    showResult(deleteRecord());
+    const { bookmarkCount } = countProfileContent(library, profiles);
+    dispatch(runWithBusyDialog(bookmarkCount, () => showResult(deleteRecord())));
   }
 
   return (

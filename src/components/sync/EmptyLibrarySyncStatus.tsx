@@ -7,7 +7,7 @@ import { selectSyncStatus } from '../../redux/sync/syncSelectors';
 import { Button } from '../Button';
 import { SyncStatusChip } from './SyncStatusChip';
 
-/** On a new phone, offers to sign in and then shows that the library is on its way. */
+/** Offers to sign in, and afterwards shows the sync status. */
 export function EmptyLibrarySyncStatus() {
   const { t } = useTranslation();
   const { navigate } = useNavigation();

@@ -2,6 +2,7 @@ export const library = {
   title: 'المكتبة',
   undoChange: 'التراجع عن «{{name}}»',
   nothingToUndo: 'لا شيء للتراجع عنه',
+  updating: 'جارٍ تحديث مكتبتك',
   parentFolder: 'إلى المجلد الأعلى',
   switchProfile: 'تبديل الملف الشخصي',
   showFolders: 'كل المجلدات',
@@ -70,6 +71,8 @@ export const library = {
     folderMessage: 'أضف إشارة، أو انقل إليه إشارات من مجلد آخر.',
     profileTitle: 'لا إشارات بعد',
     profileMessage: 'أضف إشارة، أو استورد ملفًا من متصفح آخر.',
+    downloadTitle: 'جارٍ تنزيل مكتبتك',
+    downloadMessage: 'ستظهر إشاراتك هنا فور اكتمال وصولها.',
   },
   editor: {
     addTitle: 'إشارة جديدة',

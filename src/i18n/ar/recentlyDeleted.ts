@@ -10,6 +10,12 @@ export const recentlyDeleted = {
   restoreAll: 'استعادة الكل',
   restoreMatches: 'استعادة النتائج',
   checking: 'جارٍ البحث عن التكرارات',
+  earlierVersion: {
+    notice: 'هذه نسخة سابقة من الملف الشخصي.',
+    revert: 'الرجوع إليها',
+    question: 'هل تريد الرجوع إلى هذه النسخة؟',
+    message: 'ستعود هذه الإشارات، وتنتقل التي حلّت محلها إلى المحذوفة مؤخرًا. ويبقى كل ما أضفته أو غيّرته بعد ذلك.',
+  },
   duplicates: {
     title: 'موجودة في مكتبتك',
     message_zero: 'لن تنشأ أي نسخ مكررة.',

@@ -2,6 +2,7 @@ export const library = {
   title: 'Library',
   undoChange: 'Undo “{{name}}”',
   nothingToUndo: 'Nothing to undo',
+  updating: 'Updating your library',
   parentFolder: 'Up one folder',
   switchProfile: 'Switch profile',
   showFolders: 'All folders',
@@ -66,6 +67,8 @@ export const library = {
     folderMessage: 'Add a bookmark, or move some here from another folder.',
     profileTitle: 'No bookmarks yet',
     profileMessage: 'Add a bookmark, or import a file from another browser.',
+    downloadTitle: 'Getting your library',
+    downloadMessage: 'Your bookmarks appear here as soon as they have all arrived.',
   },
   editor: {
     addTitle: 'New bookmark',

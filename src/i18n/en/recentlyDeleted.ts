@@ -10,6 +10,13 @@ export const recentlyDeleted = {
   restoreAll: 'Restore all',
   restoreMatches: 'Restore these',
   checking: 'Checking for duplicates',
+  earlierVersion: {
+    notice: 'This is an earlier version of the profile.',
+    revert: 'Revert',
+    question: 'Revert to this version?',
+    message:
+      'These bookmarks come back, and those that replaced them move to Recently deleted. Anything you added or changed since stays.',
+  },
   duplicates: {
     title: 'Already in your library',
     message_one: '{{count, number}} bookmark is already saved in its profile. Restoring it would create a duplicate.',

@@ -4,6 +4,7 @@ import { planDeleteItems } from '../../domain/library/planners/planDelete';
 import { planEditBookmark, planRenameFolder } from '../../domain/library/planners/planEdit';
 import { planReorder } from '../../domain/library/planners/planReorder';
 import { planRestore } from '../../domain/library/planners/planRestore';
+import { planRevertReplace } from '../../domain/library/planners/planRevertReplace';
 import { planCopy, planMove } from '../../domain/library/planners/planTransfer';
 import type { PlanResult } from '../../domain/library/planResult';
 import type { Item } from '../../domain/library/records';
@@ -21,6 +22,7 @@ export const copyItems = createLibraryThunk(planCopy);
 export const reorderItems = createLibraryThunk(planReorder);
 export const deleteItems = createLibraryThunk(planDeleteItems);
 export const restoreRecords = createLibraryThunk(planRestore);
+export const revertReplace = createLibraryThunk(planRevertReplace);
 
 /** Moves `item` by `indexOffset` positions within its folder. A negative offset moves it up. */
 export function reorderItemBy(item: Item, indexOffset: number): AppThunk<PlanResult> {

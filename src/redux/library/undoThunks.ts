@@ -1,5 +1,7 @@
+import { countRecords } from '../../domain/library/records';
 import { getChangeName } from '../../i18n/describeChange';
 import { i18n } from '../../i18n/i18n';
+import { runWithBusyDialog } from '../busy/busyThunks';
 import { showToast } from '../toast/toastSlice';
 import type { AppThunk } from '../types';
 import { undoLastChange, type UndoOutcome } from './changeThunks';
@@ -13,22 +15,23 @@ function describeUndo({ summary, skippedCount, hasRevertedRecords }: UndoOutcome
   return i18n.t(hasRevertedRecords ? 'changes.undo.partlyReverted' : 'changes.undo.notReverted', { name });
 }
 
-export function undoWithToast(): AppThunk {
-  return dispatch => {
-    const outcome = dispatch(undoLastChange());
-    if (outcome) {
-      dispatch(showToast({ message: describeUndo(outcome) }));
-    }
-  };
-}
-
-/** A toast can outlast its undo entry: another change may follow, or sync may drop the entry. */
+/**
+ * Undoes the change `changeId`, and reports the outcome in a toast. A control can outlast its undo entry, because
+ * another change may follow or sync may drop the entry. The toast then says that `name` was not undone.
+ */
 export function undoIfLatest(changeId: string, name: string): AppThunk {
   return (dispatch, getState) => {
-    if (selectLastUndoEntry(getState())?.id === changeId) {
-      dispatch(undoWithToast());
-    } else {
-      dispatch(showToast({ message: i18n.t('changes.undo.notLatest', { name }) }));
+    function findEntry() {
+      const entry = selectLastUndoEntry(getState());
+      return entry?.id === changeId ? entry : undefined;
     }
+
+    function undoChange(): void {
+      const outcome = findEntry() && dispatch(undoLastChange());
+      dispatch(showToast({ message: outcome ? describeUndo(outcome) : i18n.t('changes.undo.notLatest', { name }) }));
+    }
+
+    const entry = findEntry();
+    dispatch(runWithBusyDialog(entry ? countRecords(entry.writes) : 0, undoChange));
   };
 }

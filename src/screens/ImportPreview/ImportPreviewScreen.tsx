@@ -6,9 +6,11 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Screen } from '../../components/Screen';
+import { countRecords } from '../../domain/library/records';
 import { useChangeFeedback } from '../../hooks/useChangeFeedback';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/routes';
+import { runWithBusyDialog } from '../../redux/busy/busyThunks';
 import { selectLibrary } from '../../redux/library/librarySelectors';
 import {
   selectDisplayedPlan,
@@ -74,7 +76,14 @@ export function ImportPreviewScreen({ navigation }: ScreenProps<'ImportPreview'>
     <Screen
       title={title}
       isScrollable={false}
-      footer={<PreviewFooter preview={preview} mode={options.mode} onCancel={goBack} onConfirm={confirmPlan} />}
+      footer={
+        <PreviewFooter
+          preview={preview}
+          mode={options.mode}
+          onCancel={goBack}
+          onConfirm={() => dispatch(runWithBusyDialog(countRecords(plan.change.records), confirmPlan))}
+        />
+      }
     >
       <PlanList
         plan={plan}

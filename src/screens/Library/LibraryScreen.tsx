@@ -34,7 +34,7 @@ function LibraryContent({ location }: { location: FolderLocation }) {
   const folderItems = useAppSelector(selectCurrentItems);
   const items = search.isActive ? search.items : folderItems;
   const selection = useSelection(items);
-  const commands = useItemCommands(location, selection.endSelection);
+  const commands = useItemCommands(selection.endSelection);
   const [menuItemId, setMenuItemId] = useState<string>();
   const [scrollOffsets] = useState(() => new Map<string, number>());
   const { setQuery } = search;

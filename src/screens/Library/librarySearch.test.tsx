@@ -39,6 +39,15 @@ test('Show in folder opens the folder of a result in another profile', async () 
   expect(screen.getByRole('button', { name: 'Night trains' })).toBeSelected();
 });
 
+test('moving a result starts at the folder of that result', async () => {
+  renderLibrary({ Work: [{ Travel: ['Night trains'] }] });
+  typeQuery('night');
+
+  await pressButtons('Options for Night trains', 'Move to folder');
+
+  expect(screen.getByRole('radio', { name: 'Travel' })).toBeChecked();
+});
+
 test('results from several folders are deleted together', async () => {
   const { store } = renderLibrary({ Work: ['Model trains', { Travel: ['Hotels', 'Night trains'] }] });
   typeQuery('train');

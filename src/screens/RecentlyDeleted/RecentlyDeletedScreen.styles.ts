@@ -9,6 +9,7 @@ export const styles = StyleSheet.create({
   listContent: { flexGrow: 1, paddingHorizontal: SPACING.gutter, paddingBottom: TOAST_CLEARANCE },
   deletionHeader: { flexDirection: 'row', alignItems: 'flex-end', paddingTop: SPACING.gap, paddingBottom: 6 },
   deletionTexts: { flex: 1 },
+  banner: { paddingBottom: 10 },
   stackedButton: { width: '100%' },
   origin: { paddingHorizontal: 4, marginTop: -4, paddingBottom: 2 },
 });

@@ -1,16 +1,18 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { createBookmarkHtml } from '../../../tests/support/bookmarkFiles';
 import { createTestServices } from '../../../tests/support/createTestServices';
 import { launchTestStore, waitUntilSaved } from '../../../tests/support/createTestStore';
-import { createStoreWithLibrary, findItemIds, getLibraryTree } from '../../../tests/support/libraryFixtures';
+import { importHtml } from '../../../tests/support/importSteps';
+import {
+  createStoreWithLibrary,
+  findItemIds,
+  getLibraryTree,
+  seedProfile,
+} from '../../../tests/support/libraryFixtures';
 import { renderWithProviders } from '../../../tests/support/renderWithProviders';
-import { pressButton } from '../../../tests/support/screenActions';
-import { parseBookmarkFile } from '../../domain/bookmarkHtml/parseBookmarkFile';
-import { planImport } from '../../domain/libraryImport/planImport';
-import { runTask } from '../../domain/task';
-import { commitChange, createCurrentPlanContext } from '../../redux/library/changeThunks';
+import { pressButton, pressDialogButton } from '../../../tests/support/screenActions';
 import { deleteItems } from '../../redux/library/itemThunks';
-import { selectLibrary, selectProfiles } from '../../redux/library/librarySelectors';
-import { addProfile, deleteProfile } from '../../redux/library/profileThunks';
+import { deleteProfile } from '../../redux/library/profileThunks';
 import { RecentlyDeletedScreen } from './RecentlyDeletedScreen';
 
 jest.useFakeTimers();
@@ -25,23 +27,11 @@ function renderAfterDelete(tree, deletedTitles) {
   return renderScreen(store);
 }
 
-/** Replaces the content of the first profile with a folder `News` that holds `titles`. */
-function replaceProfile(store, titles) {
-  const links = titles.map(title => `<DT><A HREF="https://example.com/${title}">${title}</A>`).join('');
-  const html = `<!DOCTYPE NETSCAPE-Bookmark-file-1><DL><DT><H3>News</H3><DL>${links}</DL></DL>`;
-  const file = runTask(parseBookmarkFile(new TextEncoder().encode(html))).value;
-  const [profile] = selectProfiles(store.getState());
-  const options = { target: { source: { id: profile.sourceId }, profile }, mode: 'replace', includesDuplicates: false };
-  const plan = runTask(planImport(selectLibrary(store.getState()), file, options, createCurrentPlanContext())).value;
-  store.dispatch(commitChange(plan.change));
-}
-
 async function renderAfterReplaceAndRelaunch(oldTitles, newTitles) {
   const services = createTestServices();
   const store = await launchTestStore(services);
-  store.dispatch(addProfile({ sourceId: 'chrome', name: 'Work' }));
-  replaceProfile(store, oldTitles);
-  replaceProfile(store, newTitles);
+  seedProfile(store, [{ News: oldTitles }]);
+  await importHtml({ store, services }, createBookmarkHtml([{ News: newTitles }]), { mode: 'replace' });
   await waitUntilSaved(store);
   return renderScreen(await launchTestStore(services));
 }
@@ -96,6 +86,15 @@ test('an opened folder keeps listing its other bookmarks after one is restored',
 });
 
 describe('after a Replace and a relaunch', () => {
+  test('Revert returns the profile to its earlier version', async () => {
+    const store = await renderAfterReplaceAndRelaunch(['Alpha', 'Beta'], ['Alpha', 'Gamma']);
+    await pressButton('Revert');
+
+    await pressDialogButton('Revert to this version?', 'Revert');
+
+    expect(getLibraryTree(store)).toEqual([{ News: ['Alpha', 'Beta'] }]);
+  });
+
   test('the missing bookmarks return to the imported folder, without duplicates', async () => {
     const store = await renderAfterReplaceAndRelaunch(['Alpha', 'Beta', 'Gamma'], ['Alpha']);
     await pressButton('Restore News');

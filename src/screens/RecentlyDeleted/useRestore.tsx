@@ -5,6 +5,7 @@ import { previewRestore, type RestorePreview } from '../../domain/library/restor
 import { runTaskInSlices } from '../../domain/task';
 import { useChangeFeedback } from '../../hooks/useChangeFeedback';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { runWithBusyDialog } from '../../redux/busy/busyThunks';
 import { restoreRecords } from '../../redux/library/itemThunks';
 import { selectLibrary } from '../../redux/library/librarySelectors';
 import { DuplicatesDialog } from './components/DuplicatesDialog';
@@ -32,9 +33,10 @@ export function useRestore(): { restoreEntries(entries: readonly DeletedEntry[])
     setState({ status: 'idle' });
   }
 
-  function commitRestore(recordIds: readonly string[]) {
+  function commitRestore(recordIds: readonly string[], preview: RestorePreview) {
+    const bookmarkCount = preview.duplicateCount + preview.missingBookmarkIds.length;
     setState({ status: 'idle' });
-    showResult(dispatch(restoreRecords(recordIds)));
+    dispatch(runWithBusyDialog(bookmarkCount, () => showResult(dispatch(restoreRecords(recordIds)))));
   }
 
   async function checkAndRestore(recordIds: readonly string[]) {
@@ -51,7 +53,7 @@ export function useRestore(): { restoreEntries(entries: readonly DeletedEntry[])
       },
     });
     if (preview?.duplicateCount === 0) {
-      commitRestore(recordIds);
+      commitRestore(recordIds, preview);
     } else if (preview) {
       setState({ status: 'confirming', recordIds, preview });
     }
@@ -67,7 +69,7 @@ export function useRestore(): { restoreEntries(entries: readonly DeletedEntry[])
             preview={state.preview}
             // Sync can add bookmarks while the dialog is open, so the missing ones are checked again.
             onRestoreMissing={() => checkAndRestore(state.preview.missingBookmarkIds)}
-            onRestoreAll={() => commitRestore(state.recordIds)}
+            onRestoreAll={() => commitRestore(state.recordIds, state.preview)}
             onCancel={cancelRestore}
           />
         )}

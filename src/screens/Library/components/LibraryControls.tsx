@@ -5,7 +5,7 @@ import { SegmentedControl } from '../../../components/SegmentedControl';
 import { SEARCH_SCOPES, type LibrarySearch } from '../useLibrarySearch';
 import { ProfileCard } from './ProfileCard';
 
-/** In a shorter window, such as landscape, the list needs the space. The folder tree also switches profiles. */
+/** In a shorter window, such as landscape, the list needs the space. */
 const MIN_HEIGHT_FOR_PROFILE_CARD = 480;
 
 /** The profile card and the search controls, as siblings that the parent spaces. */

@@ -14,16 +14,14 @@ import { getRootLocation } from '../../../domain/library/profiles';
 import { countBookmarks } from '../../../domain/library/tree';
 import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { useLibraryNames } from '../../../hooks/useLibraryNames';
-import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { useAppSelector } from '../../../hooks/useStore';
 import { joinDetails } from '../../../i18n/bidi';
 import { selectLibrary } from '../../../redux/library/librarySelectors';
-import { openLocation } from '../../../redux/libraryLocation/libraryLocationSlice';
 import { SIZE, SPACING } from '../../../theme/tokens';
 
 /** Names the current profile, and opens the profile picker. */
 export function ProfileCard({ profileId }: { profileId: string }) {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   const isNarrow = useIsNarrowWindow();
   const names = useLibraryNames();
   const count = useAppSelector(state => countBookmarks(selectLibrary(state), getRootLocation(profileId)));
@@ -53,13 +51,7 @@ export function ProfileCard({ profileId }: { profileId: string }) {
         </Touchable>
         <SyncStatusChip />
       </View>
-      {isPickerOpen && (
-        <ProfilePickerSheet
-          selectedProfileId={profileId}
-          onSelect={selectedId => dispatch(openLocation(getRootLocation(selectedId)))}
-          onClose={() => setIsPickerOpen(false)}
-        />
-      )}
+      {isPickerOpen && <ProfilePickerSheet onClose={() => setIsPickerOpen(false)} />}
     </Card>
   );
 }

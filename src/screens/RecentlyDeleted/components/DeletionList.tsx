@@ -10,6 +10,7 @@ import { SectionTitle } from '../../../components/SectionTitle';
 import type { DeletedEntry, Deletion } from '../../../domain/library/deletions';
 import { searchDeletion } from '../../../domain/library/deletionSearch';
 import type { Library } from '../../../domain/library/library';
+import { canRevertReplace } from '../../../domain/library/planners/planRevertReplace';
 import { splitQuery } from '../../../domain/library/searchText';
 import { useAppSelector } from '../../../hooks/useStore';
 import { joinDetails } from '../../../i18n/bidi';
@@ -18,6 +19,7 @@ import { selectLibrary } from '../../../redux/library/librarySelectors';
 import { describeOrigin, hasSeveralLocations } from '../deletionTexts';
 import { styles } from '../RecentlyDeletedScreen.styles';
 import { DeletedEntryRow } from './DeletedEntryRow';
+import { EarlierVersionBanner } from './EarlierVersionBanner';
 
 interface DeletionSection {
   readonly key: string;
@@ -53,13 +55,19 @@ export function DeletionList({ deletions, query, onOpen, onRestore }: DeletionLi
   const { t } = useTranslation();
   const library = useAppSelector(selectLibrary);
   const words = useMemo(() => splitQuery(query), [query]);
+  const isSearching = words.length > 0;
   const sections = useMemo(() => listSections(library, deletions, words), [library, deletions, words]);
   return (
     <SectionList<DeletedEntry, DeletionSection>
       sections={sections}
       keyExtractor={entry => entry.record.id}
       renderSectionHeader={({ section }) => (
-        <DeletionHeader section={section} isSearching={words.length > 0} onRestore={() => onRestore(section.data)} />
+        <>
+          <DeletionHeader section={section} isSearching={isSearching} onRestore={() => onRestore(section.data)} />
+          {!isSearching && canRevertReplace(library, section.deletion.deletedAt) && (
+            <EarlierVersionBanner deletion={section.deletion} />
+          )}
+        </>
       )}
       renderItem={({ item: entry, index, section }) => (
         <DeletedEntryRow
