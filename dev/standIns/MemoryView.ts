@@ -5,7 +5,8 @@ import {
   type TextReply,
 } from '../../src/domain/page/pageMessage';
 import { getDisplayHost } from '../../src/domain/url';
-import type { PageViewEvent, PageViewHandle, PageViewProps } from '../../src/services/browser/PageView';
+import type { PageViewEvent } from '../../src/services/browser/PageView';
+import { StandInView, type StandInViewProps } from './StandInView';
 
 export interface MemorySite {
   /** Defaults to the host. */
@@ -19,38 +20,41 @@ export interface MemorySite {
   response?: 'fail' | 'stall' | 'partial' | 'frozen';
 }
 
-export type MemoryViewProps = Omit<PageViewProps, 'ref'>;
-
 /** Simulates one WebView. Each load takes one microtask. */
-export class MemoryView implements PageViewHandle {
+export class MemoryView extends StandInView {
   readonly injectedScripts: string[] = [];
-  private history: string[] = [];
-  private historyIndex = -1;
   private loadCount = 0;
 
   constructor(
-    public props: MemoryViewProps,
+    props: StandInViewProps,
     private readonly network: { getSite(url: string): MemorySite; loadedUrls: string[] },
-  ) {}
-
-  get url(): string {
-    return this.history[this.historyIndex] ?? this.props.initialUrl;
+  ) {
+    super(props);
   }
 
-  loadUrl(url: string): void {
-    this.startLoad(url);
-  }
-
-  reload(): void {
-    this.traverseHistory(0);
-  }
-
-  goBack(): void {
-    this.traverseHistory(-1);
-  }
-
-  goForward(): void {
-    this.traverseHistory(1);
+  async loadUrl(url: string, historyIndex?: number): Promise<void> {
+    const loadIndex = ++this.loadCount;
+    this.network.loadedUrls.push(url);
+    await Promise.resolve();
+    if (loadIndex !== this.loadCount) {
+      return;
+    }
+    const { title = getDisplayHost(url), redirectUrl, response } = this.network.getSite(url);
+    this.emit({ type: 'started', url });
+    if (response === 'stall') {
+      return;
+    }
+    if (response === 'fail') {
+      this.emit({ type: 'failed', failure: 'network', url });
+    } else if (redirectUrl) {
+      this.navigateTo(redirectUrl);
+    } else {
+      this.commitUrl(url, historyIndex);
+      this.reportDetails(title);
+    }
+    if (loadIndex === this.loadCount && response !== 'partial') {
+      this.emit({ type: 'progressed', progress: 1 });
+    }
   }
 
   stopLoading(): void {
@@ -76,13 +80,6 @@ export class MemoryView implements PageViewHandle {
     this.emit({ type: 'messageReceived', data: JSON.stringify({ channelId, message }) });
   }
 
-  /** Navigates as a script or a redirect does, without a touch. */
-  navigateTo(url: string): void {
-    if (this.props.onNavigationRequest({ url, isTopFrame: true })) {
-      this.startLoad(url);
-    }
-  }
-
   tapLink(url: string): void {
     this.emit({ type: 'touched' });
     this.navigateTo(url);
@@ -96,44 +93,6 @@ export class MemoryView implements PageViewHandle {
   longPressLink(url: string, title = ''): void {
     this.emit({ type: 'touched' });
     this.sendMessage({ type: 'backgroundLink', url, title });
-  }
-
-  private traverseHistory(offset: number): void {
-    this.startLoad(this.history[this.historyIndex + offset], this.historyIndex + offset);
-  }
-
-  private async startLoad(url: string, historyIndex?: number): Promise<void> {
-    const loadIndex = ++this.loadCount;
-    this.network.loadedUrls.push(url);
-    await Promise.resolve();
-    if (loadIndex !== this.loadCount) {
-      return;
-    }
-    const { title = getDisplayHost(url), redirectUrl, response } = this.network.getSite(url);
-    this.emit({ type: 'started', url });
-    if (response === 'stall') {
-      return;
-    }
-    if (response === 'fail') {
-      this.emit({ type: 'failed', failure: 'network', url });
-    } else if (redirectUrl) {
-      this.navigateTo(redirectUrl);
-    } else {
-      this.commitDocument(url, title, historyIndex);
-    }
-    if (loadIndex === this.loadCount && response !== 'partial') {
-      this.emit({ type: 'progressed', progress: 1 });
-    }
-  }
-
-  private commitDocument(url: string, title: string, historyIndex?: number): void {
-    if (historyIndex === undefined) {
-      this.history = [...this.history.slice(0, this.historyIndex + 1), url];
-    }
-    this.historyIndex = historyIndex ?? this.history.length - 1;
-    const canGoForward = this.historyIndex < this.history.length - 1;
-    this.emit({ type: 'committed', url });
-    this.emit({ type: 'detailsChanged', title, canGoBack: this.historyIndex > 0, canGoForward });
   }
 }
 

@@ -1,6 +1,7 @@
 import { useEffect, useImperativeHandle, useState } from 'react';
 import type { PageViewProps } from '../../src/services/browser/PageView';
-import { MemoryView, type MemorySite, type MemoryViewProps } from './MemoryView';
+import { MemoryView, type MemorySite } from './MemoryView';
+import type { StandInViewProps } from './StandInView';
 
 /** Returns a `PageView` that draws nothing and loads any URL from memory, with the controls that tests need. */
 export function createMemoryPages() {
@@ -8,7 +9,7 @@ export function createMemoryPages() {
   const mountedViews = new Set<MemoryView>();
   const loadedUrls: string[] = [];
 
-  function createView(props: MemoryViewProps): MemoryView {
+  function createView(props: StandInViewProps): MemoryView {
     return new MemoryView(props, { getSite: url => sitesByUrl.get(url) ?? {}, loadedUrls });
   }
 

@@ -1,5 +1,6 @@
 import type { RefObject } from 'react';
-import type { PageViewEvent, PageViewHandle, PageViewProps } from '../../../src/services/browser/PageView';
+import type { PageViewEvent } from '../../../src/services/browser/PageView';
+import { StandInView, type StandInViewProps } from '../../standIns/StandInView';
 
 /** What dev/sites/public/bridge.js sends. */
 type BridgeMessage =
@@ -15,13 +16,13 @@ interface PendingLoad {
 }
 
 /** Loads each document in a new iframe and keeps its own history, because all iframes share the browser's. */
-export class IframeNavigator implements PageViewHandle {
-  private history: string[] = [];
-  private historyIndex = -1;
+export class IframeNavigator extends StandInView {
   private frame?: HTMLIFrameElement;
   private pendingLoad?: PendingLoad;
 
-  constructor(public props: Omit<PageViewProps, 'ref'>, private readonly container: RefObject<HTMLElement | null>) {}
+  constructor(props: StandInViewProps, private readonly container: RefObject<HTMLElement | null>) {
+    super(props);
+  }
 
   /** Loads `initialUrl`. Returns the function that ends the session. */
   startSession(): () => void {
@@ -46,18 +47,6 @@ export class IframeNavigator implements PageViewHandle {
     this.props.onEvent({ type: 'started', url });
   }
 
-  reload(): void {
-    this.traverseHistory(0);
-  }
-
-  goBack(): void {
-    this.traverseHistory(-1);
-  }
-
-  goForward(): void {
-    this.traverseHistory(1);
-  }
-
   stopLoading(): void {
     this.pendingLoad?.frame.remove();
     this.pendingLoad = undefined;
@@ -65,10 +54,6 @@ export class IframeNavigator implements PageViewHandle {
 
   injectScript(script: string): void {
     this.frame?.contentWindow?.postMessage({ script }, '*');
-  }
-
-  private traverseHistory(offset: number): void {
-    this.loadUrl(this.history[this.historyIndex + offset], this.historyIndex + offset);
   }
 
   private handleMessage({ source, data }: MessageEvent<BridgeMessage>): void {
@@ -85,11 +70,8 @@ export class IframeNavigator implements PageViewHandle {
         props.onEvent(data.event);
       } else if (data?.type === 'documentLoaded') {
         this.finishLoad(data.title);
-      } else if (
-        data?.type === 'navigationRequested' &&
-        props.onNavigationRequest({ url: data.url, isTopFrame: true })
-      ) {
-        this.loadUrl(data.url);
+      } else if (data?.type === 'navigationRequested') {
+        this.navigateTo(data.url);
       }
     }
   }
@@ -117,11 +99,7 @@ export class IframeNavigator implements PageViewHandle {
     this.frame = Object.assign(frame, { title: url });
     this.pendingLoad = undefined;
     frame.style.opacity = '1';
-    if (historyIndex === undefined) {
-      this.history.splice(this.historyIndex + 1, Infinity, url);
-    }
-    this.historyIndex = historyIndex ?? this.historyIndex + 1;
-    this.props.onEvent({ type: 'committed', url });
+    this.commitUrl(url, historyIndex);
     this.reportDetails('');
   }
 
@@ -130,10 +108,5 @@ export class IframeNavigator implements PageViewHandle {
     if (!this.pendingLoad) {
       this.props.onEvent({ type: 'progressed', progress: 1 });
     }
-  }
-
-  private reportDetails(title: string): void {
-    const canGoForward = this.historyIndex < this.history.length - 1;
-    this.props.onEvent({ type: 'detailsChanged', title, canGoBack: this.historyIndex > 0, canGoForward });
   }
 }
