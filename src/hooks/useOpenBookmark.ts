@@ -4,5 +4,5 @@ import { useOpenUrl } from './useOpenUrl';
 
 export function useOpenBookmark(): (bookmark: Bookmark) => void {
   const openUrl = useOpenUrl();
-  return useCallback(({ url, title }) => openUrl(url, 'currentTabUnlessPinned', title), [openUrl]);
+  return useCallback(({ url, title }) => openUrl(url, 'currentTabIfReplaceable', title), [openUrl]);
 }

@@ -1,5 +1,6 @@
 import { renderAsync } from '@testing-library/react-native';
 import { AppProviders } from '../../src/components/AppProviders';
+import { PromptHost } from '../../src/components/prompts/PromptHost';
 import { browserScreens } from '../../src/navigation/browserScreens';
 import { libraryScreens } from '../../src/navigation/libraryScreens';
 import { Stack } from '../../src/navigation/Stack';
@@ -31,6 +32,7 @@ export async function renderBrowser({ tabTitles = [], bookmarks = null, tier = '
         {browserScreens}
         {libraryScreens}
       </Stack.Navigator>
+      <PromptHost />
     </AppProviders>,
   );
   return { store, services };

@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { PRESET_EMULATIONS } from '../../domain/browser/emulation';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { formatEmulationSize, getEmulationName } from '../../i18n/emulationNames';
-import { selectCustomEmulations, selectEmulation } from '../../redux/emulations/emulationsSlice';
-import { selectTab, tabUpdated } from '../../redux/tabs/tabsSlice';
+import { requestTabEmulation } from '../../redux/browser/browserThunks';
+import { selectCustomEmulations } from '../../redux/emulations/emulationsSlice';
+import { selectTabEmulation } from '../../redux/pages/pageSelectors';
 import { Button } from '../Button';
 import { ChoiceSheet } from '../ChoiceSheet';
 
@@ -21,7 +22,7 @@ export function EmulationPickerSheet({ tabId, onClose }: EmulationPickerSheetPro
   const { navigate } = useNavigation();
   const dispatch = useAppDispatch();
   const customEmulations = useAppSelector(selectCustomEmulations);
-  const tabEmulation = useAppSelector(state => selectEmulation(state, selectTab(state, tabId)?.emulationId ?? null));
+  const tabEmulation = useAppSelector(state => selectTabEmulation(state, tabId));
   const deviceOptions = [...PRESET_EMULATIONS, ...customEmulations].map(emulation => ({
     value: emulation.id,
     label: getEmulationName(emulation),
@@ -42,7 +43,7 @@ export function EmulationPickerSheet({ tabId, onClose }: EmulationPickerSheetPro
       ]}
       value={tabEmulation?.id ?? OFF_VALUE}
       footer={<Button label={t('emulations.add')} icon={Plus} variant="tonal" onPress={openEditor} />}
-      onChange={value => dispatch(tabUpdated({ tabId, emulationId: value === OFF_VALUE ? null : value }))}
+      onChange={value => dispatch(requestTabEmulation(tabId, value === OFF_VALUE ? null : value))}
       onClose={onClose}
     />
   );

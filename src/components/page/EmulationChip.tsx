@@ -5,7 +5,7 @@ import type { Emulation } from '../../domain/browser/emulation';
 import { useAppDispatch } from '../../hooks/useStore';
 import { joinDetails } from '../../i18n/bidi';
 import { formatEmulationSize, getEmulationName } from '../../i18n/emulationNames';
-import { tabUpdated } from '../../redux/tabs/tabsSlice';
+import { requestTabEmulation } from '../../redux/browser/browserThunks';
 import { SIZE } from '../../theme/tokens';
 import { Chip } from '../Chip';
 import { Touchable } from '../Touchable';
@@ -18,7 +18,7 @@ export function EmulationChip({ tabId, emulation }: { tabId: string; emulation: 
     <Touchable
       aria-label={t('page.turnOffEmulation', { name })}
       style={styles.target}
-      onPress={() => dispatch(tabUpdated({ tabId, emulationId: null }))}
+      onPress={() => dispatch(requestTabEmulation(tabId, null))}
     >
       <Chip icon={X} label={joinDetails([name, formatEmulationSize(emulation)])} />
     </Touchable>

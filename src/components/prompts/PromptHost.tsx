@@ -4,6 +4,7 @@ import { selectCurrentPrompt, type QueuedPrompt } from '../../redux/prompts/prom
 import { AgentApprovalPrompt } from '../agent/AgentApprovalPrompt';
 import { CloudConsentSheet } from '../ai/CloudConsentSheet';
 import { ExternalAppPrompt } from '../page/ExternalAppPrompt';
+import { TypedTextPrompt } from '../page/TypedTextPrompt';
 import { WorkflowApprovalPrompt } from '../workflows/WorkflowApprovalPrompt';
 
 /** Shows the oldest prompt. It waits for the privacy cover, so that its input delay starts after the uncovering tap. */
@@ -23,5 +24,7 @@ function PromptView({ prompt, submitAnswer }: QueuedPrompt) {
       return <WorkflowApprovalPrompt {...prompt} onAnswer={submitAnswer} />;
     case 'agentApproval':
       return <AgentApprovalPrompt {...prompt} onAnswer={submitAnswer} />;
+    case 'typedText':
+      return <TypedTextPrompt {...prompt} onAnswer={submitAnswer} />;
   }
 }

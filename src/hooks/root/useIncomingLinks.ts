@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useContext, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IsCoveredContext } from '../../components/overlay/overlayContexts';
-import type { RouteParams } from '../../navigation/routes';
+import { canCloseScreens } from '../../navigation/canCloseScreens';
 import { selectTypedAddress } from '../../redux/browser/browserSlice';
 import { receiveLink } from '../../redux/quickAccess/receiveLink';
 import { showToast } from '../../redux/toast/toastSlice';
@@ -10,15 +10,6 @@ import type { IncomingLink } from '../../services/platform/LinkService';
 import { useOpenUrl } from '../useOpenUrl';
 import { useServices } from '../useServices';
 import { useAppDispatch, useAppSelector } from '../useStore';
-
-/** The screens that lose no input when a link closes them. */
-const INTERRUPTIBLE_ROUTES: ReadonlySet<string> = new Set<keyof RouteParams>([
-  'Browser',
-  'Tabs',
-  'Library',
-  'Workflows',
-  'Settings',
-]);
 
 /** Opens the links that other apps send. While the user may have unsaved input, they open in background tabs. */
 export function useIncomingLinks(): void {
@@ -32,7 +23,7 @@ export function useIncomingLinks(): void {
 
   function canInterrupt(): boolean {
     const routes = navigation.getState()?.routes ?? [];
-    return !isOverlayOpen && !hasTypedAddress && routes.every(route => INTERRUPTIBLE_ROUTES.has(route.name));
+    return !isOverlayOpen && !hasTypedAddress && canCloseScreens(routes);
   }
 
   const handleLink = useEffectEvent(async (link: IncomingLink) => {

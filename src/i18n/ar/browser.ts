@@ -37,7 +37,7 @@ export const browser = {
     pageBrief: 'موجز الصفحة',
   },
   blankTab: {
-    tagline: 'كل إشاراتك المرجعية بلمسة واحدة',
+    tagline: 'كل إشاراتك بلمسة واحدة',
     recentlyAdded: 'المضافة مؤخرًا',
     openLibrary: 'فتح المكتبة',
     emptyLibrary: 'لا إشارات مرجعية بعد',
@@ -84,6 +84,7 @@ export const browser = {
     closeAllTitle_few: 'إغلاق {{count, number}} تبويبات؟',
     closeAllTitle_many: 'إغلاق {{count, number}} تبويبًا؟',
     closeAllTitle_other: 'إغلاق {{count, number}} تبويب؟',
-    closeAllMessage: 'تبقى التبويبات المثبّتة مفتوحة.',
+    closeAllMessage: 'لا يمكن التراجع عن ذلك. تبقى التبويبات المثبّتة مفتوحة.',
+    closeAllTypedTextMessage: 'سيضيع النص الذي كتبته في الصفحات. تبقى التبويبات المثبّتة مفتوحة.',
   },
 };

@@ -33,6 +33,7 @@ export const page = {
   openBlockedLink: 'فتح',
   noApp: 'لا يوجد على هذا الهاتف تطبيق يفتح هذا الرابط',
   turnOffEmulation: 'إيقاف المحاكاة: {{name, isolate}}',
+  typedText: { title: 'هل تريد تجاهل ما كتبته؟', message: 'سيضيع النص الذي كتبته في «{{title, isolate}}».' },
   externalApp: {
     title: 'هل تريد فتح تطبيق آخر؟',
     message: 'يريد {{host}} فتح هذا الرابط خارج Peekmark.',

@@ -7,7 +7,7 @@ export const shortcuts = {
     nextTab: 'التبويب التالي',
     previousTab: 'التبويب السابق',
     addressBar: 'شريط العنوان',
-    reload: 'إعادة التحميل',
+    reload: 'تحديث الصفحة',
     bookmark: 'حفظ إشارة للصفحة',
     pageBrief: 'موجز الصفحة',
     library: 'المكتبة',

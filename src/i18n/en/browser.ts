@@ -68,6 +68,7 @@ export const browser = {
     closeAll: 'Close all',
     closeAllTitle_one: 'Close {{count, number}} tab?',
     closeAllTitle_other: 'Close {{count, number}} tabs?',
-    closeAllMessage: 'Pinned tabs stay open.',
+    closeAllMessage: 'This cannot be undone. Pinned tabs stay open.',
+    closeAllTypedTextMessage: 'The text that you typed in their pages will be lost. Pinned tabs stay open.',
   },
 };

@@ -33,6 +33,10 @@ export const page = {
   openBlockedLink: 'Open',
   noApp: 'No app on this phone can open that link',
   turnOffEmulation: 'Turn off emulation: {{name, isolate}}',
+  typedText: {
+    title: 'Discard what you typed?',
+    message: 'The text that you typed in “{{title, isolate}}” will be lost.',
+  },
   externalApp: {
     title: 'Open another app?',
     message: '{{host}} wants to open this link outside Peekmark.',

@@ -25,7 +25,7 @@ function listTitles() {
 
 describe('Back from the first page of a tab', () => {
   test('returns to the blank tab that opened it', async () => {
-    await openPage('Alpha', 'currentTabUnlessPinned');
+    await openPage('Alpha', 'currentTabIfReplaceable');
 
     store.dispatch(goBackInActiveTab());
 
@@ -53,7 +53,7 @@ describe('Back from the first page of a tab', () => {
   });
 
   test('is unavailable in a pinned tab', async () => {
-    store.dispatch(setTabPinned(await openPage('Alpha', 'currentTabUnlessPinned'), true));
+    store.dispatch(setTabPinned(await openPage('Alpha', 'currentTabIfReplaceable'), true));
 
     expect(selectCanGoBack(store.getState())).toBe(false);
   });
@@ -68,6 +68,14 @@ describe('Undo after closing a tab', () => {
     selectActiveToast(store.getState()).action.onPress();
 
     expect(selectTabs(store.getState())).toMatchObject([{ title: 'Alpha', pinned: true }, { title: 'Beta' }]);
+  });
+
+  test('removes the blank tab that replaced the only tab', async () => {
+    store.dispatch(closeTabWithUndo(await openPage('Alpha')));
+
+    selectActiveToast(store.getState()).action.onPress();
+
+    expect(listTitles()).toEqual(['Alpha']);
   });
 
   test('obeys the tab limit', async () => {

@@ -18,7 +18,7 @@ export interface Page {
   readonly isCommitted: boolean;
   readonly canGoBack: boolean;
   readonly canGoForward: boolean;
-  /** The user has typed into the document's top frame. */
+  /** A field of the top frame holds text that the user typed. */
   readonly hasTypedText: boolean;
 }
 

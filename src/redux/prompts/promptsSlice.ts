@@ -8,7 +8,8 @@ export type Prompt =
   | { kind: 'externalApp'; url: string; pageHost: string }
   | ({ kind: 'cloudConsent' } & CloudConsent)
   | { kind: 'workflowApproval'; run: Run }
-  | { kind: 'agentApproval'; action: AgentAction };
+  | { kind: 'agentApproval'; action: AgentAction }
+  | { kind: 'typedText'; pageTitle: string };
 
 export interface QueuedPrompt {
   readonly id: string;

@@ -1,9 +1,9 @@
 import { isRoutedExternally } from '../../domain/browser/routing';
 import { isBlankTab, type Tab } from '../../domain/browser/tab';
+import { parsePageUrl } from '../../domain/page/navigationPolicy';
 import { createFailure, createSuccess, type Result } from '../../domain/result';
-import { parseWebUrl } from '../../domain/url';
-import { MAX_URL_LENGTH } from '../../domain/library/limits';
 import { openerRecorded } from '../browser/browserSlice';
+import { selectPage } from '../pages/pageSelectors';
 import { selectRoutingRules } from '../routing/routingSlice';
 import type { AppThunk } from '../types';
 import { navigationRequested, selectActiveTab, selectTab } from './tabsSlice';
@@ -11,8 +11,8 @@ import { addTab } from './tabThunks';
 
 export type OpenTarget =
   | 'currentTab'
-  /** A `childTab` if the URL would replace the page of a pinned tab. */
-  | 'currentTabUnlessPinned'
+  /** A `childTab` if the URL would replace the page of a pinned tab, or a page that holds typed text. */
+  | 'currentTabIfReplaceable'
   /** Reuses the active tab if that is blank. */
   | 'newTab'
   /** A new tab from which Back returns to the active tab. */
@@ -50,11 +50,12 @@ function addChildTab(openerTabId: string, link: PageLink): TabThunk {
   };
 }
 
-function navigateUnlessPinned(tab: Tab, link: PageLink): TabThunk {
-  return dispatch => {
+function navigateIfReplaceable(tab: Tab, link: PageLink): TabThunk {
+  return (dispatch, getState) => {
+    const replacesPinnedPage = tab.pinned && tab.url !== link.url;
     if (isBlankTab(tab)) {
       dispatch(openerRecorded({ tabId: tab.id, openerTabId: tab.id }));
-    } else if (tab.pinned && tab.url !== link.url) {
+    } else if (replacesPinnedPage || selectPage(getState(), tab.id).hasTypedText) {
       return dispatch(addChildTab(tab.id, link));
     }
     return dispatch(navigateTab(tab.id, link));
@@ -65,8 +66,8 @@ function openInTab(link: PageLink, target: OpenTarget, activeTab: Tab): TabThunk
   switch (target) {
     case 'currentTab':
       return navigateTab(activeTab.id, link);
-    case 'currentTabUnlessPinned':
-      return navigateUnlessPinned(activeTab, link);
+    case 'currentTabIfReplaceable':
+      return navigateIfReplaceable(activeTab, link);
     case 'newTab':
       return isBlankTab(activeTab) ? navigateTab(activeTab.id, link) : addTab(link);
     case 'childTab':
@@ -84,7 +85,7 @@ function openInTab(link: PageLink, target: OpenTarget, activeTab: Tab): TabThunk
  */
 export function openUrl(url: string, target: OpenTarget, title = ''): AppThunk<Promise<OpenResult>> {
   return async (dispatch, getState, { links, crashReporter }) => {
-    const webUrl = url.length <= MAX_URL_LENGTH ? parseWebUrl(url) : undefined;
+    const webUrl = parsePageUrl(url);
     if (!webUrl) {
       return createFailure('invalidUrl');
     }

@@ -9,7 +9,8 @@ import type { ActionBarItem } from '../../components/ActionBar';
 import { useLinkSharing } from '../../hooks/useLinkSharing';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectActivePage } from '../../redux/browser/browserSelectors';
-import { goForward, reloadTab, stopLoading } from '../../redux/pages/pageThunks';
+import { requestTabReload } from '../../redux/browser/browserThunks';
+import { goForward, stopLoading } from '../../redux/pages/pageThunks';
 import { selectActiveTab } from '../../redux/tabs/tabsSlice';
 import { setTabPinned } from '../../redux/tabs/tabThunks';
 
@@ -29,7 +30,7 @@ export function usePageActions(): ActionBarItem[] {
     },
     status === 'loading'
       ? { icon: X, label: t('browser.menu.stop'), onPress: () => dispatch(stopLoading(tabId)) }
-      : { icon: RotateCw, label: t('browser.menu.reload'), onPress: () => dispatch(reloadTab(tabId)) },
+      : { icon: RotateCw, label: t('browser.menu.reload'), onPress: () => dispatch(requestTabReload(tabId)) },
     {
       icon: pinned ? PinOff : Pin,
       label: t(pinned ? 'browser.menu.unpin' : 'browser.menu.pin'),

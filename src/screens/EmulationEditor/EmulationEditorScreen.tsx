@@ -11,9 +11,9 @@ import { findItem } from '../../domain/versionedList';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/routes';
+import { requestTabEmulation } from '../../redux/browser/browserThunks';
 import { selectCustomEmulations } from '../../redux/emulations/emulationsSlice';
 import { deleteEmulation, saveEmulation } from '../../redux/emulations/emulationThunks';
-import { tabUpdated } from '../../redux/tabs/tabsSlice';
 import { createId } from '../../services/createId';
 import { UserAgentField } from './components/UserAgentField';
 import { useEmulationForm } from './useEmulationForm';
@@ -41,7 +41,7 @@ export function EmulationEditorScreen({ navigation, route: { params } }: ScreenP
       return;
     }
     if (params.tabId) {
-      dispatch(tabUpdated({ tabId: params.tabId, emulationId }));
+      dispatch(requestTabEmulation(params.tabId, emulationId));
     }
     closeEditor();
   }

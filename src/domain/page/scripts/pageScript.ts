@@ -2,6 +2,7 @@ import { BACKGROUND_LINK_SCRIPT } from './backgroundLinkScript';
 import { MEDIA_LISTENER_SCRIPT } from './mediaScripts';
 import { wrapInScope } from './scriptScope';
 import { SELECTION_SCRIPT } from './selectionScript';
+import { TYPED_TEXT_SCRIPT } from './typedTextScript';
 
 /**
  * Posted when a document appears or its title changes, for which react-native-webview has no event. It carries no
@@ -37,22 +38,6 @@ const KEY_ACTIVITY_SCRIPT = `
 
   addEventListener('keydown', reportKey, true);
   addEventListener('input', reportKey, true);
-`;
-
-/** Reports whether the user has typed into this document, never what. */
-const TYPED_TEXT_SCRIPT = `
-  let hasTypedText = false;
-  const reportTypedText = () => sendMessage({ type: 'typedTextChanged', hasTypedText });
-
-  function recordInput(event) {
-    if (hasTypedText || !event.isTrusted || !event.inputType) return;
-    hasTypedText = true;
-    reportTypedText();
-  }
-
-  reportTypedText();
-  addEventListener('pageshow', event => event.persisted && reportTypedText());
-  addEventListener('input', recordInput, true);
 `;
 
 /** Returns the script that every document gets. A second run does nothing, and a subframe only listens for a pause. */

@@ -51,7 +51,7 @@ export function AddressEditor() {
             text !== '' && <IconButton icon={X} label={t('general.clear')} variant="plain" onPress={clearText} />
           }
           onChangeText={nextText => dispatch(addressTyped(nextText))}
-          onSubmitEditing={() => destination && openUrl(destination.url, 'currentTabUnlessPinned')}
+          onSubmitEditing={() => destination && openUrl(destination.url, 'currentTabIfReplaceable')}
         />
       </View>
       <Button label={t('general.cancel')} variant="text" onPress={() => dispatch(endAddressEditing())} />

@@ -41,7 +41,7 @@ export function Suggestions() {
               title={isSearch ? query : isolateLeftToRight(query)}
               subtitle={t(`browser.suggestions.${destination.kind}`, { engine: SEARCH_ENGINES[searchEngine].name })}
               isSingleLine
-              onPress={() => openUrl(destination.url, 'currentTabUnlessPinned')}
+              onPress={() => openUrl(destination.url, 'currentTabIfReplaceable')}
             />
           </Card>
           <MatchingSuggestions library={library} query={deferredQuery} isPreparing={isPreparing} />

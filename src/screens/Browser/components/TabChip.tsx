@@ -12,7 +12,7 @@ import { isBlankTab, type Tab } from '../../../domain/browser/tab';
 import { getDisplayHost } from '../../../domain/url';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { getTabTitle } from '../../../i18n/tabNames';
-import { closeTabWithUndo } from '../../../redux/browser/browserThunks';
+import { requestTabClose } from '../../../redux/browser/browserThunks';
 import { tabActivated } from '../../../redux/tabs/tabsSlice';
 import type { Theme } from '../../../theme/theme';
 import { COMPACT_MAX_FONT_SCALE, RADIUS, SIZE } from '../../../theme/tokens';
@@ -60,7 +60,7 @@ export const TabChip = memo(({ tab, isActive }: { tab: Tab; isActive: boolean })
       {isClosable && (
         <Touchable
           aria-label={t('browser.tabs.close', { title })}
-          onPress={() => dispatch(closeTabWithUndo(tab.id))}
+          onPress={() => dispatch(requestTabClose(tab.id))}
           style={styles.closeButton}
         >
           <Icon icon={X} size={16} />

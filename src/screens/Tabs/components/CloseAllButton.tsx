@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { selectPage } from '../../../redux/pages/pageSelectors';
 import { selectTabs } from '../../../redux/tabs/tabsSlice';
 import { closeUnpinnedTabs } from '../../../redux/tabs/tabThunks';
 
@@ -10,7 +11,8 @@ import { closeUnpinnedTabs } from '../../../redux/tabs/tabThunks';
 export function CloseAllButton() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const unpinnedCount = useAppSelector(selectTabs).filter(tab => !tab.pinned).length;
+  const unpinnedTabs = useAppSelector(selectTabs).filter(tab => !tab.pinned);
+  const hasTypedText = useAppSelector(state => unpinnedTabs.some(tab => selectPage(state, tab.id).hasTypedText));
   const [isConfirming, setIsConfirming] = useState(false);
 
   function closeTabs() {
@@ -20,13 +22,13 @@ export function CloseAllButton() {
 
   return (
     <>
-      {unpinnedCount > 1 && (
+      {unpinnedTabs.length > 1 && (
         <Button label={t('browser.tabs.closeAll')} variant="outline" onPress={() => setIsConfirming(true)} />
       )}
       {isConfirming && (
         <ConfirmDialog
-          title={t('browser.tabs.closeAllTitle', { count: unpinnedCount })}
-          message={t('browser.tabs.closeAllMessage')}
+          title={t('browser.tabs.closeAllTitle', { count: unpinnedTabs.length })}
+          message={t(hasTypedText ? 'browser.tabs.closeAllTypedTextMessage' : 'browser.tabs.closeAllMessage')}
           confirmLabel={t('browser.tabs.closeAll')}
           isDestructive
           onConfirm={closeTabs}

@@ -18,7 +18,7 @@ import { getDisplayHost } from '../../../domain/url';
 import { useShowBrowser } from '../../../hooks/useShowBrowser';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { getTabTitle } from '../../../i18n/tabNames';
-import { closeTabWithUndo } from '../../../redux/browser/browserThunks';
+import { requestTabClose } from '../../../redux/browser/browserThunks';
 import { tabActivated } from '../../../redux/tabs/tabsSlice';
 import { moveTabBy, setTabPinned } from '../../../redux/tabs/tabThunks';
 import { getSiteColors } from '../../../theme/siteColors';
@@ -78,7 +78,7 @@ export const TabCard = memo(({ tab, isActive, isReordering, isFirst, isLast, onL
           isDisabled: isBlank && !tab.pinned,
           onPress: () => dispatch(setTabPinned(tab.id, !tab.pinned)),
         },
-        { icon: X, label: t('browser.tabs.close', { title }), onPress: () => dispatch(closeTabWithUndo(tab.id)) },
+        { icon: X, label: t('browser.tabs.close', { title }), onPress: () => dispatch(requestTabClose(tab.id)) },
       ];
 
   return (

@@ -1,0 +1,31 @@
+/** A page that sends a message clears or removes its field without an event. */
+const FIELD_POLL_INTERVAL_MS = 1_000;
+
+/** Reports whether a field of this document holds text that the user typed, never the text. A search does not count. */
+export const TYPED_TEXT_SCRIPT = `
+  const editedFields = new Set();
+  let hasTypedText = false;
+  const reportTypedText = () => sendMessage({ type: 'typedTextChanged', hasTypedText });
+
+  function checkFields() {
+    for (const field of editedFields) {
+      if (!field.isConnected || String(field.value ?? field.textContent).trim() === '') editedFields.delete(field);
+    }
+    const hadTypedText = hasTypedText;
+    hasTypedText = editedFields.size > 0;
+    if (hasTypedText !== hadTypedText) reportTypedText();
+  }
+
+  function recordField(event) {
+    const [field] = event.composedPath();
+    if (!event.isTrusted || !event.inputType) return;
+    if (!field.closest?.('[type=search], [role=searchbox], [role=search], search')) editedFields.add(field);
+  }
+
+  reportTypedText();
+  addEventListener('pageshow', event => event.persisted && reportTypedText());
+  // A rich text editor cancels beforeinput and inserts the text itself, so no input event follows.
+  addEventListener('beforeinput', recordField, true);
+  addEventListener('input', checkFields, true);
+  setInterval(checkFields, ${FIELD_POLL_INTERVAL_MS});
+`;
