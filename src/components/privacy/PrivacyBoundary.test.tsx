@@ -63,6 +63,21 @@ test('a tap on the cover shows the sheet again', async () => {
   expect(screen.getByText('Sheet text')).toBeOnTheScreen();
 });
 
+test.each(['Enter', 'Space', 'Shift+Tab', 'KeyE'])(
+  '%s removes the cover and does not reach the focused view',
+  combo => {
+    const { services } = renderCoveredScreen();
+    let isConsumed;
+
+    act(() => {
+      isConsumed = services.keyboard.press(combo);
+    });
+
+    expect(isConsumed).toBe(true);
+    expect(screen.getByText('Sheet text')).toBeOnTheScreen();
+  },
+);
+
 test('typing on the software keyboard restarts the idle time', () => {
   const { store } = renderScreenWithSheet();
   act(() => {

@@ -2,16 +2,20 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useEffect, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { ACTIVATION_KEYS, KEYS } from '../../domain/shortcuts/keyCombo';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useServices } from '../../hooks/useServices';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { hidePrivacyCover, recordActivity, selectIsPrivacyCoverShown } from '../../redux/privacy/privacySlice';
+import { captureCombos } from '../../redux/shortcuts/captureCombos';
 import type { Theme } from '../../theme/theme';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { useStyles } from '../../theme/useStyles';
 import { CenteredMessage } from '../CenteredMessage';
 
 const MIN_BLUR_API_LEVEL = 31;
+/** The combos that type, move the focus or press the focused control. */
+const INPUT_COMBOS = [...KEYS, ...ACTIVATION_KEYS].flatMap(key => [key, `Shift+${key}`]);
 
 /** React Native ignores `filter: blur` on iOS and before Android 12. */
 function isBlurSupported(): boolean {
@@ -54,8 +58,9 @@ function PrivacyCover() {
   const { controls } = useServices().window;
   // The keyboard would lie above the cover, with the typed word in its suggestions.
   useEffect(() => Keyboard.dismiss(), []);
-  // Back must not act on a screen that the user cannot see.
+  // Neither Back nor a hardware key may act on a screen that the user cannot see.
   useHardwareBack(() => controls?.hide());
+  useEffect(() => dispatch(captureCombos(INPUT_COMBOS, () => dispatch(hidePrivacyCover()))), [dispatch]);
   return (
     <Pressable
       role="button"

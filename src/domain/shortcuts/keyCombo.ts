@@ -17,7 +17,10 @@ export const KEYS: readonly string[] = [
   ...FUNCTION_KEYS,
 ];
 
-export interface KeyCombo {
+/** These press the focused control. They can be bound, but no shortcut can use them. */
+export const ACTIVATION_KEYS = ['Enter', 'NumpadEnter', 'Space'];
+
+interface KeyCombo {
   readonly modifiers: readonly Modifier[];
   readonly key: string;
 }

@@ -10,7 +10,7 @@ import type { RootState } from '../rootReducer';
 import { selectSettings } from '../settings/settingsSlice';
 import { selectActiveTab, selectTab, tabUpdated } from '../tabs/tabsSlice';
 import type { AppThunk } from '../types';
-import { watchState } from '../watchState';
+import { watchState, watchStateImmediately } from '../watchState';
 import { selectIsTabInForeground, selectPage, selectPageLoad } from './pageSelectors';
 import { loadEventReceived, pageDiscarded, selectLivePage, viewAttached, viewReplaced } from './pagesSlice';
 
@@ -80,7 +80,7 @@ function watchLoadEnd(tabId: string, view: PageViewHandle): Watcher {
 
 /** The time that the app is hidden does not count, because the system may suspend the request. */
 function watchResponseTimeout(tabId: string, view: PageViewHandle): Watcher {
-  return (dispatch, getState) => {
+  return dispatch => {
     let timer: ReturnType<typeof setTimeout> | undefined;
     function selectPendingRequest(state: RootState) {
       const page = selectLivePage(state, tabId);
@@ -95,8 +95,7 @@ function watchResponseTimeout(tabId: string, view: PageViewHandle): Watcher {
         }, NETWORK_TIMEOUT_MS);
       }
     }
-    restartTimer(selectPendingRequest(getState()));
-    const unsubscribe = dispatch(watchState(selectPendingRequest, restartTimer, shallowEqual));
+    const unsubscribe = dispatch(watchStateImmediately(selectPendingRequest, restartTimer, shallowEqual));
     return () => {
       unsubscribe();
       clearTimeout(timer);

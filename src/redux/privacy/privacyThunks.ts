@@ -3,7 +3,7 @@ import { selectIsInBackground } from '../appState/appStateSlice';
 import type { RootState } from '../rootReducer';
 import { selectSettings } from '../settings/settingsSlice';
 import type { AppThunk } from '../types';
-import { watchState } from '../watchState';
+import { watchStateImmediately } from '../watchState';
 import { hidePrivacyCover, recordActivity, showPrivacyCover } from './privacySlice';
 
 /** Returns `null` while privacy mode is off. */
@@ -38,19 +38,13 @@ export function startPrivacyMode(): AppThunk<() => void> {
       restartIdleTimer();
     }
 
-    function showCoverInBackground(): void {
-      if (selectIsPrivateInBackground(getState())) {
-        dispatch(showPrivacyCover());
-      }
-    }
-
     const activityListener = { predicate: isAnyOf(recordActivity, hidePrivacyCover), effect: restartIdleTimer };
     dispatch(addListener(activityListener));
     const unwatchKeys = services.keyboard.watchKeyActivity(restartIdleTimer);
-    const unwatchSettings = dispatch(watchState(selectIdleTimeoutMs, applySettings));
-    const unwatchBackground = dispatch(watchState(selectIsPrivateInBackground, showCoverInBackground));
-    applySettings();
-    showCoverInBackground();
+    const unwatchSettings = dispatch(watchStateImmediately(selectIdleTimeoutMs, applySettings));
+    const unwatchBackground = dispatch(
+      watchStateImmediately(selectIsPrivateInBackground, isPrivate => isPrivate && dispatch(showPrivacyCover())),
+    );
 
     return () => {
       dispatch(removeListener(activityListener));

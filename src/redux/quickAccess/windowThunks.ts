@@ -4,7 +4,7 @@ import { floatingChanged } from '../appState/appStateSlice';
 import type { RootState } from '../rootReducer';
 import { selectSettings } from '../settings/settingsSlice';
 import type { AppThunk } from '../types';
-import { watchState } from '../watchState';
+import { watchStateImmediately } from '../watchState';
 import { saveFrame, selectDisplaySettings } from './quickAccessSlice';
 
 function selectWindowSettings(state: RootState) {
@@ -13,18 +13,16 @@ function selectWindowSettings(state: RootState) {
 
 /** Applies the window settings now and after each change, and tracks floating. Returns the function that stops it. */
 export function startWindowControl(): AppThunk<() => void> {
-  return (dispatch, getState, { window: { controls } }) => {
+  return (dispatch, _getState, { window: { controls } }) => {
     if (controls === null) {
       return () => {};
     }
-    const applySettings = () => {
-      const { windowLevel, displaySettings } = selectWindowSettings(getState());
+    const applySettings = ({ windowLevel, displaySettings }: ReturnType<typeof selectWindowSettings>) => {
       const level = resolveWindowLevel(windowLevel, controls.levels);
       controls.setLaunchPlan(planLaunch(level, displaySettings));
       controls.setFloatsOnLeave(level === 'floating');
     };
-    applySettings();
-    const stopWatchingSettings = dispatch(watchState(selectWindowSettings, applySettings, shallowEqual));
+    const stopWatchingSettings = dispatch(watchStateImmediately(selectWindowSettings, applySettings, shallowEqual));
     const stopWatchingFloating = controls.watchFloating(isFloating => dispatch(floatingChanged(isFloating)));
     return () => {
       stopWatchingSettings();
