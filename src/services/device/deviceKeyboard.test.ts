@@ -1,5 +1,5 @@
 import { Platform } from 'react-native';
-import { KEYS } from '../../domain/shortcuts/keyCombo';
+import { ACTIVATION_KEYS, KEYS } from '../../domain/shortcuts/keyCombo';
 import { createDeviceKeyboard } from './deviceKeyboard';
 import NativeKeyboard from './specs/NativeKeyboard';
 
@@ -25,7 +25,7 @@ test.each([
 
 test.each([
   ['android', /^KEYCODE_[A-Z\d_]+$/],
-  ['ios', /^(.|UIKeyInput(F\d+|Page\w+|\w+Arrow))$/],
+  ['ios', /^(.|UIKeyInput(F\d+|Page\w+|\w+Arrow))$/s],
 ])('on %s, every key has a native name', (platform, namePattern) => {
-  expect(bindCombos(platform, KEYS).filter(({ key }) => !namePattern.test(key))).toEqual([]);
+  expect(bindCombos(platform, [...KEYS, ...ACTIVATION_KEYS]).filter(({ key }) => !namePattern.test(key))).toEqual([]);
 });

@@ -1,5 +1,5 @@
 import { Platform } from 'react-native';
-import { parseCombo, type Modifier } from '../../domain/shortcuts/keyCombo';
+import { splitCombo, type Modifier } from '../../domain/shortcuts/keyCombo';
 import type { KeyboardService } from '../platform/KeyboardService';
 import NativeKeyboard, { type KeyBinding } from './specs/NativeKeyboard';
 
@@ -22,6 +22,9 @@ const ANDROID_ENCODING: KeyEncoding = {
     BracketLeft: 'KEYCODE_LEFT_BRACKET',
     BracketRight: 'KEYCODE_RIGHT_BRACKET',
     Tab: 'KEYCODE_TAB',
+    Enter: 'KEYCODE_ENTER',
+    NumpadEnter: 'KEYCODE_NUMPAD_ENTER',
+    Space: 'KEYCODE_SPACE',
     PageUp: 'KEYCODE_PAGE_UP',
     PageDown: 'KEYCODE_PAGE_DOWN',
     ArrowLeft: 'KEYCODE_DPAD_LEFT',
@@ -43,6 +46,9 @@ const IOS_ENCODING: KeyEncoding = {
     BracketLeft: '[',
     BracketRight: ']',
     Tab: '\t',
+    Enter: '\r',
+    NumpadEnter: '\x03',
+    Space: ' ',
     PageUp: 'UIKeyInputPageUp',
     PageDown: 'UIKeyInputPageDown',
     ArrowLeft: 'UIKeyInputLeftArrow',
@@ -54,14 +60,11 @@ const IOS_ENCODING: KeyEncoding = {
 };
 
 function encodeCombo(combo: string, { modifierMasks, specialKeys, encodeName }: KeyEncoding): KeyBinding {
-  const keyCombo = parseCombo(combo);
-  if (keyCombo === undefined) {
-    throw new RangeError(`combo "${combo}" is not in the format of formatCombo`);
-  }
+  const { key, modifiers } = splitCombo(combo);
   return {
     combo,
-    key: specialKeys[keyCombo.key] ?? encodeName(keyCombo.key.replace(/^(Key|Digit)/, '')),
-    modifierMask: keyCombo.modifiers.reduce((mask, modifier) => mask + modifierMasks[modifier], 0),
+    key: specialKeys[key] ?? encodeName(key.replace(/^(Key|Digit)/, '')),
+    modifierMask: modifiers.reduce((mask, modifier) => mask + modifierMasks[modifier], 0),
   };
 }
 
