@@ -1,18 +1,30 @@
+/** One of each hue, so that two tiles are either alike or clearly different. None is green, which marks folders. */
 export const SITE_COLORS = [
-  { background: '#DBEAFE', foreground: '#1D4ED8' },
-  { background: '#FFEDD5', foreground: '#9A3412' },
-  { background: '#CFFAFE', foreground: '#155E75' },
-  { background: '#EDE9FE', foreground: '#6D28D9' },
-  { background: '#FCE7F3', foreground: '#9D174D' },
-  { background: '#FEF9C3', foreground: '#854D0E' },
-  { background: '#E0E7FF', foreground: '#3730A3' },
+  { background: '#CFE2FF', foreground: '#1E40AF' },
+  { background: '#FFE0BA', foreground: '#9A3412' },
+  { background: '#BDF3F3', foreground: '#155E75' },
+  { background: '#EFD7FF', foreground: '#6B21A8' },
+  { background: '#FFD6DE', foreground: '#9F1239' },
+  { background: '#FDF3AE', foreground: '#854D0E' },
+  { background: '#E7E3DF', foreground: '#44403C' },
 ];
 
-/** Returns the same colors for the same `host`. None is green, which marks folders. */
+const DARK_COVER_ALPHA_HEX = '29';
+
+/** Returns the same colors for the same `host`, whatever its port. */
 export function getSiteColors(host: string) {
+  const hostname = host.replace(/:\d+$/, '');
   let colorIndex = 0;
-  for (let index = 0; index < host.length; index++) {
-    colorIndex = (colorIndex * 31 + host.charCodeAt(index)) % SITE_COLORS.length;
+  for (let index = 0; index < hostname.length; index++) {
+    colorIndex = (colorIndex * 33 + hostname.charCodeAt(index)) % SITE_COLORS.length;
   }
   return SITE_COLORS[colorIndex];
+}
+
+/** Returns the colors of a large area around the tile of `host`. In the dark theme, it is only tinted. */
+export function getCoverColors(host: string, isDark: boolean) {
+  const tileColors = getSiteColors(host);
+  return isDark
+    ? { background: tileColors.background + DARK_COVER_ALPHA_HEX, foreground: tileColors.background }
+    : tileColors;
 }

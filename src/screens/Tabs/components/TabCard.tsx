@@ -21,7 +21,7 @@ import { getTabTitle } from '../../../i18n/tabNames';
 import { requestTabClose } from '../../../redux/browser/browserThunks';
 import { tabActivated } from '../../../redux/tabs/tabsSlice';
 import { moveTabBy, setTabPinned } from '../../../redux/tabs/tabThunks';
-import { getSiteColors } from '../../../theme/siteColors';
+import { getCoverColors } from '../../../theme/siteColors';
 import { useTheme } from '../../../theme/ThemeContext';
 import { COMPACT_MAX_FONT_SCALE } from '../../../theme/tokens';
 import { getToneColors } from '../../../theme/tones';
@@ -45,11 +45,11 @@ export const TabCard = memo(({ tab, isActive, isReordering, isFirst, isLast, onL
   const dispatch = useAppDispatch();
   const showBrowser = useShowBrowser();
   const styles = useStyles(createStyles);
-  const { colors, isRtl } = useTheme();
+  const { colors, isDark, isRtl } = useTheme();
   const title = getTabTitle(tab);
   const host = getDisplayHost(tab.url);
   const isBlank = isBlankTab(tab);
-  const { background, foreground } = isBlank ? getToneColors(colors, 'accent') : getSiteColors(host);
+  const { background, foreground } = isBlank ? getToneColors(colors, 'accent') : getCoverColors(host, isDark);
 
   function showTab() {
     dispatch(tabActivated(tab.id));
@@ -86,7 +86,7 @@ export const TabCard = memo(({ tab, isActive, isReordering, isFirst, isLast, onL
       {isActive && <View style={styles.activeOutline} />}
       <TabButton tab={tab} isActive={isActive} onPress={showTab} onLongPress={onLongPress} style={styles.button}>
         <View style={[styles.cover, { backgroundColor: background }]}>
-          {isBlank ? <Logo size={44} /> : <SiteTile host={host} size={88} />}
+          {isBlank ? <Logo size={44} /> : <SiteTile host={host} size={isDark ? 48 : 88} />}
         </View>
         <View style={styles.texts}>
           <AppText {...LINE_PROPS} variant="bodyStrong" style={styles.title}>
