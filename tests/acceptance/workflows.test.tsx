@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { createFailure, createSuccess } from '../../src/domain/result';
+import { MAX_WAIT_SECONDS } from '../../src/domain/workflows/step';
 import { i18n } from '../../src/i18n/i18n';
 import { chooseMenuItem } from '../support/browserFlows';
 import { launchTestStore, waitUntilSaved } from '../support/createTestStore';
@@ -41,9 +42,13 @@ async function openWorkflows(steps?) {
   await chooseMenuItem('Workflows');
 }
 
-/** Presses a button that ignores input just after it appears. */
+/** Finds a button that ignores input just after it appears. */
+function findEnabledButton(name) {
+  return screen.findByRole('button', { name, disabled: false }, { timeout: 10_000 });
+}
+
 async function pressDelayedButton(name) {
-  await waitFor(() => expect(screen.getByRole('button', { name })).toBeEnabled(), { timeout: 10_000 });
+  await findEnabledButton(name);
   await pressButton(name);
 }
 
@@ -232,7 +237,24 @@ describe('the editor', () => {
     fireEvent.press(screen.getByRole('radio', { name: /News/ }));
     await pressButtons('Use this folder', 'Add');
 
-    expect(screen.getByText('The page you are on · Work › News')).toBeOnTheScreen();
+    expect(screen.getByText('The page you are on · Chrome · Work › News')).toBeOnTheScreen();
+  });
+
+  test('warns about an on-device summary if no model is ready', async () => {
+    services.systemModel.setReady(false);
+    await openWorkflows([EXTRACT_STEP, DEVICE_SUMMARY_STEP]);
+
+    await pressButton('Digest');
+
+    expect(await screen.findByText(/^Switch from Phone to Cloud/)).toBeOnTheScreen();
+  });
+
+  test('asks for another folder if that of a bookmark step was deleted', async () => {
+    await openWorkflows([{ ...BOOKMARK_STEP, location: { profileId: 'deleted', folderId: 'deleted' } }]);
+
+    await pressButtons('Digest', 'Step 1: Add a bookmark');
+
+    expect(screen.getByRole('button', { name: 'Folder · Choose a folder' })).toBeOnTheScreen();
   });
 
   test('asks before leaving with unsaved edits', async () => {
@@ -267,6 +289,26 @@ describe('a run', () => {
     expect(prompt.getByText(PAGE_URL)).toBeOnTheScreen();
     expect(prompt.getByText(/^Text from rail.example/)).toBeOnTheScreen();
     expect(prompt.getByText('https://oven.example/rye Into My bookmarks')).toBeOnTheScreen();
+  });
+
+  test('can be cancelled', async () => {
+    await openWorkflows([{ ...WAIT_STEP, seconds: MAX_WAIT_SECONDS }]);
+    await pressButton('Run Digest');
+
+    await pressDelayedButton('Cancel run');
+
+    expect(screen.getByText('Cancelled at step 1 of 1')).toBeOnTheScreen();
+  });
+
+  test('is not cancelled by a double tap on Run again', async () => {
+    await openWorkflows([{ ...WAIT_STEP, seconds: MAX_WAIT_SECONDS }]);
+    await pressButton('Run Digest');
+    await pressDelayedButton('Cancel run');
+
+    fireEvent.press(await findEnabledButton('Run again'));
+
+    expect(screen.getByRole('button', { name: 'Cancel run' })).toBeDisabled();
+    await pressDelayedButton('Cancel run');
   });
 
   test('says which step failed and why', async () => {

@@ -31,7 +31,7 @@ export function BriefContent() {
           icon={Smartphone}
           tone="warning"
           title={t('ai.failures.deviceUnavailable')}
-          message={t(cloud ? 'pageBrief.cloudOffer' : 'pageBrief.deviceRequirements')}
+          message={t(cloud ? 'pageBrief.cloudOffer' : 'ai.deviceRequirements')}
         />
       );
     case 'checking':

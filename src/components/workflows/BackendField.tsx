@@ -5,6 +5,7 @@ import { MODEL_BACKENDS, type ModelBackend } from '../../domain/ai/modelInput';
 import { useServices } from '../../hooks/useServices';
 import { Banner } from '../Banner';
 import { SegmentedControl } from '../SegmentedControl';
+import { NoModelBanner } from './NoModelBanner';
 import { useIsDeviceModelReady } from './useIsDeviceModelReady';
 
 const BACKEND_ICONS = { device: Smartphone, cloud: Cloud };
@@ -29,7 +30,7 @@ export function BackendField({ backend, onChange }: BackendFieldProps) {
         />
       )}
       {backend === 'device' && isDeviceModelReady === false ? (
-        <Banner tone="warning" message={t('ai.failures.deviceUnavailable')} />
+        <NoModelBanner />
       ) : (
         <Banner tone="neutral" icon={BACKEND_ICONS[backend]} message={t(`workflows.form.backendHints.${backend}`)} />
       )}

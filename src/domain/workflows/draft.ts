@@ -8,7 +8,7 @@ import { createFailure, createSuccess, type Result } from '../result';
 import { createStepInput, STEP_TYPES, stepSchema, type StepDefaults } from './step';
 import { cleanWorkflowName, MAX_STEP_COUNT, type WorkflowContent } from './workflow';
 
-export type DraftFailure = 'unreadable' | 'noSteps' | 'tooManySteps' | 'invalidStep';
+type DraftFailure = 'unreadable' | 'noSteps' | 'tooManySteps' | 'invalidStep';
 
 const CODE_FENCE_PATTERN = /```([^]*?)```/;
 

@@ -73,7 +73,7 @@ export const runSchema = z.object({
 export type Run = z.infer<typeof runSchema>;
 export type StopReason = z.infer<typeof stopReasonSchema>;
 export type StepOutcome = z.infer<typeof stepOutcomeSchema>;
-export type StepState = Run['state'] | 'skipped';
+type StepState = Run['state'] | 'skipped';
 
 export function createRun(id: string, workflow: Workflow, now: number): Run {
   return {

@@ -3,7 +3,7 @@ import { findBookmarkLocation } from './bookmarkLocation';
 import type { Step, StepType } from './step';
 
 /** A reason why a step would fail in every run. */
-export type StepProblem = 'noTextBefore' | 'folderDeleted';
+type StepProblem = 'noTextBefore' | 'folderDeleted';
 
 /** Returns the index of the nearest step of `type` before `index`, or -1. */
 export function findPreviousStepIndex(steps: readonly Step[], index: number, type: StepType): number {

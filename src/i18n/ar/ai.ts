@@ -24,6 +24,7 @@ export const ai = {
     allow: 'إرسال',
   },
   truncated: 'النص طويل، لذا اقتُصر على أول {{limit, number}} حرف منه.',
+  deviceRequirements: 'يتطلب ذلك هاتف iPhone مع تفعيل Apple Intelligence.',
   failures: {
     cancelled: 'أُلغي الطلب، ولم يُحفظ شيء.',
     consentDenied: 'اخترت عدم إرسال النص إلى السحابة.',

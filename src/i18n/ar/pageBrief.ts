@@ -41,7 +41,6 @@ export const pageBrief = {
     cloud: 'سترى النص كما هو قبل إرسال أي شيء.',
   },
   cloudOffer: 'يمكن للسحابة أن تتولى ذلك. سترى النص كما هو قبل إرسال أي شيء.',
-  deviceRequirements: 'يتطلب موجز الصفحة هاتف iPhone مفعّلًا عليه Apple Intelligence.',
   activities: {
     checking: 'جارٍ البحث عن نموذج على هذا الهاتف…',
     reading: 'جارٍ قراءة الصفحة…',

@@ -20,6 +20,7 @@ export const ai = {
     allow: 'Send',
   },
   truncated: 'The text is long, so it was cut to its first {{limit, number}} characters.',
+  deviceRequirements: 'It needs an iPhone with Apple Intelligence turned on.',
   failures: {
     cancelled: 'The request was cancelled, and nothing was kept.',
     consentDenied: 'You chose not to send the text to the cloud.',

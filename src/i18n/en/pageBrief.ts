@@ -41,7 +41,6 @@ export const pageBrief = {
     cloud: 'You see the exact text before anything is sent.',
   },
   cloudOffer: 'The cloud can do it instead. You see the exact text before anything is sent.',
-  deviceRequirements: 'Page Brief needs an iPhone with Apple Intelligence turned on.',
   activities: {
     checking: 'Looking for a model on this phone…',
     reading: 'Reading the page…',

@@ -46,6 +46,7 @@ export const workflows = {
   problems: {
     noTextBefore: 'There is no text to summarize yet. Put an “Extract text” step before this one.',
     folderDeleted: 'This step’s folder was deleted. Choose another one.',
+    noModel: 'Switch from Phone to Cloud, or try again once the model is ready.',
     beforeFirstPage: 'No page has been opened yet, so this step uses the page you are on.',
   },
   steps: {

@@ -8,7 +8,7 @@ import { selectIsAccountChoicePending } from '../sync/syncSelectors';
 import { CONFIG_SECTIONS } from './configSections';
 import { selectServerDocuments } from './configSyncSlice';
 
-export type ConfigSyncStatus =
+type ConfigSyncStatus =
   | 'needsPro'
   | 'off'
   | 'otherAccount'

@@ -4,6 +4,8 @@ import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
+import { NoModelBanner } from '../../components/workflows/NoModelBanner';
+import type { Run } from '../../domain/workflows/run';
 import { findPreviousStepIndex } from '../../domain/workflows/stepOrder';
 import { useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/routes';
@@ -29,9 +31,7 @@ export function WorkflowRunScreen({ route }: ScreenProps<'WorkflowRun'>) {
   return (
     <Screen key={run.id} title={run.workflowName} footer={<RunActions run={run} />}>
       <ProgressCard run={run} />
-      {run.stopReason && (
-        <Banner tone={run.state === 'failed' ? 'error' : 'neutral'} message={describeStopReason(run.stopReason)} />
-      )}
+      <StopReasonBanner run={run} />
       <Card>
         {run.steps.map((step, index) => (
           <StepLogRow key={step.id} run={run} index={index} />
@@ -39,5 +39,14 @@ export function WorkflowRunScreen({ route }: ScreenProps<'WorkflowRun'>) {
       </Card>
       {summaryIndex !== -1 && <SummarySection key={summaryIndex} runId={run.id} stepIndex={summaryIndex} />}
     </Screen>
+  );
+}
+
+function StopReasonBanner({ run: { state, stopReason } }: { run: Run }) {
+  if (stopReason === 'deviceUnavailable') {
+    return <NoModelBanner tone="error" />;
+  }
+  return (
+    stopReason && <Banner tone={state === 'failed' ? 'error' : 'neutral'} message={describeStopReason(stopReason)} />
   );
 }

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Banner';
 import { FolderField } from '../../../components/library/FolderField';
 import { TextField } from '../../../components/TextField';
-import { describeBookmarkFolder } from '../../../components/workflows/stepTexts';
 import { findBookmarkLocation } from '../../../domain/workflows/bookmarkLocation';
 import { MAX_STEP_TITLE_LENGTH } from '../../../domain/workflows/step';
 import { useAppSelector } from '../../../hooks/useStore';
@@ -17,6 +16,13 @@ export function BookmarkFields(props: StepFieldsProps<'addBookmark'>) {
   const { t } = useTranslation();
   const library = useAppSelector(selectLibrary);
   const hasProfiles = useAppSelector(state => selectProfiles(state).length > 0);
+  const location = findBookmarkLocation(library, input.location);
+  const isFolderDeleted = input.location !== null && location === undefined;
+  const firstProfileName = t('library.firstProfileName');
+  const resetAction = {
+    label: t('workflows.form.useProfile', { name: firstProfileName }),
+    onPress: () => onChange({ ...input, location: null }),
+  };
   return (
     <>
       <OptionalTextControl
@@ -35,28 +41,23 @@ export function BookmarkFields(props: StepFieldsProps<'addBookmark'>) {
         enterKeyHint="done"
         onChangeText={title => onChange({ ...input, title })}
       />
-      {hasProfiles ? (
+      {hasProfiles && (
         <FolderField
-          location={findBookmarkLocation(library, input.location)}
-          placeholder={describeBookmarkFolder(input, library)}
-          onChange={location => onChange({ ...input, location })}
+          location={location}
+          placeholder={isFolderDeleted ? t('library.editor.chooseFolder') : firstProfileName}
+          onChange={chosenLocation => onChange({ ...input, location: chosenLocation })}
         />
-      ) : (
-        <EmptyLibraryNotice {...props} />
+      )}
+      {isFolderDeleted && (
+        <Banner
+          tone="error"
+          message={t('workflows.problems.folderDeleted')}
+          actions={hasProfiles ? undefined : [resetAction]}
+        />
+      )}
+      {!hasProfiles && !isFolderDeleted && (
+        <Banner tone="neutral" icon={Folder} message={t('workflows.form.emptyLibrary', { name: firstProfileName })} />
       )}
     </>
   );
-}
-
-function EmptyLibraryNotice({ input, onChange }: StepFieldsProps<'addBookmark'>) {
-  const { t } = useTranslation();
-  const name = t('library.firstProfileName');
-  if (input.location === null) {
-    return <Banner tone="neutral" icon={Folder} message={t('workflows.form.emptyLibrary', { name })} />;
-  }
-  const action = {
-    label: t('workflows.form.useProfile', { name }),
-    onPress: () => onChange({ ...input, location: null }),
-  };
-  return <Banner tone="warning" message={t('workflows.details.deletedFolder')} actions={[action]} />;
 }

@@ -7,8 +7,10 @@ import { Card } from '../../../components/Card';
 import { Chip } from '../../../components/Chip';
 import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
+import { NoModelBanner } from '../../../components/workflows/NoModelBanner';
 import { STEP_ICONS } from '../../../components/workflows/stepIcons';
 import { describeStep } from '../../../components/workflows/stepTexts';
+import { useIsDeviceModelReady } from '../../../components/workflows/useIsDeviceModelReady';
 import { isSensitiveStep, type Step } from '../../../domain/workflows/step';
 import { findStepProblem, usesActiveTab } from '../../../domain/workflows/stepOrder';
 import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
@@ -34,10 +36,12 @@ export function StepCard({ steps, index, label, handle, onPress }: StepCardProps
   const styles = useStyles(createStyles);
   const isNarrow = useIsNarrowWindow();
   const library = useAppSelector(selectLibrary);
+  const isDeviceModelReady = useIsDeviceModelReady();
   const step = steps[index];
   const description = describeStep(steps, index, library);
   const problem = findStepProblem(steps, index, library);
   const isBeforeFirstPage = usesActiveTab(steps, index) && steps.some(({ type }) => type === 'openUrl');
+  const isModelMissing = step.type === 'summarize' && step.backend === 'device' && isDeviceModelReady === false;
   const asksFirst = t('workflows.editor.asksFirst');
   const badge = isNarrow ? <Icon icon={ShieldAlert} color="warning" /> : <Chip tone="warning" label={asksFirst} />;
   return (
@@ -59,6 +63,11 @@ export function StepCard({ steps, index, label, handle, onPress }: StepCardProps
               tone={problem ? 'error' : 'warning'}
               message={t(`workflows.problems.${problem ?? 'beforeFirstPage'}`)}
             />
+          </View>
+        )}
+        {isModelMissing && (
+          <View style={styles.notice}>
+            <NoModelBanner />
           </View>
         )}
       </Card>

@@ -11,21 +11,30 @@ import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { cancelRun } from '../../../redux/workflowRuns/endRun';
 import { selectWorkflow } from '../../../redux/workflows/workflowsSlice';
 
+/** Cancel and Run again replace each other, so each ignores a tap that was meant for the other. */
 export function RunActions({ run }: { run: Run }) {
+  const workflow = useAppSelector(state => selectWorkflow(state, run.workflowId));
+  return isActiveRun(run) ? <CancelButton runId={run.id} /> : workflow && <EndedRunActions workflow={workflow} />;
+}
+
+function CancelButton({ runId }: { runId: string }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const workflow = useAppSelector(state => selectWorkflow(state, run.workflowId));
-  if (isActiveRun(run)) {
-    return <Button label={t('workflowRuns.cancel')} variant="outline" onPress={() => dispatch(cancelRun(run.id))} />;
-  }
-  return workflow && <EndedRunActions workflow={workflow} />;
+  const isInputDelayed = useIsInputDelayed();
+  return (
+    <Button
+      label={t('workflowRuns.cancel')}
+      variant="outline"
+      isDisabled={isInputDelayed}
+      onPress={() => dispatch(cancelRun(runId))}
+    />
+  );
 }
 
 function EndedRunActions({ workflow }: { workflow: Workflow }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const startRun = useStartRun();
-  // These buttons replace Cancel, and a tap meant for it must not start another run.
   const isInputDelayed = useIsInputDelayed();
   return (
     <ButtonRow>
