@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import type { AgentAction } from '../../domain/agent/agentAction';
 import { ApprovalDialog } from '../prompts/ApprovalDialog';
 import { AddressRow, ChangeArrow, SnapshotRow, TabRow } from './ActionRows';
@@ -9,6 +10,8 @@ interface AgentApprovalPromptProps {
 }
 
 export function AgentApprovalPrompt({ action, onAnswer }: AgentApprovalPromptProps) {
+  // Subscribes to the language, which `describeAction` reads and configuration sync can change at any time.
+  useTranslation();
   return (
     <ApprovalDialog {...describeAction(action)} onAnswer={onAnswer}>
       <ActionTargets action={action} />

@@ -48,7 +48,8 @@ export const TOOL_FAILURES = {
   },
   locationRequired: {
     logResult: 'invalidCall',
-    message: 'Pass a folderId from list_bookmarks, or a profileId from list_profiles.',
+    message:
+      'Pass a folderId from list_bookmarks, or a profileId from list_profiles. If that lists none, ask the user to permit or create a profile.',
   },
   invalidUrl: {
     logResult: 'invalidCall',
