@@ -35,6 +35,9 @@ const USER_INTERFACE = ['./src/screens', './src/navigation', './src/components',
 /** Each zone forbids files in `target` to import from `from`. */
 const IMPORT_ZONES = [
   { target: ['./src', './functions', './App.tsx', './index.js'], from: ['./dev', './tests'] },
+  // Firebase deploys only functions/, so the two files that the app shares with the server live there.
+  { target: './src', from: './functions/src', except: ['./ai/modelRequest.ts', './ai/prompts.ts'] },
+  { target: './functions', from: './src' },
   { target: './src/domain', from: './src', except: ['./domain'] },
   { target: './src/services', from: ['./src/redux', ...USER_INTERFACE] },
   { target: './src/redux', from: USER_INTERFACE },
@@ -75,6 +78,18 @@ module.exports = {
       rules: {
         'no-restricted-globals': ['error', ...RESTRICTED_GLOBALS],
         'no-restricted-properties': ['error', ...RESTRICTED_PROPERTIES],
+      },
+    },
+    {
+      files: ['functions/src/ai/{modelRequest,prompts}.ts'],
+      rules: {
+        'no-restricted-syntax': [
+          'error',
+          {
+            selector: 'ImportDeclaration[importKind!="type"]',
+            message: 'The app bundles this file, so it may import only types.',
+          },
+        ],
       },
     },
     {
