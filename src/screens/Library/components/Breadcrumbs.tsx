@@ -80,12 +80,12 @@ const styles = StyleSheet.create({
   link: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     minWidth: SIZE.touchTarget,
     minHeight: SIZE.touchTarget,
   },
   rootLink: { maxWidth: '32%' },
-  // Shrinks to its minimum before the current folder's name is truncated.
-  middleLink: { flexShrink: 10_000 },
-  linkText: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 4, fontSize: 14 },
+  middleLink: { maxWidth: '25%' },
+  linkText: { flexShrink: 1, paddingHorizontal: 4, fontSize: 14 },
   current: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 4, fontSize: 14 },
 });

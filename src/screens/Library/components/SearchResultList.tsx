@@ -22,6 +22,8 @@ import { ItemRow, type RowHandlers } from './ItemRow';
 import { ListEmptyState } from './ListEmptyState';
 
 const MATCH_KINDS = ['titleMatches', 'urlMatches'] as const;
+/** Fewer than in a folder, because each keystroke mounts the list again. */
+const SEARCH_VIEWPORT_COUNT = 3;
 
 interface SearchResultListProps {
   search: LibrarySearch;
@@ -66,6 +68,7 @@ export function SearchResultList({ search, checkedIds, handlers }: SearchResultL
       // A new search starts at the top.
       key={[scope, ...words].join(' ')}
       {...ITEM_LIST_PROPS}
+      windowSize={SEARCH_VIEWPORT_COUNT}
       sections={sections}
       stickySectionHeadersEnabled={false}
       renderSectionHeader={({ section: { kind, profileId, data } }) => (
