@@ -2,6 +2,7 @@ import { spawn, spawnSync, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { closeSync, openSync, readFileSync } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { FUNCTIONS_REGION } from '../../src/services/firebase/firebaseClient';
 import { startModelEndpoint } from '../ai/modelEndpoint';
 import { EMULATOR_HOST, EMULATOR_PROJECT_ID, FUNCTIONS_PORT } from './emulatorSettings';
 import { watchFunctionsBundle } from './functionsBundle';
@@ -13,6 +14,8 @@ const PROBE_TIMEOUT_MS = 10_000;
 /** The first start also downloads the Firestore emulator. */
 const START_TIMEOUT_MS = 300_000;
 const FUNCTIONS_DISCOVERY_TIMEOUT_SECONDS = 60;
+const FUNCTIONS_ORIGIN = `http://${EMULATOR_HOST}:${FUNCTIONS_PORT}`;
+const CALLABLE_FUNCTION_NAMES = ['generateText', 'verifyEntitlement', 'verifyReceipt'];
 
 /**
  * Starts the Auth, Firestore and Functions emulators and the stand-in model endpoint, and returns the function that
@@ -42,6 +45,7 @@ export async function startEmulators(abortSignal: AbortSignal): Promise<() => Pr
 
   try {
     await waitUntilReady(cli, abortSignal);
+    await warmUpFunctions(abortSignal);
   } catch (error) {
     await stopEmulators();
     throw error;
@@ -90,6 +94,12 @@ async function waitUntilReady(cli: ChildProcess, abortSignal: AbortSignal): Prom
   }
 }
 
+/** The emulator starts a function's process at its first request, which on a slow machine outlasts the app's timeout. */
+async function warmUpFunctions(signal: AbortSignal): Promise<void> {
+  const baseUrl = `${FUNCTIONS_ORIGIN}/${EMULATOR_PROJECT_ID}/${FUNCTIONS_REGION}`;
+  await Promise.all(CALLABLE_FUNCTION_NAMES.map(name => fetch(`${baseUrl}/${name}`, { method: 'OPTIONS', signal })));
+}
+
 function isRunning(child: ChildProcess): boolean {
   return child.exitCode === null && child.signalCode === null;
 }
@@ -97,7 +107,7 @@ function isRunning(child: ChildProcess): boolean {
 /** The CLI loads the functions last, so a trigger that names this project means that every emulator is ready. */
 async function areEmulatorsReady(): Promise<boolean> {
   try {
-    const response = await fetch(`http://${EMULATOR_HOST}:${FUNCTIONS_PORT}/backends`, {
+    const response = await fetch(`${FUNCTIONS_ORIGIN}/backends`, {
       signal: AbortSignal.timeout(PROBE_TIMEOUT_MS),
     });
     return (await response.text()).includes(`projects/${EMULATOR_PROJECT_ID}`);

@@ -1,6 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { expect, type Page } from '@playwright/test';
+import { NETWORK_TIMEOUT_MS } from '../../../src/services/timeout';
 import { chooseMenuItem, getButton } from './browserFlows';
+
+/** A purchase makes two function calls, then waits for the entitlement document. */
+const PURCHASE_TIMEOUT_MS = 3 * NETWORK_TIMEOUT_MS;
 
 export function getUpgradeSheet(page: Page) {
   return page.getByRole('dialog', { name: 'Peekmark Pro' });
@@ -22,8 +26,7 @@ export async function upgradeWithNewAccount(page: Page) {
   await getButton(page, 'Sign in to upgrade').click();
   await submitCredentials(page, 'Create account', email);
   await getUpgradeSheet(page).getByRole('button', { name: 'Upgrade to Pro' }).click();
-  // The first call of each function starts its emulator process, which can outlast an assertion's timeout.
-  await getUpgradeSheet(page).waitFor({ state: 'hidden' });
+  await expect(getUpgradeSheet(page)).toBeHidden({ timeout: PURCHASE_TIMEOUT_MS });
   return email;
 }
 
