@@ -83,7 +83,7 @@ test('a request that is split inside a character is read correctly', async () =>
   expect(getLibraryTree(phone.store)).toEqual([{ 'مكتبة 📚': [] }]);
 });
 
-test('a refused request is not rescued by a valid one in the same packet', async () => {
+test('a valid request after a refused one in the same packet is ignored', async () => {
   const phone = await launchPhone();
   const text = formatRequest(phone, { headers: { Authorization: undefined } }) + formatRequest(phone);
 

@@ -69,7 +69,7 @@ test('rotating replaces the old token with a new one', async () => {
   expect([await getStatus(phone, oldToken), await getStatus(phone, phone.getToken())]).toEqual([401, 200]);
 });
 
-test('a rotation that the keychain fails to store still revokes the old token for good', async () => {
+test('a rotation that the keychain fails to store still revokes the old token permanently', async () => {
   const phone = await launchPhone();
   const oldToken = phone.getToken();
   jest.spyOn(phone.services.keychain, 'writeSecret').mockRejectedValueOnce(new Error('The keychain is locked'));

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { once } from 'node:events';
 import WebSocket from 'ws';
+import { getSiteUrl } from '../../dev/sites/sampleSites';
 import { connectClient, occupyFreePort } from '../support/agentClient';
 import { getButton } from './support/browserFlows';
 import { expect, test } from './support/fixtures';
@@ -36,6 +37,20 @@ test('a delete from the official MCP client raises the prompt, and Allow deletes
 
   expect((await deletion).structuredContent).toEqual({ changedCount: 1 });
   await expect(page.getByRole('status')).toContainText('An agent deleted 1 bookmark');
+});
+
+test('a refund withdraws the prompt and refuses its call', async ({ page }) => {
+  // The dev panel needs a wide window.
+  await page.setViewportSize({ width: 1200, height: 950 });
+  const client = await connectClient(await enableAgentAccess(page));
+  const call = client.callTool({ name: 'open_tab', arguments: { url: getSiteUrl(page.url(), 'rail') } });
+  const refusal = expect(call).rejects.toMatchObject({ code: 503 });
+  await expect(page.getByRole('dialog')).toContainText('A local agent asks');
+
+  await getButton(page, 'Refund the subscription').click();
+
+  await refusal;
+  await expect(page.getByRole('dialog')).toBeHidden();
 });
 
 test("the preview's socket relay refuses another origin", async ({ baseURL }) => {

@@ -57,7 +57,8 @@ export const relaySockets: SocketService = {
     };
     return () => {
       isStopped = true;
-      webSocket.close();
+      // Closing the relay also closes its connections, whose refusals the app is about to send.
+      queueMicrotask(() => webSocket.close());
     };
   },
 };
