@@ -3,6 +3,7 @@ import { getSiteUrl } from '../../dev/sites/sampleSites';
 import { chooseMenuItem, getButton, openAddress } from './support/browserFlows';
 import { expect, test } from './support/fixtures';
 import { upgradeFromSettings } from './support/upgradeFlows';
+import { waitUntilStored } from './support/waitUntilStored';
 
 const ARTICLE_TITLE = 'Night trains across Europe';
 const LIFT_TIMEOUT_MS = 3_000;
@@ -34,6 +35,7 @@ async function dragArticleTab(page: Page, targetIndex: number) {
 test('a starred page is suggested after a relaunch, and typing sends no request', async ({ page }) => {
   await getButton(page, 'Bookmark this page').click();
   await getButton(page, `Close ${ARTICLE_TITLE}`).click();
+  await waitUntilStored(page, '"tombstones":[{');
   await page.reload();
   await getButton(page, /^Search or address/).click();
   const requestUrls: string[] = [];
