@@ -29,7 +29,7 @@ function matchesGlob(glob: string, text: string): boolean {
 }
 
 /** `*` stands for any characters of the whole `hostname`. `*.example.com` also matches `example.com` itself. */
-export function matchesHostGlob(pattern: string, hostname: string): boolean {
+function matchesHostGlob(pattern: string, hostname: string): boolean {
   const host = hostname.replace(/\.$/, '');
   return matchesGlob(pattern, host) || (pattern.startsWith('*.') && matchesGlob(pattern.slice(2), host));
 }

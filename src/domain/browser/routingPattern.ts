@@ -10,7 +10,7 @@ export type PatternFailure =
   | 'wildcardInInternationalLabel'
   | 'invalidHost';
 
-export type PatternKind = 'everyHost' | 'exactHost' | 'ipAddress' | 'withSubdomains' | 'wildcard';
+type PatternKind = 'everyHost' | 'exactHost' | 'ipAddress' | 'withSubdomains' | 'wildcard';
 
 /** The limit of DNS. */
 const MAX_HOST_LENGTH = 253;

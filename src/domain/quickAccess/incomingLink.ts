@@ -1,6 +1,6 @@
 import { completeWebAddress, getScheme } from '../url';
 
-export type LinkRequest =
+type LinkRequest =
   | { readonly kind: 'toggle' }
   /** `url` has not been validated. */
   | { readonly kind: 'open'; readonly url: string }

@@ -18,6 +18,6 @@ export interface LivePage {
   hasTypedText: boolean;
   /** The renderer has crashed since the app last requested a load. */
   hasCrashed: boolean;
-  /** The user's last action, until the page spends it on one link that leaves the page. */
+  /** The user's last action, until one outgoing link consumes it. */
   gesture: 'touch' | 'loadRequest' | null;
 }

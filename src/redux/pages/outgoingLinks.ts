@@ -6,7 +6,7 @@ import { watchState } from '../watchState';
 import { selectIsTabShown, selectPage } from './pageSelectors';
 import { gestureChanged, selectLivePage } from './pagesSlice';
 
-/** A link that a page wants opened outside itself: in a new tab, another browser or another app. */
+/** A link that a page requests to open outside its view: in a new tab, another browser or another app. */
 export interface OutgoingLink {
   readonly url: string;
   readonly title?: string;

@@ -18,7 +18,7 @@ import {
   viewCrashed,
 } from './pagesSlice';
 
-export interface PageViewContext {
+interface PageViewContext {
   readonly tabId: string;
   readonly viewId: string;
   /** Receives each link unchecked: it must call `authorizeLink`. */

@@ -22,7 +22,7 @@ export type OpenTarget =
 
 type TabFailure = 'tabLimit' | 'tabNotFound';
 
-export type OpenFailure = TabFailure | 'invalidUrl' | 'noExternalBrowser';
+type OpenFailure = TabFailure | 'invalidUrl' | 'noExternalBrowser';
 
 /** `tabId` is `null` if a routing rule sent the URL to another browser. */
 export type OpenResult = Result<{ readonly tabId: string | null }, OpenFailure>;

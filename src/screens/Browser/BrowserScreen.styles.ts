@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import type { Theme } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
 
-/** Narrower than the gutter of a screen, to leave the host more room. */
+/** Narrower than the gutter of a screen, so that a longer host fits the address bar. */
 export const BAR_GUTTER = 10;
 
 export function createStyles({ colors }: Theme) {

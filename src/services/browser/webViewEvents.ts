@@ -17,7 +17,7 @@ export interface NativeError extends NativeState {
 }
 
 /** Android sends only `url`. */
-export interface NativeRequest {
+interface NativeRequest {
   readonly url: string;
   readonly isTopFrame: boolean;
   readonly navigationType: string;

@@ -18,7 +18,7 @@ import { useStyles } from '../../../theme/useStyles';
 import { AddressPill } from './AddressPill';
 import { BrowserMenu } from './BrowserMenu';
 
-/** In a narrower window the host needs the room, and the menu leads to the Library. */
+/** In a narrower window the button would truncate most hosts, and the menu leads to the Library. */
 const MIN_WIDTH_WITH_LIBRARY_BUTTON = 360;
 
 const BUTTON_APPEARANCE = { variant: 'plain', color: 'text' } as const;
