@@ -3,6 +3,8 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectAccount } from '../../redux/account/accountSlice';
+import { guardTypedText } from '../../redux/pages/guardTypedText';
+import { selectActiveTab } from '../../redux/tabs/tabsSlice';
 import { hideUpgrade, selectUpgradeFailure, type UpgradeFailure } from '../../redux/upgrade/upgradeSlice';
 import type { Tone } from '../../theme/tones';
 import { Banner } from '../Banner';
@@ -25,10 +27,11 @@ export function UpgradeActions({ blockedUrl }: { blockedUrl?: string }) {
   const canPurchase = useCanPurchase();
   const restore = useBillingOperation('restore');
   const failure = useAppSelector(selectUpgradeFailure);
+  const activeTabId = useAppSelector(state => selectActiveTab(state).id);
 
   function openInCurrentTab(url: string) {
     dispatch(hideUpgrade());
-    openUrl(url, 'currentTab');
+    dispatch(guardTypedText(activeTabId, () => openUrl(url, 'currentTab')));
   }
 
   return (
