@@ -1,10 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { MIN_BUSY_RECORD_COUNT } from '../../src/redux/busy/busyThunks';
 import { createBookmarkHtml, createPickedFile, wrapBookmarkMarkup } from '../support/bookmarkFiles';
 import { createTestServices } from '../support/createTestServices';
 import { launchTestStore, waitUntilSaved } from '../support/createTestStore';
 import { seedProfile } from '../support/libraryFixtures';
 import { renderAppAtLibrary } from '../support/renderApp';
 import { listRowTitles, pressButton } from '../support/screenActions';
+
+jest.useFakeTimers();
 
 function createTitles(count) {
   return Array.from({ length: count }, (_, index) => `Page ${index + 1}`);
@@ -114,6 +117,17 @@ describe('import', () => {
     await openPreview();
 
     expect(screen.getByText(/old Windows text encoding.*save the file as UTF-8/)).toBeOnTheScreen();
+  });
+
+  test('a large import shows the busy dialog until it is applied', async () => {
+    const { services } = await renderAppAtLibrary();
+    await chooseImportFile(services, createBookmarkHtml([{ News: createTitles(MIN_BUSY_RECORD_COUNT) }]));
+    await openPreview();
+
+    await pressButton('Add to profile');
+
+    expect(screen.getByText('Updating your library')).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'News' })).toBeOnTheScreen();
   });
 
   test('the switch in the preview imports duplicates too', async () => {
