@@ -14,6 +14,7 @@ const MAX_HOST_MATCH_COUNT = 3;
 const MAX_RANKED_MATCH_COUNT = 200;
 
 const HOST_PREFIXES = ['://', '://www.'];
+const ASCII_WORD_PATTERN = /^[ -~]+$/;
 
 /** Returns bookmarks that have all `words`, title matches first, and stops once it has `MAX_RANKED_MATCH_COUNT`. */
 function listMatches(library: Library, words: readonly string[]): Bookmark[] {
@@ -26,9 +27,10 @@ function listMatches(library: Library, words: readonly string[]): Bookmark[] {
 
 /** Returns bookmarks whose host starts with `word`. The shortest URL, usually a home page, comes first. */
 function listHostMatches(library: Library, word: string, wordMatches: readonly Bookmark[]): Bookmark[] {
-  const hasAllMatches = wordMatches.length < MAX_RANKED_MATCH_COUNT;
+  // Browsers store an international host as Punycode, so only an ASCII word justifies another scan.
+  const needsScan = wordMatches.length >= MAX_RANKED_MATCH_COUNT && ASCII_WORD_PATTERN.test(word);
   const bookmarks = HOST_PREFIXES.flatMap(prefix =>
-    (hasAllMatches ? wordMatches : listMatches(library, [prefix + word])).filter(({ url }) =>
+    (needsScan ? listMatches(library, [prefix + word]) : wordMatches).filter(({ url }) =>
       url.toLowerCase().startsWith(prefix + word, url.indexOf(':')),
     ),
   );
