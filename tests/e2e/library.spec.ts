@@ -1,7 +1,9 @@
 import type { Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
+import { ORDER_GAP } from '../../src/domain/library/ordering';
 import { getButton } from './support/browserFlows';
 import { expect, test } from './support/fixtures';
+import { waitUntilStored } from './support/waitUntilStored';
 
 const MAX_MOUNTED_ROW_COUNT = 80;
 /** A drag starts only after the pointer has moved this far. */
@@ -36,6 +38,8 @@ test('a dragged row keeps its position after a reload and in the export', async 
   await dragRowDown(page, 'Alpha', 2);
   await expect(page.getByText('Reordered 1 bookmark')).toBeVisible();
   await getButton(page, 'End selection').click();
+  // Alpha's new `order` is halfway between those of the third and fourth rows.
+  await waitUntilStored(page, String(3.5 * ORDER_GAP));
   await page.reload();
   await getButton(page, 'Show library').click();
   await getButton(page, 'Export').click();
