@@ -1,24 +1,32 @@
+import type { UnknownAction } from '@reduxjs/toolkit';
+import { countRecords } from '../../domain/library/records';
 import type { AccountChoice } from '../../domain/sync/replica';
 import { selectAccount } from '../account/accountSlice';
+import { runWithBusyDialog } from '../busy/busyThunks';
 import { resetConfiguration } from '../configSync/configSyncThunks';
 import { accountSwitched, rejectedChangeDiscarded, rejectedChangeRetried } from '../library/librarySlice';
 import { saveRequested } from '../persistence/persistenceSlice';
 import type { AppThunk } from '../types';
-import { selectIsAccountChoicePending } from './syncSelectors';
+import { selectIsAccountChoicePending, selectReplica } from './syncSelectors';
 import { reconnectRequested } from './syncSlice';
+
+/** Dispatches `action`, which applies the held changes again, behind the busy dialog if they are large. */
+function releaseHeldChanges(action: UnknownAction): AppThunk {
+  return (dispatch, getState) => {
+    const { heldChanges } = selectReplica(getState());
+    const recordCount = heldChanges.reduce((count, change) => count + countRecords(change.records), 0);
+    dispatch(runWithBusyDialog(recordCount, () => dispatch(action)));
+  };
+}
 
 /** Applies and sends the rejected change again, with the changes that were held behind it. */
 export function retryRejectedChange(): AppThunk {
-  return dispatch => {
-    dispatch(rejectedChangeRetried());
-  };
+  return releaseHeldChanges(rejectedChangeRetried());
 }
 
 /** Drops the rejected change, then applies and sends the changes that were held behind it. */
 export function discardRejectedChange(): AppThunk {
-  return dispatch => {
-    dispatch(rejectedChangeDiscarded());
-  };
+  return releaseHeldChanges(rejectedChangeDiscarded());
 }
 
 /** Ends a pause for `serverUnreachable` or `saveFailed` if its cause has gone, without waiting for the backoff. */
