@@ -21,6 +21,8 @@ const transformOptions = {
 
 module.exports = {
   testTimeout: 60_000,
+  // A worker retains memory from every test file that has loaded React Native.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       ...transformOptions,

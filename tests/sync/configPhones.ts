@@ -8,7 +8,7 @@ import { addTab } from '../../src/redux/tabs/tabThunks';
 import { createServer, EMAIL, flushPendingWork, getAccount, OTHER_EMAIL, TestPhone } from './testPhones';
 
 /** A `TestPhone` that also follows its tier and syncs its configuration. */
-export class ConfigPhone extends TestPhone {
+class ConfigPhone extends TestPhone {
   async launchApp() {
     await super.launchApp();
     const { store, killApp } = this;

@@ -4,7 +4,7 @@ import { hideToast, selectActiveToast } from '../../redux/toast/toastSlice';
 import { useAppDispatch, useAppSelector } from '../useStore';
 
 export const TOAST_TIMEOUT_MS = 4_000;
-export const TOAST_WITH_ACTION_TIMEOUT_MS = 8_000;
+const TOAST_WITH_ACTION_TIMEOUT_MS = 8_000;
 
 /** Announces each toast once and hides it after its timeout, whichever screens draw it meanwhile. */
 export function useToastLifetime(): void {
