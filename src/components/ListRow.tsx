@@ -1,12 +1,13 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactNode } from 'react';
-import { Pressable, View, type AccessibilityProps } from 'react-native';
+import { View, type AccessibilityProps } from 'react-native';
 import { useStyles } from '../theme/useStyles';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
 import { createStyles } from './ListRow.styles';
+import { LayerPressable } from './overlay/LayerPressable';
 import type { RowPosition } from './rowPosition';
 
 interface RowContentProps {
@@ -54,7 +55,7 @@ export function ListRow(props: ListRowProps) {
       ]}
     >
       {onPress || onLongPress ? (
-        <Pressable
+        <LayerPressable
           role={props.role ?? 'button'}
           aria-label={props.accessibilityLabel ?? joinStrings([title])}
           aria-checked={isChecked}
@@ -71,7 +72,7 @@ export function ListRow(props: ListRowProps) {
           style={mainStyle}
         >
           <RowContent {...props} />
-        </Pressable>
+        </LayerPressable>
       ) : (
         <View accessible aria-label={props.accessibilityLabel} style={mainStyle}>
           <RowContent {...props} />

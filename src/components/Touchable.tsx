@@ -1,5 +1,6 @@
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { DISABLED_OPACITY, PRESSED_OPACITY } from '../theme/tokens';
+import { LayerPressable } from './overlay/LayerPressable';
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'disabled' | 'onPress'> {
   onPress?: () => void;
@@ -10,7 +11,7 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'disabled' | 'on
 /** The base of every button: it dims while pressed or disabled. */
 export function Touchable({ onPress, isDisabled, role = 'button', style, ...pressableProps }: TouchableProps) {
   return (
-    <Pressable
+    <LayerPressable
       {...pressableProps}
       role={role}
       disabled={isDisabled}

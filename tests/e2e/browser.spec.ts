@@ -90,3 +90,13 @@ test('the Top layout puts the address bar above the page', async ({ page }) => {
   const pageBox = (await page.locator('iframe').boundingBox())!;
   expect(toolbarBox.y + toolbarBox.height).toBeLessThan(pageBox.y);
 });
+
+test('Enter does not press a button behind a sheet', async ({ page }) => {
+  await page.goto('/');
+  await getButton(page, 'Menu').click();
+
+  await page.getByRole('button', { name: 'Show library', includeHidden: true }).press('Enter');
+
+  await getButton(page, 'Close').click();
+  await expect(getButton(page, 'Menu')).toBeVisible();
+});

@@ -4,7 +4,7 @@ import Folder from 'lucide-react-native/icons/folder';
 import Globe from 'lucide-react-native/icons/globe';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { FolderRow } from '../../domain/library/folderRows';
 import { countBookmarks } from '../../domain/library/tree';
 import { useLibraryNames } from '../../hooks/useLibraryNames';
@@ -19,6 +19,7 @@ import { CheckMark } from '../CheckMark';
 import { HighlightedText } from '../HighlightedText';
 import { Icon } from '../Icon';
 import { createStyles as createListRowStyles } from '../ListRow.styles';
+import { LayerPressable } from '../overlay/LayerPressable';
 import type { RowPosition } from '../rowPosition';
 import { Touchable } from '../Touchable';
 import { getMaxIndentDepth, getRowHeight, INDENT_WIDTH, styles } from './FolderTreeRow.styles';
@@ -83,7 +84,7 @@ export function FolderTreeRow({ tree, row, position, role, isSelected, onPress }
           <Icon icon={isExpanded ? ChevronDown : ChevronRight} size={18} color="textMuted" />
         </Touchable>
       )}
-      <Pressable
+      <LayerPressable
         role={role}
         aria-label={name}
         aria-checked={role === 'radio' ? isSelected : undefined}
@@ -117,7 +118,7 @@ export function FolderTreeRow({ tree, row, position, role, isSelected, onPress }
         <AppText variant="secondary" color="textMuted">
           {formatNumber(count)}
         </AppText>
-      </Pressable>
+      </LayerPressable>
     </View>
   );
 }
