@@ -41,6 +41,7 @@ module.exports = {
     {
       ...transformOptions,
       displayName: 'emulator',
+      setupFiles: ['./tests/emulator/disableKeepAlive.ts'],
       testMatch: ['<rootDir>/tests/emulator/**/*.test.ts'],
     },
   ],

@@ -1,0 +1,9 @@
+// A Jest worker's test files share one connection pool. Loading a file can block the event loop past the emulators'
+// keep-alive timeout, and its first request would then go to a socket that the server has closed.
+const fetchWithKeepAlive = globalThis.fetch;
+
+globalThis.fetch = (url, options) => {
+  const headers = new Headers(options?.headers);
+  headers.set('Connection', 'close');
+  return fetchWithKeepAlive(url, { ...options, headers });
+};
