@@ -65,8 +65,8 @@ export function saveReceipts(
       return 'otherAccount';
     }
 
-    const { docs } = await transaction.get(queryReceipts(uid));
-    const receiptsById = new Map(docs.map(document => [document.id, receiptSchema.parse(document.data())]));
+    // The read of `entitlement` already serializes the saves of `uid`. A second locking read could deadlock.
+    const receiptsById = new Map((await listReceipts(uid)).map(receipt => [getReceiptId(receipt), receipt]));
     for (const receipt of receipts) {
       const reference = getReference(receipt);
       // A slow answer must not undo a later one, such as a refund.
