@@ -3,6 +3,7 @@ import { selectAccount } from '../account/accountSlice';
 import { selectIsInBackground } from '../appState/appStateSlice';
 import type { RootState } from '../rootReducer';
 import type { AppThunk } from '../types';
+import { selectUpgradeFailure } from '../upgrade/upgradeSlice';
 import { watchStateImmediately } from '../watchState';
 import { entitlementChanged, entitlementExpired, selectEntitlement } from './entitlementSlice';
 
@@ -45,9 +46,11 @@ export function watchEntitlementDocument(): AppThunk<() => void> {
       }
     }
 
-    const stopWatchingUid = dispatch(watchStateImmediately(selectOnlineUid, subscribe));
+    // An unconfirmed purchase can mean that the listener has stalled, so that replaces it too.
+    const selectInputs = (state: RootState) => [selectOnlineUid(state), selectUpgradeFailure(state) === 'unverified'];
+    const stopWatchingInputs = dispatch(watchStateImmediately(selectInputs, subscribe, shallowEqual));
     return () => {
-      stopWatchingUid();
+      stopWatchingInputs();
       unsubscribe();
     };
   };

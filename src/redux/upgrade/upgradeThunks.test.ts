@@ -95,6 +95,17 @@ test('an accepted receipt grants nothing until the entitlement document arrives'
   expect(getOutcome(store)).toEqual({ tier: 'free', failure: 'unverified' });
 });
 
+test('a listener that misses the purchase is replaced', async () => {
+  const { services } = await createSignedInPhone();
+  jest.spyOn(services.cloud.entitlements, 'watchEntitlement').mockReturnValueOnce(() => {});
+  const { store } = await launchWithEntitlement(services);
+
+  store.dispatch(runBillingOperation('purchase'));
+  await jest.advanceTimersByTimeAsync(NETWORK_TIMEOUT_MS);
+
+  expect(selectTier(store.getState())).toBe('pro');
+});
+
 test('an error in the store adapter is reported and ends the operation', async () => {
   const { store, services } = await launchPhone();
   const error = new Error('The billing client is disconnected');
