@@ -41,7 +41,7 @@ module.exports = {
     {
       ...transformOptions,
       displayName: 'emulator',
-      setupFiles: ['./tests/emulator/disableKeepAlive.ts'],
+      setupFilesAfterEnv: ['./tests/emulator/setup.ts'],
       testMatch: ['<rootDir>/tests/emulator/**/*.test.ts'],
     },
   ],

@@ -7,3 +7,6 @@ globalThis.fetch = (url, options) => {
   headers.set('Connection', 'close');
   return fetchWithKeepAlive(url, { ...options, headers });
 };
+
+// The Firestore emulator can lose a listener's update; see docs/firebase.md.
+jest.retryTimes(1, { logErrorsBeforeRetry: true });
