@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { getNextUpdatedAt } from './getNextUpdatedAt';
 
 /** Bounds the storage that closed tabs take on a phone that never syncs. */
 export const MAX_TOMBSTONE_COUNT = 1_000;
@@ -25,11 +26,6 @@ export function createListSchema<Item extends ListItem>(itemSchema: z.ZodType<It
   return z.object({ items: z.array(itemSchema), tombstones: z.array(tombstoneSchema) });
 }
 
-/** Returns the `updatedAt` of the version after `previous`. It outranks `previous` even if the clock is behind. */
-function getNextUpdatedAt(previous: Tombstone | undefined, now: number): number {
-  return Math.max(now, (previous?.updatedAt ?? 0) + 1);
-}
-
 export function findItem<Item extends Tombstone>(items: readonly Item[], id: string): Item | undefined {
   return items.find(item => item.id === id);
 }
@@ -40,7 +36,7 @@ export function appendItem<Content extends { id: string }>(
   now: number,
 ): VersionedList<Content & ListItem> {
   const order = (list.items.at(-1)?.order ?? -1) + 1;
-  const updatedAt = getNextUpdatedAt(findItem(list.tombstones, content.id), now);
+  const updatedAt = getNextUpdatedAt(findItem(list.tombstones, content.id)?.updatedAt, now);
   return {
     items: [...list.items, { ...content, order, updatedAt }],
     tombstones: list.tombstones.filter(tombstone => tombstone.id !== content.id),
@@ -58,7 +54,7 @@ export function updateItem<Item extends ListItem>(
   if (!previous || JSON.stringify({ ...previous, ...fields }) === JSON.stringify(previous)) {
     return list;
   }
-  const updated = { ...previous, ...fields, updatedAt: getNextUpdatedAt(previous, now) };
+  const updated = { ...previous, ...fields, updatedAt: getNextUpdatedAt(previous.updatedAt, now) };
   return { ...list, items: list.items.map(item => (item.id === id ? updated : item)) };
 }
 
@@ -73,7 +69,9 @@ export function removeItem<Item extends ListItem>(
   }
   return {
     items: list.items.filter(item => item.id !== id),
-    tombstones: [...list.tombstones, { id, updatedAt: getNextUpdatedAt(previous, now) }].slice(-MAX_TOMBSTONE_COUNT),
+    tombstones: [...list.tombstones, { id, updatedAt: getNextUpdatedAt(previous.updatedAt, now) }].slice(
+      -MAX_TOMBSTONE_COUNT,
+    ),
   };
 }
 

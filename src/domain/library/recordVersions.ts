@@ -1,17 +1,17 @@
+import { getNextUpdatedAt } from '../getNextUpdatedAt';
 import type { LibraryRecord } from './records';
 
-/** Returns an `updatedAt` that outranks that of `record`, even if the clock is behind. */
-export function getNextUpdatedAt(record: LibraryRecord, now: number): number {
-  return Math.max(now, record.updatedAt + 1);
-}
-
 export function updateRecord<Value extends LibraryRecord>(record: Value, fields: Partial<Value>, now: number): Value {
-  return { ...record, ...fields, updatedAt: getNextUpdatedAt(record, now) };
+  return { ...record, ...fields, updatedAt: getNextUpdatedAt(record.updatedAt, now) };
 }
 
 export function deleteRecord<Value extends LibraryRecord>(record: Value, now: number): Value {
   // In V8, adding a field after a spread gives each record its own hidden class, which slows every later read.
-  return Object.assign({}, record, { deleted: true, deletedAt: now, updatedAt: getNextUpdatedAt(record, now) });
+  return Object.assign({}, record, {
+    deleted: true,
+    deletedAt: now,
+    updatedAt: getNextUpdatedAt(record.updatedAt, now),
+  });
 }
 
 export function restoreRecord<Value extends LibraryRecord>(record: Value, now: number): Value {

@@ -1,8 +1,9 @@
+import { getNextUpdatedAt } from '../getNextUpdatedAt';
 import type { Change, ChangeSummary } from './change';
 import type { Library } from './library';
 import { countRecords, type Bookmark, type Folder, type LibraryRecord, type Profile, type Source } from './records';
 import { findRecord, type RecordTable } from './recordTable';
-import { deleteRecord, getNextUpdatedAt, hasSameContent, isNewerVersion } from './recordVersions';
+import { deleteRecord, hasSameContent, isNewerVersion } from './recordVersions';
 
 export const MAX_UNDO_ENTRY_COUNT = 50;
 
@@ -71,7 +72,9 @@ function revertWrites<Value extends LibraryRecord>(
     if (!before) {
       return deleteRecord(current, now);
     }
-    const updatedAt = wasOnlyRenumbered(before, after) ? current.updatedAt + 1 : getNextUpdatedAt(current, now);
+    const updatedAt = wasOnlyRenumbered(before, after)
+      ? current.updatedAt + 1
+      : getNextUpdatedAt(current.updatedAt, now);
     return { ...before, updatedAt };
   }
   return writes.map(revertWrite).filter(record => record !== undefined);

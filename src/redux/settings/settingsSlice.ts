@@ -1,6 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
+import { getNextUpdatedAt } from '../../domain/getNextUpdatedAt';
 import { DEFAULT_SETTINGS, settingsSchema, type Settings } from '../../domain/settings';
+import { addTimestamp } from '../addTimestamp';
 
 export const settingsStateSchema = z.object({
   values: settingsSchema,
@@ -15,18 +17,15 @@ const initialState: SettingsState = { values: DEFAULT_SETTINGS, updatedAt: {} };
 export const settingsSlice = createSlice({
   name: 'settings',
   initialState,
-  reducers: {
-    settingsLoaded: (_state, action: PayloadAction<SettingsState>) => action.payload,
-    changeSettings: {
-      prepare: (values: Partial<Settings>) => ({ payload: { values, now: Date.now() } }),
-      reducer(state, { payload }: PayloadAction<{ values: Partial<Settings>; now: number }>) {
-        Object.assign(state.values, payload.values);
-        for (const name of Object.keys(payload.values)) {
-          state.updatedAt[name] = Math.max(payload.now, (state.updatedAt[name] ?? 0) + 1);
-        }
-      },
-    },
-  },
+  reducers: create => ({
+    settingsLoaded: create.reducer((_state, action: PayloadAction<SettingsState>) => action.payload),
+    changeSettings: create.preparedReducer(addTimestamp<Partial<Settings>>, (state, { payload: values, meta }) => {
+      Object.assign(state.values, values);
+      for (const name of Object.keys(values)) {
+        state.updatedAt[name] = getNextUpdatedAt(state.updatedAt[name], meta.now);
+      }
+    }),
+  }),
   selectors: {
     selectSettings: state => state.values,
   },
