@@ -1,3 +1,4 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, render } from '@testing-library/react-native';
 import { AppProviders } from '../../src/components/AppProviders';
 import { Button } from '../../src/components/Button';
@@ -5,7 +6,6 @@ import { OffscreenPages } from '../../src/components/page/OffscreenPages';
 import { PageStack } from '../../src/components/page/PageStack';
 import { PromptHost } from '../../src/components/prompts/PromptHost';
 import { Toast } from '../../src/components/Toast';
-import { Stack } from '../../src/navigation/Stack';
 import { selectPage } from '../../src/redux/pages/pageSelectors';
 import { ruleAdded } from '../../src/redux/routing/routingSlice';
 import { openUrl } from '../../src/redux/tabs/openUrl';
@@ -17,6 +17,8 @@ export const RAIL_URL = 'https://rail.test/';
 export const OVEN_URL = 'https://oven.test/';
 /** A routing rule sends it to another browser. */
 export const ROUTED_URL = 'https://routed.test/';
+
+const Stack = createNativeStackNavigator();
 
 function PageScreen({ navigation }) {
   return (

@@ -1,9 +1,7 @@
 import { renderAsync } from '@testing-library/react-native';
 import { AppProviders } from '../../src/components/AppProviders';
 import { PromptHost } from '../../src/components/prompts/PromptHost';
-import { browserScreens } from '../../src/navigation/browserScreens';
-import { libraryScreens } from '../../src/navigation/libraryScreens';
-import { Stack } from '../../src/navigation/Stack';
+import { AppNavigator } from '../../src/navigation/AppNavigator';
 import { openUrl } from '../../src/redux/tabs/openUrl';
 import { createTestServices } from './createTestServices';
 import { createTestStore } from './createTestStore';
@@ -11,7 +9,7 @@ import { seedProfile } from './libraryFixtures';
 import { setTier } from './setTier';
 
 /**
- * Renders the browser and library screens without the app's root hooks and sheets. The tab titled "Alpha" shows
+ * Renders the screens without the app's root hooks and sheets. The tab titled "Alpha" shows
  * https://alpha.example/, and the last tab is active. `bookmarks` is a tree literal.
  */
 export async function renderBrowser({ tabTitles = [], bookmarks = null, tier = 'free' } = {}) {
@@ -28,10 +26,7 @@ export async function renderBrowser({ tabTitles = [], bookmarks = null, tier = '
   }
   await renderAsync(
     <AppProviders store={store} services={services}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        {browserScreens}
-        {libraryScreens}
-      </Stack.Navigator>
+      <AppNavigator />
       <PromptHost />
     </AppProviders>,
   );
