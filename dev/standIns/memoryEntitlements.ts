@@ -72,7 +72,8 @@ export function createMemoryEntitlements() {
         if (!signedInUid || !canReachStore(listTokens(signedInUid))) {
           return createFailure('unreachable');
         }
-        return createSuccess({ tier: documentsByUid.has(signedInUid) ? writeDocument(signedInUid).tier : 'free' });
+        const tier = documentsByUid.has(signedInUid) ? writeDocument(signedInUid).tier : 'free';
+        return createSuccess({ tier, accountToken: signedInUid });
       },
     };
   }

@@ -61,7 +61,10 @@ test('verifyEntitlement returns a refunded purchase to free', async () => {
   const client = await createProClient();
   await setTestPurchaseState(client.receipt.token, 'refunded');
 
-  expect(await client.entitlements.verifyEntitlement()).toEqual({ ok: true, value: { tier: 'free' } });
+  expect(await client.entitlements.verifyEntitlement()).toEqual({
+    ok: true,
+    value: { tier: 'free', accountToken: expect.stringMatching(/^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/) },
+  });
 });
 
 test('a store outage reaches the app as unreachable', async () => {

@@ -14,13 +14,19 @@ export interface Subscription {
   readonly expiresAt: number | null;
   /** The id of the earlier subscription that this one continues. */
   readonly replacedId?: string;
+  /** The value of `getAccountToken` that the app attached to the purchase. */
+  readonly accountToken?: string;
+  /** A sandbox or license tester's purchase, which costs nothing. */
+  readonly isTest?: boolean;
+  /** Tells the store that access was granted. Present only while the store waits for that. */
+  readonly acknowledgePurchase?: () => Promise<unknown>;
 }
 
 /** Both methods reject if the store gives no definite answer, so that an outage is never taken for a refusal. */
 export interface StoreVerifier {
   /** Returns the id that the subscription keeps across renewals, or `null` if `token` is not a genuine receipt. */
   readSubscriptionId(token: string): Promise<string | null>;
-  /** Returns the current state, or `null` unless the store knows it as a real purchase of Pro in this app. */
+  /** Returns the current state, or `null` unless the store knows it as a purchase of Pro in this app. */
   fetchSubscription(subscriptionId: string): Promise<Subscription | null>;
 }
 

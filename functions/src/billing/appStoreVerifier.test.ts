@@ -31,8 +31,17 @@ test('refuses a transaction whose payload was changed after signing', async () =
   expect(id).toBeNull();
 });
 
-test.each(['Sandbox', 'Xcode', 'LocalTesting'])('refuses a transaction from the environment %s', async environment => {
+test.each(['Xcode', 'LocalTesting'])('refuses a transaction from the environment %s', async environment => {
   expect(await appStore.verifier.readSubscriptionId(appStore.createPurchase({ environment }))).toBeNull();
+});
+
+test.each([
+  ['Production', false],
+  ['Sandbox', true],
+])('asks the %s server about its own transaction, and sets isTest to %s', async (environment, isTest) => {
+  const token = appStore.createPurchase({ environment, expiresAt: 1_000 });
+
+  expect(await fetchSubscription(token)).toEqual({ expiresAt: 1_000, isTest });
 });
 
 test('gives a renewal the id of the original purchase', async () => {
@@ -58,14 +67,14 @@ test('grants access until the end of the billing grace period', async () => {
     renewal: { gracePeriodExpiresDate: 2_000 },
   });
 
-  expect(await fetchSubscription(token)).toEqual({ expiresAt: 2_000 });
+  expect(await fetchSubscription(token)).toEqual({ expiresAt: 2_000, isTest: false });
 });
 
 test('grants no access during billing retry', async () => {
   const token = appStore.createPurchase();
   appStore.updateSubscription(token, { status: Status.BILLING_RETRY });
 
-  expect(await fetchSubscription(token)).toEqual({ expiresAt: null });
+  expect(await fetchSubscription(token)).toEqual({ expiresAt: null, isTest: false });
 });
 
 test('refuses a subscription that has since changed to another product', async () => {

@@ -23,18 +23,35 @@ export interface AppStoreSettings {
 }
 
 const UNKNOWN_TRANSACTION_ERRORS = [APIError.TRANSACTION_ID_NOT_FOUND, APIError.ORIGINAL_TRANSACTION_ID_NOT_FOUND];
+/** Each environment has its own server, which knows only its own transaction ids. */
+const SANDBOX_ID_PREFIX = 'sandbox:';
 
-/** Accepts only the production environment: sandbox purchases are free, and the library skips signatures in the others. */
+/** Accepts production, and the sandbox that App Review uses. The library skips signatures in the other environments. */
 export function createAppStoreVerifier(settings: AppStoreSettings): StoreVerifier {
+  const production = createEnvironmentVerifier(settings, Environment.PRODUCTION);
+  const sandbox = createEnvironmentVerifier(settings, Environment.SANDBOX);
+  return {
+    async readSubscriptionId(signedTransaction) {
+      const productionId = await production.readSubscriptionId(signedTransaction);
+      if (productionId !== null) {
+        return productionId;
+      }
+      const sandboxId = await sandbox.readSubscriptionId(signedTransaction);
+      return sandboxId === null ? null : SANDBOX_ID_PREFIX + sandboxId;
+    },
+
+    fetchSubscription(id) {
+      return id.startsWith(SANDBOX_ID_PREFIX)
+        ? sandbox.fetchSubscription(id.slice(SANDBOX_ID_PREFIX.length))
+        : production.fetchSubscription(id);
+    },
+  };
+}
+
+function createEnvironmentVerifier(settings: AppStoreSettings, environment: Environment): StoreVerifier {
   const { privateKey, keyId, issuerId, appAppleId, rootCertificates, enableOnlineChecks } = settings;
-  const client = new AppStoreServerAPIClient(privateKey, keyId, issuerId, APP_ID, Environment.PRODUCTION);
-  const signedData = new SignedDataVerifier(
-    rootCertificates,
-    enableOnlineChecks,
-    Environment.PRODUCTION,
-    APP_ID,
-    appAppleId,
-  );
+  const client = new AppStoreServerAPIClient(privateKey, keyId, issuerId, APP_ID, environment);
+  const signedData = new SignedDataVerifier(rootCertificates, enableOnlineChecks, environment, APP_ID, appAppleId);
 
   async function fetchLastTransaction(originalTransactionId: string): Promise<LastTransactionsItem | undefined> {
     try {
@@ -75,12 +92,16 @@ export function createAppStoreVerifier(settings: AppStoreSettings): StoreVerifie
       if (transaction.productId !== PRO_PRODUCT_ID) {
         return null;
       }
+      const purchase = {
+        accountToken: transaction.appAccountToken?.toLowerCase(),
+        isTest: environment === Environment.SANDBOX,
+      };
       if (item.status === Status.BILLING_GRACE_PERIOD && item.signedRenewalInfo) {
         const renewal = await signedData.verifyAndDecodeRenewalInfo(item.signedRenewalInfo);
-        return { expiresAt: renewal.gracePeriodExpiresDate ?? null };
+        return { ...purchase, expiresAt: renewal.gracePeriodExpiresDate ?? null };
       }
       const isPaid = item.status === Status.ACTIVE && transaction.revocationDate === undefined;
-      return { expiresAt: isPaid ? transaction.expiresDate ?? null : null };
+      return { ...purchase, expiresAt: isPaid ? transaction.expiresDate ?? null : null };
     },
   };
 }

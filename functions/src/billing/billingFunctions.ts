@@ -1,6 +1,7 @@
 import { onCall } from 'firebase-functions/v2/https';
 import { z } from 'zod';
 import { parseRequestData, requireAccount } from '../callableRequest';
+import { getAccountToken } from './accountToken';
 import { storeSchema, type GetVerifier } from './StoreVerifier';
 import { redeemReceipt, refreshEntitlement } from './verification';
 
@@ -24,7 +25,7 @@ export function createBillingFunctions(getVerifier: GetVerifier, secrets: string
     verifyEntitlement: onCall<unknown>({ secrets }, async request => {
       const uid = await requireAccount(request);
       parseRequestData(request, emptyRequestSchema);
-      return { tier: await refreshEntitlement(getVerifier, uid) };
+      return { tier: await refreshEntitlement(getVerifier, uid), accountToken: getAccountToken(uid) };
     }),
   };
 }

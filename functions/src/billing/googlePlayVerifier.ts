@@ -32,17 +32,22 @@ export function createGooglePlayVerifier({ purchases }: androidpublisher_v3.Andr
         throw error;
       }
       const lineItem = purchase.lineItems?.find(item => item.productId === PRO_PRODUCT_ID);
-      if (!lineItem || purchase.testPurchase) {
+      if (!lineItem) {
         return null;
       }
       if (!lineItem.expiryTime || !PAID_STATES.includes(purchase.subscriptionState ?? '')) {
         return { expiresAt: null };
       }
-      // Google refunds a purchase that is not acknowledged within three days.
-      if (purchase.acknowledgementState === 'ACKNOWLEDGEMENT_STATE_PENDING') {
-        await purchases.subscriptions.acknowledge({ packageName: APP_ID, subscriptionId: PRO_PRODUCT_ID, token });
-      }
-      return { expiresAt: Date.parse(lineItem.expiryTime), replacedId: purchase.linkedPurchaseToken ?? undefined };
+      const acknowledgePurchase = () =>
+        purchases.subscriptions.acknowledge({ packageName: APP_ID, subscriptionId: PRO_PRODUCT_ID, token });
+      return {
+        expiresAt: Date.parse(lineItem.expiryTime),
+        replacedId: purchase.linkedPurchaseToken ?? undefined,
+        accountToken: purchase.externalAccountIdentifiers?.obfuscatedExternalAccountId ?? undefined,
+        isTest: Boolean(purchase.testPurchase),
+        acknowledgePurchase:
+          purchase.acknowledgementState === 'ACKNOWLEDGEMENT_STATE_PENDING' ? acknowledgePurchase : undefined,
+      };
     },
   };
 }

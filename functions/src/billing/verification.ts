@@ -1,7 +1,8 @@
 import { inspect } from 'node:util';
 import { HttpsError } from 'firebase-functions/v2/https';
+import { getAccountToken } from './accountToken';
 import { findAccessEnd, listReceipts, saveReceipts, type CheckedReceipt } from './receiptRecords';
-import type { GetVerifier, Store } from './StoreVerifier';
+import type { GetVerifier, Store, StoreVerifier, Subscription } from './StoreVerifier';
 
 /** Shorter than the 15 s for which the app waits. */
 export const STORE_TIMEOUT_MS = 10_000;
@@ -25,6 +26,13 @@ async function queryStore<Value>(store: Store, sendRequests: () => Promise<Value
   }
 }
 
+/** A test purchase counts as unknown unless the variable `TEST_PURCHASE_UIDS` lists `uid`. */
+async function fetchSubscription(verifier: StoreVerifier, id: string, uid: string): Promise<Subscription | null> {
+  const subscription = await verifier.fetchSubscription(id);
+  const isTester = process.env.TEST_PURCHASE_UIDS?.split(/\s*,\s*/).includes(uid);
+  return subscription?.isTest && !isTester ? null : subscription;
+}
+
 /** Grants Pro to `uid` if the store confirms the receipt `token`. Any other verdict changes nothing. */
 export async function redeemReceipt(
   getVerifier: GetVerifier,
@@ -38,36 +46,43 @@ export async function redeemReceipt(
       return null;
     }
     // A genuine receipt says nothing about a later refund or renewal.
-    const state = await getVerifier(store).fetchSubscription(id);
+    const state = await fetchSubscription(getVerifier(store), id, uid);
     return state && { ...state, id };
   });
   if (subscription === null) {
     return 'invalidReceipt';
   }
-  const receipts = [{ store, subscriptionId: subscription.id, expiresAt: subscription.expiresAt, checkedAt }];
+  const { id, expiresAt, replacedId, accountToken, acknowledgePurchase } = subscription;
+  const receipts = [{ store, subscriptionId: id, expiresAt, checkedAt }];
   if (findAccessEnd(receipts) === null) {
     return 'subscriptionEnded';
   }
-  // Binding the replaced subscription too keeps one payment from serving two accounts.
-  if (subscription.replacedId !== undefined) {
-    receipts.push({ store, subscriptionId: subscription.replacedId, expiresAt: null, checkedAt });
+  const verdict = await saveReceipts(uid, receipts, {
+    isRestore,
+    isBuyer: accountToken === getAccountToken(uid),
+    replacedReceipt: replacedId ? { store, subscriptionId: replacedId } : undefined,
+  });
+  // Google refunds a purchase that stays unacknowledged, so nobody pays for one that granted nothing.
+  if (verdict === 'accepted' && acknowledgePurchase) {
+    await queryStore(store, acknowledgePurchase);
   }
-  return saveReceipts(uid, receipts, { isRestore });
+  return verdict;
 }
 
 /** Asks the stores about each receipt of `uid`, rewrites its entitlement, and returns the tier that they grant. */
 export async function refreshEntitlement(getVerifier: GetVerifier, uid: string): Promise<'pro' | 'free'> {
-  async function recheckReceipt(receipt: CheckedReceipt): Promise<CheckedReceipt> {
-    const { store, subscriptionId } = receipt;
+  function recheckReceipt(receipt: CheckedReceipt): Promise<CheckedReceipt> {
     const checkedAt = Date.now();
-    const subscription = await queryStore(store, () => getVerifier(store).fetchSubscription(subscriptionId));
-    // A store that does not know a subscription it once confirmed has not reported its end, so it runs to its expiry.
-    return subscription ? { ...receipt, expiresAt: subscription.expiresAt, checkedAt } : receipt;
+    return queryStore(receipt.store, async () => {
+      const subscription = await fetchSubscription(getVerifier(receipt.store), receipt.subscriptionId, uid);
+      await subscription?.acknowledgePurchase?.();
+      return { ...receipt, expiresAt: subscription?.expiresAt ?? null, checkedAt };
+    });
   }
 
   const receipts = await Promise.all((await listReceipts(uid)).map(recheckReceipt));
   if (receipts.length > 0) {
-    await saveReceipts(uid, receipts, { isRestore: false });
+    await saveReceipts(uid, receipts);
   }
   return findAccessEnd(receipts) === null ? 'free' : 'pro';
 }

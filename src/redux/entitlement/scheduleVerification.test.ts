@@ -1,6 +1,7 @@
 import { SUBSCRIPTION_PERIOD_MS } from '../../../dev/standIns/testReceipt';
 import { createProPhone, createSignedInPhone } from '../../../tests/support/createSignedInPhone';
 import { flushRequests, launchWithEntitlement } from '../../../tests/support/launchWithEntitlement';
+import { showUpgrade } from '../upgrade/upgradeSlice';
 import { runBillingOperation } from '../upgrade/upgradeThunks';
 import { selectTier } from './entitlementSlice';
 import { VERIFICATION_INTERVAL_MS, VERIFICATION_RETRY_DELAY_MS } from './scheduleVerification';
@@ -14,6 +15,7 @@ async function createPhoneWithInterruptedPurchase() {
   const phone = await createSignedInPhone();
   phone.services.billing.setOutcome('interrupted');
   const { store, quitApp } = await launchWithEntitlement(phone.services);
+  store.dispatch(showUpgrade({ reason: 'none' }));
   store.dispatch(runBillingOperation('purchase'));
   await flushRequests();
   await quitApp();
@@ -75,6 +77,7 @@ test('a subscription that renews while the app is open is verified at its expiry
 test('a refund of the receipt on this phone is found within the interval', async () => {
   const { services, server } = await createSignedInPhone();
   const { store } = await launchWithEntitlement(services);
+  store.dispatch(showUpgrade({ reason: 'none' }));
   await store.dispatch(runBillingOperation('purchase'));
   await flushRequests();
   server.entitlements.setPurchaseState((await services.billing.current()).token, 'refunded');

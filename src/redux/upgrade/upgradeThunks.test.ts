@@ -3,7 +3,7 @@ import { flushRequests, launchWithEntitlement } from '../../../tests/support/lau
 import { NETWORK_TIMEOUT_MS } from '../../services/timeout';
 import { selectEntitlement, selectTier } from '../entitlement/entitlementSlice';
 import { selectActiveToast } from '../toast/toastSlice';
-import { selectBillingOperation, selectUpgradeFailure } from './upgradeSlice';
+import { hideUpgrade, selectBillingOperation, selectUpgradeFailure, showUpgrade } from './upgradeSlice';
 import { runBillingOperation } from './upgradeThunks';
 
 const UNREACHABLE = { ok: false, error: 'unreachable' };
@@ -12,9 +12,11 @@ beforeEach(() => jest.useFakeTimers());
 
 afterEach(() => jest.useRealTimers());
 
+/** Launches a phone whose Upgrade sheet is open. */
 async function launchPhone(createPhone = createSignedInPhone) {
   const phone = await createPhone();
   const { store } = await launchWithEntitlement(phone.services);
+  store.dispatch(showUpgrade({ reason: 'none' }));
   return { ...phone, store };
 }
 
@@ -28,6 +30,16 @@ test('a purchase makes the account Pro', async () => {
   await store.dispatch(runBillingOperation('purchase'));
 
   expect(getOutcome(store)).toEqual({ tier: 'pro', failure: null });
+});
+
+test('a purchase carries the account token from the server', async () => {
+  const { store, services } = await launchPhone();
+  const { value: check } = await services.cloud.entitlements.verifyEntitlement();
+  const purchase = jest.spyOn(services.billing, 'purchase');
+
+  await store.dispatch(runBillingOperation('purchase'));
+
+  expect(purchase).toHaveBeenCalledWith(check.accountToken);
 });
 
 test.each(['cancelled', 'pending', 'storeFailed'])('the store outcome %s grants nothing', async failure => {
@@ -55,6 +67,16 @@ test('nothing is bought while the server is unreachable', async () => {
   await store.dispatch(runBillingOperation('purchase'));
 
   expect(getOutcome(store)).toEqual({ tier: 'free', failure: 'unreachable' });
+  expect(await services.billing.current()).toBeNull();
+});
+
+test('the payment sheet does not open after the Upgrade sheet was closed', async () => {
+  const { store, services } = await launchPhone();
+  const operation = store.dispatch(runBillingOperation('purchase'));
+
+  store.dispatch(hideUpgrade());
+  await operation;
+
   expect(await services.billing.current()).toBeNull();
 });
 
@@ -96,9 +118,9 @@ test('an accepted receipt grants nothing until the entitlement document arrives'
 });
 
 test('a listener that misses the purchase is replaced', async () => {
-  const { services } = await createSignedInPhone();
-  jest.spyOn(services.cloud.entitlements, 'watchEntitlement').mockReturnValueOnce(() => {});
-  const { store } = await launchWithEntitlement(services);
+  const phone = await createSignedInPhone();
+  jest.spyOn(phone.services.cloud.entitlements, 'watchEntitlement').mockReturnValueOnce(() => {});
+  const { store } = await launchPhone(() => phone);
 
   store.dispatch(runBillingOperation('purchase'));
   await jest.advanceTimersByTimeAsync(NETWORK_TIMEOUT_MS);
@@ -149,6 +171,7 @@ test('the purchase of another account cannot be restored', async () => {
 
 test('a failure appears in a toast while the sheet is closed', async () => {
   const { store } = await launchPhone();
+  store.dispatch(hideUpgrade());
 
   await store.dispatch(runBillingOperation('restore'));
 

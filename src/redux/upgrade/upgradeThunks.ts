@@ -63,6 +63,7 @@ function acquireEntitlement(
     if (uid === undefined) {
       return createFailure('unreachable');
     }
+    let requestReceipt = () => billing.restore();
     if (operation === 'purchase') {
       // Nobody should pay while the server is down, or for an account that already subscribes in the other store.
       const check = await entitlements.verifyEntitlement();
@@ -72,10 +73,15 @@ function acquireEntitlement(
       if (check.value.tier === 'pro') {
         return createSuccess(undefined);
       }
+      // The user has closed the sheet during the check.
+      if (selectUpgradeRequest(getState()) === null) {
+        return createFailure('cancelled');
+      }
+      requestReceipt = () => billing.purchase(check.value.accountToken);
     }
     // Recorded before the store is asked, since the app can be closed while the payment sheet is open.
     dispatch(purchaserChanged(uid));
-    const receipt = await billing[operation]();
+    const receipt = await requestReceipt();
     if (!receipt.ok) {
       return receipt;
     }

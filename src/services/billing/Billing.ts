@@ -11,8 +11,11 @@ export type BillingFailure = 'cancelled' | 'pending' | 'storeFailed';
 
 /** The phone's app store, which sells one product: the Pro subscription. A receipt grants nothing until it is verified. */
 export interface Billing {
-  /** Shows the store's payment sheet. If the store account already subscribes, returns that receipt without a charge. */
-  purchase(): Promise<Result<Receipt, BillingFailure>>;
+  /**
+   * Shows the store's payment sheet. If the store account already subscribes, returns that receipt without a charge.
+   * `accountToken` is the purchase's `appAccountToken` in StoreKit, and its `obfuscatedAccountId` on Google Play.
+   */
+  purchase(accountToken: string): Promise<Result<Receipt, BillingFailure>>;
   /** Fetches the store account's subscription, or `null` if it has none. The store may ask for its password. */
   restore(): Promise<Result<Receipt | null, BillingFailure>>;
   /** Returns the receipt that the phone already holds. Never prompts. */

@@ -23,6 +23,6 @@ export interface EntitlementService {
     receipt: Receipt,
     options: { isRestore: boolean },
   ): Promise<Result<void, ReceiptRefusal | 'unreachable'>>;
-  /** Checks every receipt of the account with its store again. */
-  verifyEntitlement(): Promise<Result<{ tier: Tier }, 'unreachable'>>;
+  /** Checks every receipt of the account with its store again. `accountToken` is for `Billing.purchase`. */
+  verifyEntitlement(): Promise<Result<{ tier: Tier; accountToken: string }, 'unreachable'>>;
 }

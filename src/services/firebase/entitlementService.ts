@@ -45,7 +45,7 @@ export function createEntitlementService(client: FirebaseClient): EntitlementSer
     },
 
     async verifyEntitlement() {
-      const resultSchema = z.object({ tier: tierSchema });
+      const resultSchema = z.object({ tier: tierSchema, accountToken: z.string() });
       const result = await callFunction(client, { name: 'verifyEntitlement', data: {}, resultSchema });
       return result.ok ? result : createFailure('unreachable');
     },

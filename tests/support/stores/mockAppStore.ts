@@ -17,6 +17,7 @@ export function createMockAppStore() {
     appId = APP_ID,
     productId = PRO_PRODUCT_ID,
     expiresAt = Date.now() + SUBSCRIPTION_PERIOD_MS,
+    accountToken,
     isTest = false,
     environment = isTest ? 'Sandbox' : 'Production',
   }) {
@@ -28,19 +29,20 @@ export function createMockAppStore() {
       productId,
       type: 'Auto-Renewable Subscription',
       expiresDate: expiresAt,
+      appAccountToken: accountToken,
       signedDate: Date.now(),
       environment,
     };
   }
 
-  function createResponse(path) {
+  function createResponse(path, serverEnvironment) {
     if (errorReply) {
       return Response.json({ errorCode: errorReply.errorCode }, { status: errorReply.status });
     }
     const subscription = [...subscriptionsByToken.values()].find(
       ({ transaction }) => path === `/inApps/v1/subscriptions/${transaction.originalTransactionId}`,
     );
-    if (!subscription) {
+    if (subscription?.transaction.environment !== serverEnvironment) {
       return Response.json({ errorCode: APIError.TRANSACTION_ID_NOT_FOUND }, { status: 404 });
     }
     const { status, transaction, renewal } = subscription;
@@ -62,9 +64,9 @@ export function createMockAppStore() {
   }
 
   // The client has no setting for its address, and sends every request through this method.
-  jest
-    .spyOn(AppStoreServerAPIClient.prototype, 'makeFetchRequest')
-    .mockImplementation(async path => createResponse(path));
+  jest.spyOn(AppStoreServerAPIClient.prototype, 'makeFetchRequest').mockImplementation(async function (path) {
+    return createResponse(path, this.urlBase.includes('sandbox') ? 'Sandbox' : 'Production');
+  });
 
   return {
     verifier: createAppStoreVerifier({

@@ -57,13 +57,22 @@ export function createMockGooglePlay() {
     getSubscription,
     updateSubscription,
     /** Returns the token that the phone receives. */
-    createPurchase({ appId = APP_ID, productId, expiresAt = Date.now() + SUBSCRIPTION_PERIOD_MS, isTest } = {}) {
+    createPurchase({
+      appId = APP_ID,
+      productId,
+      expiresAt = Date.now() + SUBSCRIPTION_PERIOD_MS,
+      accountToken,
+      linkedPurchaseToken,
+      isTest,
+    } = {}) {
       const token = randomUUID();
       const resource = {
         kind: 'androidpublisher#subscriptionPurchaseV2',
         subscriptionState: 'SUBSCRIPTION_STATE_ACTIVE',
         acknowledgementState: 'ACKNOWLEDGEMENT_STATE_PENDING',
         lineItems: createLineItems(expiresAt, productId),
+        linkedPurchaseToken,
+        externalAccountIdentifiers: accountToken && { obfuscatedExternalAccountId: accountToken },
         testPurchase: isTest ? {} : undefined,
       };
       purchasesByToken.set(token, { appId, resource });
