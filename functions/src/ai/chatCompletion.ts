@@ -13,6 +13,8 @@ const choiceSchema = z.object({
   finish_reason: z.string().nullish(),
 });
 const completionSchema = z.object({ choices: z.array(choiceSchema).min(1) });
+/** Azure's endpoint reports a filtered prompt as a request error, not as a choice. */
+const filteredPromptSchema = z.object({ error: z.object({ code: z.literal('content_filter') }) });
 
 /** Sends `messages` to the configured OpenAI-compatible endpoint, with nothing that identifies the user. */
 export async function requestCompletion(
@@ -32,7 +34,8 @@ export async function requestCompletion(
     });
     if (!response.ok) {
       logWarning(`The model endpoint answered with status ${response.status}`);
-      return { ok: false, error: 'failed' };
+      const isFiltered = response.status === 400 && filteredPromptSchema.safeParse(await response.json()).success;
+      return { ok: false, error: isFiltered ? 'cloudRefused' : 'failed' };
     }
     return readChoice(completionSchema.parse(await response.json()).choices[0]);
   } catch (error) {

@@ -27,6 +27,10 @@ function createCompletion(message, finishReason = 'stop') {
   return Response.json({ choices: [{ message, finish_reason: finishReason }] });
 }
 
+function createRequestError(code) {
+  return Response.json({ error: { code, message: PAGE_TEXT } }, { status: 400 });
+}
+
 function callRelay(data = DATA, response = undefined) {
   return generateText.run({ auth: { uid: 'uid-1' }, data }, response);
 }
@@ -72,6 +76,8 @@ test.each(Object.keys(ENVIRONMENT))('without %s it sends nothing and logs the va
 test.each([
   ['a refusal', () => createCompletion({ content: null, refusal: PAGE_TEXT }), 'cloudRefused'],
   ['a filtered answer', () => createCompletion({ content: PAGE_TEXT }, 'content_filter'), 'cloudRefused'],
+  ['a filtered prompt', () => createRequestError('content_filter'), 'cloudRefused'],
+  ['another request error', () => createRequestError('context_length_exceeded'), 'failed'],
   ['an answer that was cut off', () => createCompletion({ content: PAGE_TEXT }, 'length'), 'failed'],
   ['an error status', () => new Response(PAGE_TEXT, { status: 500 }), 'failed'],
   ['a body that is not JSON', () => new Response(PAGE_TEXT), 'failed'],
