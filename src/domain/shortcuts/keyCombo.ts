@@ -5,6 +5,17 @@ export type Modifier = (typeof MODIFIERS)[number];
 
 export const FUNCTION_KEYS = Array.from({ length: 12 }, (_, index) => `F${index + 1}`);
 
+/** The character of each punctuation key on a US layout. */
+const PUNCTUATION_BY_KEY: Partial<Record<string, string>> = {
+  Comma: ',',
+  Period: '.',
+  Slash: '/',
+  Minus: '-',
+  Equal: '=',
+  BracketLeft: '[',
+  BracketRight: ']',
+};
+
 /**
  * The keys that a shortcut can use, by their W3C `KeyboardEvent.code` names. A name does not depend on the character
  * that the key types, so a shortcut also works with an Arabic layout.
@@ -12,7 +23,7 @@ export const FUNCTION_KEYS = Array.from({ length: 12 }, (_, index) => `F${index 
 export const KEYS: readonly string[] = [
   ...Array.from('ABCDEFGHIJKLMNOPQRSTUVWXYZ', letter => `Key${letter}`),
   ...Array.from('1234567890', digit => `Digit${digit}`),
-  ...['Comma', 'Period', 'Slash', 'Minus', 'Equal', 'BracketLeft', 'BracketRight'],
+  ...Object.keys(PUNCTUATION_BY_KEY),
   ...['Tab', 'PageUp', 'PageDown', 'ArrowLeft', 'ArrowRight', 'ArrowUp', 'ArrowDown'],
   ...FUNCTION_KEYS,
 ];
@@ -23,6 +34,11 @@ export const ACTIVATION_KEYS = ['Enter', 'NumpadEnter', 'Space'];
 interface KeyCombo {
   readonly modifiers: readonly Modifier[];
   readonly key: string;
+}
+
+/** Returns the character of a letter, digit or punctuation key, and any other `key` unchanged. */
+export function getKeySymbol(key: string): string {
+  return PUNCTUATION_BY_KEY[key] ?? key.replace(/^(?:Key|Digit)/, '');
 }
 
 /** Returns the canonical string of a combo, such as `Ctrl+Shift+KeyT`. Combos are stored and compared in this form. */

@@ -1,14 +1,8 @@
+import { getKeySymbol } from '../../domain/shortcuts/keyCombo';
 import type { ShortcutPlatform } from '../../domain/shortcuts/shortcuts';
 import { getShortcutPlatform } from '../../redux/shortcuts/shortcutSelectors';
 
 const SHARED_LABELS = {
-  Comma: ',',
-  Period: '.',
-  Slash: '/',
-  Minus: '-',
-  Equal: '=',
-  BracketLeft: '[',
-  BracketRight: ']',
   PageUp: 'PgUp',
   PageDown: 'PgDn',
   ArrowLeft: '←',
@@ -24,7 +18,7 @@ const KEY_LABELS: Record<ShortcutPlatform, Partial<Record<string, string>>> = {
 
 /** Returns what is printed on the key or modifier `name`. */
 export function getKeyLabel(name: string): string {
-  return KEY_LABELS[getShortcutPlatform()][name] ?? name.replace(/^(?:Key|Digit)/, '');
+  return KEY_LABELS[getShortcutPlatform()][name] ?? getKeySymbol(name);
 }
 
 export function listKeyLabels(combo: string): string[] {

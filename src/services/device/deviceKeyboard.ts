@@ -1,14 +1,14 @@
 import { Platform } from 'react-native';
-import { splitCombo, type Modifier } from '../../domain/shortcuts/keyCombo';
+import { getKeySymbol, splitCombo, type Modifier } from '../../domain/shortcuts/keyCombo';
 import type { KeyboardService } from '../platform/KeyboardService';
 import NativeKeyboard, { type KeyBinding } from './specs/NativeKeyboard';
 
 interface KeyEncoding {
   readonly modifierMasks: Readonly<Record<Modifier, number>>;
-  /** The keys whose native name `encodeName` cannot derive. */
+  /** The keys whose native name `encodeSymbol` cannot derive. */
   readonly specialKeys: Readonly<Record<string, string | undefined>>;
-  /** `name` is an uppercase letter, a digit or a function key. */
-  encodeName(name: string): string;
+  /** `symbol` is a result of `getKeySymbol`. */
+  encodeSymbol(symbol: string): string;
 }
 
 const ANDROID_ENCODING: KeyEncoding = {
@@ -32,19 +32,12 @@ const ANDROID_ENCODING: KeyEncoding = {
     ArrowUp: 'KEYCODE_DPAD_UP',
     ArrowDown: 'KEYCODE_DPAD_DOWN',
   },
-  encodeName: name => `KEYCODE_${name}`,
+  encodeSymbol: symbol => `KEYCODE_${symbol}`,
 };
 
 const IOS_ENCODING: KeyEncoding = {
   modifierMasks: { Shift: 0x20000, Ctrl: 0x40000, Alt: 0x80000, Meta: 0x100000 },
   specialKeys: {
-    Comma: ',',
-    Period: '.',
-    Slash: '/',
-    Minus: '-',
-    Equal: '=',
-    BracketLeft: '[',
-    BracketRight: ']',
     Tab: '\t',
     Enter: '\r',
     NumpadEnter: '\x03',
@@ -56,14 +49,14 @@ const IOS_ENCODING: KeyEncoding = {
     ArrowUp: 'UIKeyInputUpArrow',
     ArrowDown: 'UIKeyInputDownArrow',
   },
-  encodeName: name => (name.length === 1 ? name.toLowerCase() : `UIKeyInput${name}`),
+  encodeSymbol: symbol => (symbol.length === 1 ? symbol.toLowerCase() : `UIKeyInput${symbol}`),
 };
 
-function encodeCombo(combo: string, { modifierMasks, specialKeys, encodeName }: KeyEncoding): KeyBinding {
+function encodeCombo(combo: string, { modifierMasks, specialKeys, encodeSymbol }: KeyEncoding): KeyBinding {
   const { key, modifiers } = splitCombo(combo);
   return {
     combo,
-    key: specialKeys[key] ?? encodeName(key.replace(/^(Key|Digit)/, '')),
+    key: specialKeys[key] ?? encodeSymbol(getKeySymbol(key)),
     modifierMask: modifiers.reduce((mask, modifier) => mask + modifierMasks[modifier], 0),
   };
 }
