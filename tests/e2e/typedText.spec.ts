@@ -40,3 +40,32 @@ test('a search does not count as typed text', async ({ page }) => {
 
   expect(await listReports(page)).toEqual([false]);
 });
+
+test.describe('in a same-origin iframe', () => {
+  test.beforeEach(async ({ page }) => {
+    await openMarkup(page, '<iframe id="frame" srcdoc="<input>"></iframe>');
+    await page.frameLocator('#frame').getByRole('textbox').click();
+    // Lets the timer of the page's blur listener run.
+    await page.evaluate('new Promise(resolve => setTimeout(resolve))');
+  });
+
+  test('typed text is reported', async ({ page }) => {
+    await page.keyboard.type('Ada');
+
+    await expect.poll(() => listReports(page)).toEqual([false, true]);
+  });
+
+  test('no typed text remains after the iframe is removed', async ({ page }) => {
+    await page.keyboard.type('Ada');
+
+    await page.evaluate('frame.remove()');
+
+    await expect.poll(() => listReports(page)).toEqual([false, true, false]);
+  });
+
+  test('typing counts as activity', async ({ page }) => {
+    await page.keyboard.type('A');
+
+    await expect.poll(() => listMessages(page, 'keyPressed')).toHaveLength(1);
+  });
+});

@@ -1,4 +1,5 @@
 import { BACKGROUND_LINK_SCRIPT } from './backgroundLinkScript';
+import { FRAME_SCRIPT } from './frameScript';
 import { MEDIA_LISTENER_SCRIPT } from './mediaScripts';
 import { wrapInScope } from './scriptScope';
 import { SELECTION_SCRIPT } from './selectionScript';
@@ -31,13 +32,13 @@ const KEY_ACTIVITY_SCRIPT = `
   let keyReportedAt = -Infinity;
 
   function reportKey(event) {
-    if (!event.isTrusted || event.timeStamp - keyReportedAt < ${KEY_REPORT_INTERVAL_MS}) return;
-    keyReportedAt = event.timeStamp;
+    if (!event.isTrusted || performance.now() - keyReportedAt < ${KEY_REPORT_INTERVAL_MS}) return;
+    keyReportedAt = performance.now();
     sendMessage({ type: 'keyPressed' });
   }
 
-  addEventListener('keydown', reportKey, true);
-  addEventListener('input', reportKey, true);
+  addTypingListener('keydown', reportKey);
+  addTypingListener('input', reportKey);
 `;
 
 /** Returns the script that every document gets. A second run does nothing, and a subframe only listens for a pause. */
@@ -52,6 +53,7 @@ export function createPageScript(channelId: string): string {
     // iOS, the only platform that injects into subframes, defines the bridge in the top frame only.
     if (!window.ReactNativeWebView?.postMessage) return;
     ${DOCUMENT_SIGNAL_SCRIPT}
+    ${FRAME_SCRIPT}
     ${KEY_ACTIVITY_SCRIPT}
     ${TYPED_TEXT_SCRIPT}
     ${BACKGROUND_LINK_SCRIPT}

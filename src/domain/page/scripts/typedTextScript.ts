@@ -1,7 +1,7 @@
 /** A page that sends a message clears or removes its field without an event. */
 const FIELD_POLL_INTERVAL_MS = 1_000;
 
-/** Reports whether a field of this document holds text that the user typed, never the text. A search does not count. */
+/** Reports whether a field of the page holds text that the user typed, never the text. A search does not count. */
 export const TYPED_TEXT_SCRIPT = `
   const editedFields = new Set();
   let hasTypedText = false;
@@ -9,7 +9,9 @@ export const TYPED_TEXT_SCRIPT = `
 
   function checkFields() {
     for (const field of editedFields) {
-      if (!field.isConnected || String(field.value ?? field.textContent).trim() === '') editedFields.delete(field);
+      // The document of a removed or navigated iframe has no window.
+      const isRemoved = !field.isConnected || !field.ownerDocument.defaultView;
+      if (isRemoved || String(field.value ?? field.textContent).trim() === '') editedFields.delete(field);
     }
     const hadTypedText = hasTypedText;
     hasTypedText = editedFields.size > 0;
@@ -25,7 +27,7 @@ export const TYPED_TEXT_SCRIPT = `
   reportTypedText();
   addEventListener('pageshow', event => event.persisted && reportTypedText());
   // A rich text editor cancels beforeinput and inserts the text itself, so no input event follows.
-  addEventListener('beforeinput', recordField, true);
-  addEventListener('input', checkFields, true);
+  addTypingListener('beforeinput', recordField);
+  addTypingListener('input', checkFields);
   setInterval(checkFields, ${FIELD_POLL_INTERVAL_MS});
 `;
