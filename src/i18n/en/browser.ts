@@ -61,6 +61,8 @@ export const browser = {
     pin: 'Pin {{title, isolate}}',
     unpin: 'Unpin {{title, isolate}}',
     closed: 'Closed “{{title, isolate}}”',
+    closedCount_one: 'Closed {{count, number}} tab',
+    closedCount_other: 'Closed {{count, number}} tabs',
     reorder: 'Reorder tabs',
     reorderHint: 'Use the arrows, or hold a tab and drag it.',
     moveEarlier: 'Move {{title, isolate}} earlier',
@@ -68,7 +70,7 @@ export const browser = {
     closeAll: 'Close all',
     closeAllTitle_one: 'Close {{count, number}} tab?',
     closeAllTitle_other: 'Close {{count, number}} tabs?',
-    closeAllMessage: 'This cannot be undone. Pinned tabs stay open.',
+    closeAllMessage: 'Pinned tabs stay open.',
     closeAllTypedTextMessage: 'The text that you typed in their pages will be lost. Pinned tabs stay open.',
   },
 };

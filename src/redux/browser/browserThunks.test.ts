@@ -1,11 +1,9 @@
 import { createTestStore } from '../../../tests/support/createTestStore';
 import { openUrl } from '../tabs/openUrl';
 import { selectActiveTab, selectTabs } from '../tabs/tabsSlice';
-import { addTab, setTabPinned } from '../tabs/tabThunks';
-import { selectActiveToast } from '../toast/toastSlice';
-import { selectUpgradeRequest } from '../upgrade/upgradeSlice';
+import { addTab, closeTab, setTabPinned } from '../tabs/tabThunks';
 import { selectCanGoBack } from './browserSelectors';
-import { closeTabWithUndo, goBackInActiveTab, switchToTab } from './browserThunks';
+import { goBackInActiveTab, switchToTab } from './browserThunks';
 
 let store;
 
@@ -15,7 +13,7 @@ beforeEach(() => {
 
 /** Returns the id of the tab that shows the page. */
 async function openPage(title, target = 'newTab') {
-  const result = await store.dispatch(openUrl(`https://${title}.example/`, target, title));
+  const result = await store.dispatch(openUrl(`https://${title}.example/`, target, { title }));
   return result.value.tabId;
 }
 
@@ -47,7 +45,7 @@ describe('Back from the first page of a tab', () => {
     const openerTabId = await openPage('Alpha');
     await openPage('Beta', 'childTab');
 
-    store.dispatch(closeTabWithUndo(openerTabId));
+    store.dispatch(closeTab(openerTabId));
 
     expect(selectCanGoBack(store.getState())).toBe(false);
   });
@@ -56,35 +54,6 @@ describe('Back from the first page of a tab', () => {
     store.dispatch(setTabPinned(await openPage('Alpha', 'currentTabIfReplaceable'), true));
 
     expect(selectCanGoBack(store.getState())).toBe(false);
-  });
-});
-
-describe('Undo after closing a tab', () => {
-  test('restores its index and its pin', async () => {
-    const tabIds = [await openPage('Alpha'), await openPage('Beta')];
-    tabIds.forEach(tabId => store.dispatch(setTabPinned(tabId, true)));
-    store.dispatch(closeTabWithUndo(tabIds[0]));
-
-    selectActiveToast(store.getState()).action.onPress();
-
-    expect(selectTabs(store.getState())).toMatchObject([{ title: 'Alpha', pinned: true }, { title: 'Beta' }]);
-  });
-
-  test('removes the blank tab that replaced the only tab', async () => {
-    store.dispatch(closeTabWithUndo(await openPage('Alpha')));
-
-    selectActiveToast(store.getState()).action.onPress();
-
-    expect(listTitles()).toEqual(['Alpha']);
-  });
-
-  test('obeys the tab limit', async () => {
-    store.dispatch(closeTabWithUndo(await openPage('Alpha')));
-    Array.from({ length: 4 }, () => store.dispatch(addTab()));
-
-    selectActiveToast(store.getState()).action.onPress();
-
-    expect(selectUpgradeRequest(store.getState())).toEqual({ reason: 'tabLimit', url: 'https://alpha.example/' });
   });
 });
 

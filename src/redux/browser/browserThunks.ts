@@ -1,19 +1,9 @@
-import { isBlankTab, type Tab } from '../../domain/browser/tab';
-import { i18n } from '../../i18n/i18n';
-import { getTabTitle } from '../../i18n/tabNames';
+import { isBlankTab } from '../../domain/browser/tab';
 import { guardTypedText } from '../pages/guardTypedText';
 import { goBack, reloadTab } from '../pages/pageThunks';
-import {
-  navigationRequested,
-  selectActiveTab,
-  selectTab,
-  selectTabs,
-  tabActivated,
-  tabMoved,
-  tabUpdated,
-} from '../tabs/tabsSlice';
-import { addTab, closeTab, setTabPinned } from '../tabs/tabThunks';
-import { showToast } from '../toast/toastSlice';
+import { closeTabsWithUndo } from '../tabs/closeTabsWithUndo';
+import { navigationRequested, selectActiveTab, selectTab, tabActivated, tabUpdated } from '../tabs/tabsSlice';
+import { closeTab } from '../tabs/tabThunks';
 import type { AppThunk } from '../types';
 import { selectActivePage, selectOpenerTab } from './browserSelectors';
 import { endAddressEditing } from './browserSlice';
@@ -25,7 +15,7 @@ function returnToOpener(tabId: string, openerTabId: string): AppThunk {
       dispatch(navigationRequested({ tabId, url: '', title: '' }));
     } else {
       dispatch(tabActivated(openerTabId));
-      dispatch(closeTabWithUndo(tabId));
+      dispatch(closeTabsWithUndo([tabId]));
     }
   };
 }
@@ -55,40 +45,8 @@ export function switchToTab(tabId: string): AppThunk {
   };
 }
 
-function reopenTab({ url, title, emulationId, pinned }: Tab, nextTab: Tab | undefined): AppThunk {
-  return (dispatch, getState) => {
-    const otherTabs = selectTabs(getState());
-    const result = dispatch(addTab({ url, title, emulationId }));
-    if (!result.ok) {
-      return;
-    }
-    // Closing the only tab left a blank one.
-    if (otherTabs.length === 1 && isBlankTab(otherTabs[0])) {
-      dispatch(closeTab(otherTabs[0].id));
-    }
-    dispatch(setTabPinned(result.value, pinned));
-    if (nextTab?.pinned === pinned) {
-      dispatch(tabMoved({ tabId: result.value, targetTabId: nextTab.id }));
-    }
-  };
-}
-
-/** Closes the tab. Unless it is blank, a toast offers to open it again at the same index. */
-export function closeTabWithUndo(tabId: string): AppThunk {
-  return (dispatch, getState) => {
-    const tabs = selectTabs(getState());
-    const tab = tabs.find(({ id }) => id === tabId);
-    dispatch(closeTab(tabId));
-    if (tab && !isBlankTab(tab)) {
-      const message = i18n.t('browser.tabs.closed', { title: getTabTitle(tab) });
-      const onPress = () => dispatch(reopenTab(tab, tabs[tabs.indexOf(tab) + 1]));
-      dispatch(showToast({ message, action: { label: i18n.t('general.undo'), onPress } }));
-    }
-  };
-}
-
 export function requestTabClose(tabId: string) {
-  return guardTypedText(tabId, closeTabWithUndo(tabId));
+  return guardTypedText(tabId, closeTabsWithUndo([tabId]));
 }
 
 export function requestTabReload(tabId: string) {

@@ -7,16 +7,26 @@ import type { AppThunk } from '../types';
 import { showUpgrade } from '../upgrade/upgradeSlice';
 import { selectActiveTab, selectTabs, tabActivated, tabAdded, tabMoved, tabRemoved, tabUpdated } from './tabsSlice';
 
+/** Returns whether the tier allows one more tab. If it does not, shows the Upgrade sheet, which offers `url`. */
+export function requestAnotherTab(url?: string): AppThunk<boolean> {
+  return (dispatch, getState) => {
+    const isAllowed = canOpenTab(selectTier(getState()), selectTabs(getState()).length);
+    if (!isAllowed) {
+      dispatch(showUpgrade({ reason: 'tabLimit', url }));
+    }
+    return isAllowed;
+  };
+}
+
 /**
- * Adds a tab, blank by default, and returns its id. Every way of opening a tab ends here. At the free tier's limit it
- * shows the Upgrade sheet instead. Use `openUrl` for a URL that has not been validated and routed.
+ * Adds a tab, blank by default, if `requestAnotherTab` allows it, and returns its id. Use `openUrl` for a URL that has
+ * not been validated and routed.
  */
 export function addTab(
-  fields: Partial<Pick<Tab, 'url' | 'title' | 'background' | 'emulationId'>> = {},
+  fields: Partial<Pick<Tab, 'url' | 'title' | 'background'>> = {},
 ): AppThunk<Result<string, 'tabLimit'>> {
-  return (dispatch, getState) => {
-    if (!canOpenTab(selectTier(getState()), selectTabs(getState()).length)) {
-      dispatch(showUpgrade({ reason: 'tabLimit', url: fields.url }));
+  return dispatch => {
+    if (!dispatch(requestAnotherTab(fields.url))) {
       return createFailure('tabLimit');
     }
     const tab = { ...createBlankTab(createId()), ...fields };
@@ -42,19 +52,6 @@ export function closeTab(tabId: string): AppThunk {
       }
     }
     dispatch(tabRemoved(tabId));
-  };
-}
-
-export function closeUnpinnedTabs(): AppThunk {
-  return (dispatch, getState) => {
-    const activeTab = selectActiveTab(getState());
-    // The active tab goes last, so that no other tab is activated and loaded just before it closes.
-    selectTabs(getState())
-      .filter(tab => !tab.pinned && tab.id !== activeTab.id)
-      .forEach(tab => dispatch(tabRemoved(tab.id)));
-    if (!activeTab.pinned) {
-      dispatch(closeTab(activeTab.id));
-    }
   };
 }
 

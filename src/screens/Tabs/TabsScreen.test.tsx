@@ -49,6 +49,16 @@ test('Close all keeps the pinned tabs', async () => {
   expect(listTabTitles()).toEqual(['Beta']);
 });
 
+test('Undo reverses Close all', async () => {
+  await renderTabsScreen();
+  await pressButton('Close all');
+  await pressDialogButton('Close 3 tabs?', 'Close all');
+
+  await pressButton('Undo');
+
+  expect(listTabTitles()).toEqual(['Alpha', 'Beta', 'Gamma']);
+});
+
 test('the paid tier reorders with buttons', async () => {
   await renderTabsScreen({ tier: 'pro' });
 

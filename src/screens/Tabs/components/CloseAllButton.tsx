@@ -4,8 +4,8 @@ import { Button } from '../../../components/Button';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { selectPage } from '../../../redux/pages/pageSelectors';
+import { closeTabsWithUndo } from '../../../redux/tabs/closeTabsWithUndo';
 import { selectTabs } from '../../../redux/tabs/tabsSlice';
-import { closeUnpinnedTabs } from '../../../redux/tabs/tabThunks';
 
 /** Renders nothing unless several tabs are unpinned. */
 export function CloseAllButton() {
@@ -17,7 +17,7 @@ export function CloseAllButton() {
 
   function closeTabs() {
     setIsConfirming(false);
-    dispatch(closeUnpinnedTabs());
+    dispatch(closeTabsWithUndo(unpinnedTabs.map(tab => tab.id)));
   }
 
   return (

@@ -1,0 +1,62 @@
+import { isBlankTab, type Tab } from '../../domain/browser/tab';
+import { findItem } from '../../domain/versionedList';
+import { i18n } from '../../i18n/i18n';
+import { getTabTitle } from '../../i18n/tabNames';
+import { showToast } from '../toast/toastSlice';
+import type { AppThunk } from '../types';
+import { selectActiveTab, selectTabs, tabActivated, tabAdded, tabMoved } from './tabsSlice';
+import { closeTab, requestAnotherTab, setTabPinned } from './tabThunks';
+
+/** Closes the tabs. A toast offers to restore those that are not blank. */
+export function closeTabsWithUndo(tabIds: readonly string[]): AppThunk {
+  return (dispatch, getState) => {
+    const previousTabs = selectTabs(getState());
+    const closedTabs = previousTabs.filter(tab => tabIds.includes(tab.id));
+    const closedActiveTab = findItem(closedTabs, selectActiveTab(getState()).id);
+    // The active tab goes last, so that no other tab is activated and loaded just before it closes.
+    closedTabs.filter(tab => tab !== closedActiveTab).forEach(tab => dispatch(closeTab(tab.id)));
+    if (closedActiveTab) {
+      dispatch(closeTab(closedActiveTab.id));
+    }
+
+    const restorableTabs = closedTabs.filter(tab => !isBlankTab(tab));
+    function restoreTabs(): void {
+      restorableTabs.forEach(tab => dispatch(restoreTab(tab, previousTabs)));
+      if (closedActiveTab) {
+        dispatch(tabActivated(closedActiveTab.id));
+      }
+    }
+    if (restorableTabs.length > 0) {
+      const action = { label: i18n.t('general.undo'), onPress: restoreTabs };
+      dispatch(showToast({ message: describeClosedTabs(closedTabs), action }));
+    }
+  };
+}
+
+function describeClosedTabs(tabs: readonly Tab[]): string {
+  return tabs.length === 1
+    ? i18n.t('browser.tabs.closed', { title: getTabTitle(tabs[0]) })
+    : i18n.t('browser.tabs.closedCount', { count: tabs.length });
+}
+
+/** Adds `tab` again, before the first open tab that followed it in `previousTabs`. */
+function restoreTab(tab: Tab, previousTabs: readonly Tab[]): AppThunk {
+  return (dispatch, getState) => {
+    const openTabs = selectTabs(getState());
+    // Losing the paid tier keeps the tabs over the limit, so Undo may always return to the previous count.
+    if (openTabs.length >= previousTabs.length && !dispatch(requestAnotherTab(tab.url))) {
+      return;
+    }
+    dispatch(tabAdded({ ...tab, pinned: false }));
+    dispatch(setTabPinned(tab.id, tab.pinned));
+    const siblingIds = new Set(openTabs.filter(({ pinned }) => pinned === tab.pinned).map(({ id }) => id));
+    const nextTab = previousTabs.slice(previousTabs.indexOf(tab) + 1).find(({ id }) => siblingIds.has(id));
+    if (nextTab) {
+      dispatch(tabMoved({ tabId: tab.id, targetTabId: nextTab.id }));
+    }
+    // Closing the last tab left a blank one.
+    if (openTabs.length === 1 && isBlankTab(openTabs[0])) {
+      dispatch(closeTab(openTabs[0].id));
+    }
+  };
+}
