@@ -1,7 +1,7 @@
 import { sendAdminRequest } from './adminRequest';
 import { EMULATOR_HOST, EMULATOR_PROJECT_ID, FIRESTORE_PORT } from './emulatorSettings';
 
-const DOCUMENTS_URL = `http://${EMULATOR_HOST}:${FIRESTORE_PORT}/v1/projects/${EMULATOR_PROJECT_ID}/databases/(default)/documents`;
+export const DOCUMENTS_URL = `http://${EMULATOR_HOST}:${FIRESTORE_PORT}/v1/projects/${EMULATOR_PROJECT_ID}/databases/(default)/documents`;
 
 interface AccountDocument {
   readonly name: string;

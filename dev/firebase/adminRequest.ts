@@ -1,10 +1,10 @@
 /** The emulators' documented token for administrator requests. */
 const ADMIN_HEADERS = { Authorization: 'Bearer owner', 'Content-Type': 'application/json' };
 
-/** Sends a POST with `body`, or a GET without one, to an emulator, and returns the parsed answer. */
-export async function sendAdminRequest(url: string, body?: object) {
+/** Sends a request to an emulator, and returns the parsed answer. */
+export async function sendAdminRequest(url: string, body?: object, method = body ? 'POST' : 'GET') {
   const response = await fetch(url, {
-    method: body ? 'POST' : 'GET',
+    method,
     headers: ADMIN_HEADERS,
     body: JSON.stringify(body),
   });

@@ -7,7 +7,7 @@ export interface MemoryLog {
   readonly entries: LogEntry[];
   /** By `<changeId>/<partIndex>`. */
   readonly parts: Map<string, unknown>;
-  /** Each is called after an entry is appended. */
+  /** Each is called after entries are appended or removed. */
   readonly listeners: Set<() => void>;
 }
 
@@ -41,11 +41,12 @@ export function createMemoryServer(): MemoryServer {
   }
 
   function truncateLog(uid: string, entryCount: number): void {
-    const { entries, parts } = getLog(uid);
+    const { entries, parts, listeners } = getLog(uid);
     entries.splice(entryCount);
     Array.from(parts.keys())
       .filter(key => !entries.some(entry => key.startsWith(`${entry.changeId}/`)))
       .forEach(key => parts.delete(key));
+    listeners.forEach(listener => listener());
   }
 
   return {

@@ -1,5 +1,10 @@
 import { createFailure, createSuccess } from '../../src/domain/result';
-import { LOG_SCHEMA_VERSION, type LibraryTransport, type WriteResult } from '../../src/services/sync/LibraryTransport';
+import {
+  LOG_SCHEMA_VERSION,
+  type LibraryTransport,
+  type LogEntry,
+  type WriteResult,
+} from '../../src/services/sync/LibraryTransport';
 import type { MemoryNetwork } from './memoryNetwork';
 import type { MemoryServer } from './memoryServer';
 
@@ -80,14 +85,20 @@ export function createMemoryTransport(server: MemoryServer, network: MemoryNetwo
       server.usage.partReadCount += 1;
       return copyValue(server.getLog(uid).parts.get(`${changeId}/${partIndex}`));
     },
-    watchLog(uid, cursor, onEntries) {
+    watchLog(uid, cursor, onEntries, onError) {
       const log = server.getLog(uid);
-      let deliveredSequence = cursor;
+      let lastEntry: LogEntry | undefined;
 
       function deliverEntries(): void {
-        const entries = log.entries.slice(deliveredSequence);
-        if (entries.length > 0 && ownListeners.has(scheduleDelivery) && network.isOnline() && !isListenerPaused) {
-          deliveredSequence += entries.length;
+        if (!ownListeners.has(scheduleDelivery) || !network.isOnline() || isListenerPaused) {
+          return;
+        }
+        const entries = log.entries.slice(lastEntry?.sequence ?? cursor);
+        if (lastEntry && log.entries[lastEntry.sequence - 1]?.changeId !== lastEntry.changeId) {
+          ownListeners.delete(scheduleDelivery);
+          onError(new Error(`The log has lost the entry with sequence ${lastEntry.sequence}`));
+        } else if (entries.length > 0) {
+          lastEntry = entries.at(-1);
           server.usage.entryReadCount += entries.length;
           onEntries(copyValue(entries));
         }

@@ -1,3 +1,4 @@
+import { DOCUMENTS_URL } from '../../dev/firebase/accountDocuments';
 import { sendAdminRequest } from '../../dev/firebase/adminRequest';
 import { AUTH_PORT, EMULATOR_HOST, EMULATOR_PROJECT_ID } from '../../dev/firebase/emulatorSettings';
 
@@ -11,4 +12,8 @@ export async function disableAccount(uid: string) {
 export async function findPasswordResetCode(email: string) {
   const { oobCodes } = await sendAdminRequest(`${AUTH_ORIGIN}/emulator/v1/projects/${EMULATOR_PROJECT_ID}/oobCodes`);
   return oobCodes.find(code => code.email === email && code.requestType === 'PASSWORD_RESET')?.oobCode;
+}
+
+export async function deleteLogEntry(uid: string, changeId: string) {
+  await sendAdminRequest(`${DOCUMENTS_URL}/users/${uid}/library/${changeId}`, undefined, 'DELETE');
 }

@@ -144,7 +144,7 @@ test.each([1, LARGE_TREE.length])('an edit costs 2 writes in a library of %i boo
   expect(await countAccountWrites(phone.client.uid)).toBe(initialWriteCount + 2);
 });
 
-test('a relaunch reads only the head and the one new change', async () => {
+test('a relaunch reads only the head, the last merged change and the new one', async () => {
   const firstPhone = await launchFirstPhone(LARGE_TREE);
   const secondPhone = await launchSecondPhone(firstPhone);
   await waitUntilSaved(secondPhone.store);
@@ -156,6 +156,6 @@ test('a relaunch reads only the head and the one new change', async () => {
     storage: secondPhone.storage,
   });
 
-  expect(relaunchedPhone.transport.getReadCount()).toBe(2);
+  expect(relaunchedPhone.transport.getReadCount()).toBe(3);
   expect(getLibraryTree(relaunchedPhone.store)).toEqual([...LARGE_TREE, 'New']);
 });

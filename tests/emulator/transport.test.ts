@@ -4,6 +4,7 @@ import { EMPTY_RECORD_SET } from '../../src/domain/library/records';
 import { createSuccess } from '../../src/domain/result';
 import { LOG_SCHEMA_VERSION } from '../../src/services/sync/LibraryTransport';
 import { waitUntil } from '../support/waitUntil';
+import { deleteLogEntry } from './emulatorAdmin';
 import { createRecordSet } from './recordFixtures';
 import { createClientWithAccount, createSignedInClient } from './testClients';
 
@@ -125,6 +126,18 @@ describe('watchLog', () => {
 
     await waitUntil(() => batches.length >= 2);
     expect(batches).toEqual([['first'], ['second']]);
+  });
+
+  test('reports an error when the log loses a delivered entry', async () => {
+    const [onEntries, onError] = [jest.fn(), jest.fn()];
+    await transport.publishChange(uid, 'change', 0, RECORDS);
+    transport.watchLog(uid, 0, onEntries, onError);
+    await waitUntil(() => onEntries.mock.calls.length > 0);
+
+    await deleteLogEntry(uid, 'change');
+
+    await waitUntil(() => onError.mock.calls.length > 0);
+    expect(onError).toHaveBeenCalledWith(new Error('The log has lost the entry with sequence 1'));
   });
 
   test('reports an error after sign-out', async () => {

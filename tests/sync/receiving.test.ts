@@ -24,8 +24,9 @@ function interceptEntries(phone, deliverEntries) {
     );
 }
 
-test('a relaunch reads only the new entries', async () => {
-  const { server, phone, otherPhone } = await createSyncedPhones(['Alpha']);
+test('a relaunch reads only the last merged entry and the new one', async () => {
+  const { server, phone, otherPhone } = await createSyncedPhones([]);
+  await phone.addBookmark('Alpha');
   phone.killApp();
   await otherPhone.addBookmark('Beta');
   server.usage.entryReadCount = 0;
@@ -33,7 +34,7 @@ test('a relaunch reads only the new entries', async () => {
   await phone.launchApp();
 
   expect(phone.getTree()).toEqual(['Alpha', 'Beta']);
-  expect(server.usage.entryReadCount).toBe(1);
+  expect(server.usage.entryReadCount).toBe(2);
 });
 
 test('an entry that was merged but not stored is read again at the next launch', async () => {

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { isDeepStrictEqual } from 'node:util';
 import { createMemoryStorage } from '../../dev/standIns/memoryStorage';
 import { listAllRecords } from '../../src/domain/library/library';
 import { MAX_TITLE_LENGTH } from '../../src/domain/library/limits';
@@ -9,12 +10,14 @@ import { changeSettings } from '../../src/redux/settings/settingsSlice';
 import { selectReplica } from '../../src/redux/sync/syncSelectors';
 import { discardRejectedChange, retryRejectedChange } from '../../src/redux/sync/syncThunks';
 import { applyOperation, importLinks, operationArbitrary } from '../support/randomOperations';
-import { createServer, listLogEntries, TestPhone } from './testPhones';
+import { createServer, getAccount, listLogEntries, TestPhone } from './testPhones';
 
 /** One for each phone: correct, a minute behind, and a year ahead. */
 const CLOCK_OFFSETS_MS = [0, -60_000, 365 * 24 * 60 * 60 * 1000];
 /** Each reading advances the clock by a time slice, so that merges pause and events fall into those pauses. */
 const CLOCK_STEP_MS = 50;
+/** Longer than the network timeout. */
+const WRITE_DELAY_MS = 20_000;
 const TRANSPORT_REQUESTS = ['readHeadSequence', 'uploadPart', 'publishChange', 'readPart'];
 
 export function listPhoneRecords(phone) {
@@ -43,7 +46,7 @@ class SimulatedPhone extends TestPhone {
       const sendRequest = this.transport[name];
       this.transport[name] = (...args) =>
         waitForLatency()
-          .then(() => sendRequest(...args))
+          .then(() => (server.isDown ? Promise.reject(new Error('The server is down')) : sendRequest(...args)))
           .finally(waitForLatency);
     }
   }
@@ -75,7 +78,7 @@ function discardChange(phone) {
   const { heldChanges } = selectReplica(phone.store.getState());
   // With a held undo, Discard drops more than one change. undo.test.ts covers that.
   if (heldChanges.length > 0 && heldChanges.every(change => change.summary.operation !== 'undo')) {
-    phone.journal.push({ discardedChangeId: heldChanges[0].id, versions: [] });
+    phone.journal.push({ discardedChangeIds: [heldChanges[0].id], versions: [] });
     phone.store.dispatch(discardRejectedChange());
   }
 }
@@ -83,6 +86,16 @@ function discardChange(phone) {
 function restartApp(phone) {
   phone.journal.splice(phone.storedJournalLength);
   return phone.launchApp();
+}
+
+/** Takes the server down, and restores it from a backup that lacks up to 8 of the latest entries. */
+async function restoreBackup(_phone, { operation }, server) {
+  server.isDown = true;
+  await jest.advanceTimersByTimeAsync(WRITE_DELAY_MS);
+  const entryCount = Math.max(0, listLogEntries(server).length - 1 - (operation.index % 8));
+  server.lostEntries.push(...listLogEntries(server).slice(entryCount));
+  server.truncateLog(getAccount(server).uid, entryCount);
+  server.isDown = false;
 }
 
 async function resumeSync(phone) {
@@ -106,9 +119,10 @@ const EVENTS = {
   rejectWrite: [3, phone => phone.transport.rejectNextWrite()],
   failWrite: [1, phone => phone.transport.failNextWrite()],
   loseAcknowledgement: [2, phone => phone.transport.loseNextAcknowledgement()],
-  delayWrite: [1, phone => phone.transport.delayNextWrite(20_000)],
+  delayWrite: [1, phone => phone.transport.delayNextWrite(WRITE_DELAY_MS)],
   retryChange: [3, phone => phone.dispatch(retryRejectedChange())],
   discardChange: [3, discardChange],
+  restoreBackup: [2, restoreBackup],
   advanceTime: [4, () => jest.advanceTimersByTimeAsync(8_000)],
 };
 
@@ -127,10 +141,21 @@ export const scenarioArbitrary = fc.record({
 /** Returns every version that a user wrote, unless the app was killed before storing it or the user discarded it. */
 function listWrittenVersions(server, phones) {
   const journal = phones.flatMap(phone => phone.journal);
-  const discardedIds = new Set(journal.flatMap(entry => entry.discardedChangeId ?? []));
-  // An attempt that timed out can still commit a change that was discarded later.
-  listLogEntries(server).forEach(entry => discardedIds.delete(entry.changeId));
-  return journal.filter(entry => !discardedIds.has(entry.changeId)).flatMap(entry => entry.versions);
+  const discardedIds = new Set(journal.flatMap(entry => entry.discardedChangeIds ?? []));
+  const finalRecords = listPhoneRecords(phones[0]);
+
+  // An attempt that timed out can still commit a change that was discarded later. If a backup then loses that entry,
+  // the change survives only if a phone had merged it.
+  function survivedDiscard({ changeId }, version) {
+    const isIn = entries => entries.some(entry => entry.changeId === changeId);
+    return (
+      isIn(listLogEntries(server)) ||
+      (isIn(server.lostEntries) && finalRecords.some(record => isDeepStrictEqual(record, version)))
+    );
+  }
+  return journal.flatMap(entry =>
+    entry.versions.filter(version => !discardedIds.has(entry.changeId) || survivedDiscard(entry, version)),
+  );
 }
 
 /** Applies the events to three phones of one account, then lets all of them sync until nothing is left to do. */
@@ -142,7 +167,7 @@ export async function runScenario({ events, latenciesMs }) {
   function waitForLatency() {
     return new Promise(resolve => setTimeout(resolve, latenciesMs[latencyIndex++ % latenciesMs.length]));
   }
-  const server = createServer();
+  const server = { ...createServer(), isDown: false, lostEntries: [] };
   const phones = CLOCK_OFFSETS_MS.map(() => new SimulatedPhone(server, waitForLatency));
   for (const phone of phones) {
     await phone.launchApp();
@@ -152,7 +177,7 @@ export async function runScenario({ events, latenciesMs }) {
   for (const event of events) {
     const [, applyEvent] = EVENTS[event.name];
     clockOffsetMs = CLOCK_OFFSETS_MS[event.phoneIndex];
-    await applyEvent(phones[event.phoneIndex], event);
+    await applyEvent(phones[event.phoneIndex], event, server);
     await jest.advanceTimersByTimeAsync(event.delayMs);
   }
 

@@ -5,7 +5,7 @@ import type { Task } from '../task';
 import { releaseAllHeldChanges, type UndoableReplica } from './heldChanges';
 import { listChangedRecords } from './libraryDiff';
 import { sliceRecordSet } from './parts';
-import { isInitialUpload, listPendingChanges, type Replica } from './replica';
+import { isInitialUpload, listPendingChanges, type LogPosition, type Replica } from './replica';
 
 const MIN_MERGE_STEP_RECORD_COUNT = 2_000;
 /** Each step can copy every bucket of the library, so only a bounded number of steps keeps a merge linear. */
@@ -15,8 +15,7 @@ const MAX_MERGE_STEP_COUNT = 25;
 export interface LogBatch {
   readonly records: RecordSet;
   readonly changeIds: ReadonlySet<string>;
-  /** The `sequence` of the last entry. */
-  readonly cursor: number;
+  readonly endPosition: LogPosition;
 }
 
 type Libraries = Pick<Replica, 'library' | 'syncedLibrary'>;
@@ -39,11 +38,11 @@ function* mergeInSteps(library: Library, records: RecordSet): Task<Library> {
 }
 
 /** Does the slow part of a merge outside the store, so that the user can keep working meanwhile. */
-export function* planLogMerge(replica: Replica, { records, changeIds, cursor }: LogBatch): Task<LogMerge> {
+export function* planLogMerge(replica: Replica, { records, changeIds, endPosition }: LogBatch): Task<LogMerge> {
   const library = yield* mergeInSteps(replica.library, records);
   const emptiesQueue = replica.queue.every(change => changeIds.has(change.id));
   const syncedLibrary = emptiesQueue ? library : yield* mergeInSteps(replica.syncedLibrary, records);
-  return { base: replica, merged: { library, syncedLibrary }, changeIds, cursor };
+  return { base: replica, merged: { library, syncedLibrary }, changeIds, endPosition };
 }
 
 /**
@@ -65,7 +64,7 @@ export function applyLogMerge({ replica, undoStack }: UndoableReplica, merge: Lo
     syncedLibrary: rebaseLibrary('syncedLibrary'),
     queue: replica.queue.filter(change => !isInLog(change)),
     heldChanges: replica.heldChanges.filter(change => !isInLog(change)),
-    sync: { ...replica.sync, cursor: merge.cursor, unsentChangeCount },
+    sync: { ...replica.sync, ...merge.endPosition, unsentChangeCount },
   };
   const state = { replica: mergedReplica, undoStack };
   const rejectedChange = replica.heldChanges.at(0);

@@ -15,11 +15,15 @@ export interface SyncState {
   readonly accountId: string | null;
   /** The `sequence` of the last log entry that was merged. */
   readonly cursor: number;
+  /** The id of that entry. Another id at `cursor` means that the log was restored from a backup and has grown again. */
+  readonly cursorChangeId: string | null;
   /** The number of changes that are in `syncedLibrary` but not in the log. The initial upload sends their records. */
   readonly unsentChangeCount: number;
   /** Where the upload of the last large change resumes. */
   readonly partialUpload: PartialUpload | null;
 }
+
+export type LogPosition = Pick<SyncState, 'cursor' | 'cursorChangeId'>;
 
 /** This phone's copy of the library. All of it is stored in one atomic batch. */
 export interface Replica {
@@ -41,7 +45,14 @@ export const EMPTY_REPLICA: Replica = {
   syncedLibrary: EMPTY_LIBRARY,
   queue: [],
   heldChanges: [],
-  sync: { phase: 'stopped', accountId: null, cursor: 0, unsentChangeCount: 0, partialUpload: null },
+  sync: {
+    phase: 'stopped',
+    accountId: null,
+    cursor: 0,
+    cursorChangeId: null,
+    unsentChangeCount: 0,
+    partialUpload: null,
+  },
 };
 
 export function createInitialUpload(id: string, records: RecordSet): Change {

@@ -6,7 +6,7 @@ import { planLogMerge, type LogBatch } from '../../domain/sync/logMerge';
 import { createInitialUpload, type Replica } from '../../domain/sync/replica';
 import { createId } from '../../services/createId';
 import { ConditionWaiter } from '../../services/sync/conditionWaiter';
-import { openLogListener, type LogListener } from '../../services/sync/logListener';
+import { CursorMismatchError, openLogListener, type LogListener } from '../../services/sync/logListener';
 import { readLogBatch } from '../../services/sync/readLogBatch';
 import {
   assertActive,
@@ -16,7 +16,7 @@ import {
   type SyncSession,
 } from '../../services/sync/syncSession';
 import { uploadChange } from '../../services/sync/uploadChange';
-import { applyTimeout, TimeoutError } from '../../services/timeout';
+import { applyTimeout } from '../../services/timeout';
 import { changeRejected, logMerged, partAcknowledged, syncStarted, syncStopped } from '../library/librarySlice';
 import type { RootState } from '../rootReducer';
 import type { AppDispatch } from '../types';
@@ -44,21 +44,31 @@ export class SyncConnection {
   ) {}
 
   async syncUntilFailure(): Promise<never> {
-    const headSequence = await this.readHeadSequence();
+    while (true) {
+      try {
+        await this.syncFromCursor();
+      } catch (error) {
+        if (!(error instanceof CursorMismatchError)) {
+          throw error;
+        }
+        await this.resetCursor();
+      }
+    }
+  }
+
+  private async syncFromCursor(): Promise<never> {
+    const { uid, libraryTransport } = this.session;
+    const headSequence = await sendRequest(this.session, () => libraryTransport.readHeadSequence(uid));
     this.dispatch(connectionChanged('connecting'));
     if (headSequence < this.replica.sync.cursor) {
-      await this.resetCursor();
+      throw new CursorMismatchError(this.replica.sync.cursor);
     }
     const handleUpdate = this.waiter.recheckCondition;
-    const listener = openLogListener(this.session, this.replica.sync.cursor, handleUpdate);
+    const listener = openLogListener(this.session, this.replica.sync, handleUpdate);
     const stopWatchingQueue = this.store.dispatch(watchState(selectSendableChange, handleUpdate));
     this.session.signal.addEventListener('abort', handleUpdate);
     try {
-      if (this.replica.sync.phase === 'stopped') {
-        await this.mergeWholeLog(await this.receiveBatch(listener, headSequence));
-      } else if (headSequence > this.replica.sync.cursor) {
-        await this.mergeBatch(await this.receiveBatch(listener, headSequence));
-      }
+      await this.mergeUpToHead(listener, headSequence);
       while (true) {
         this.dispatch(logCaughtUp({ now: Date.now() }));
         await this.runNextStep(listener);
@@ -68,6 +78,11 @@ export class SyncConnection {
       stopWatchingQueue();
       this.session.signal.removeEventListener('abort', handleUpdate);
     }
+  }
+
+  private async mergeUpToHead(listener: LogListener, headSequence: number): Promise<void> {
+    const batch = await this.receiveBatch(listener, headSequence);
+    await (this.replica.sync.phase === 'stopped' ? this.mergeWholeLog(batch) : this.mergeBatch(batch));
   }
 
   private async runNextStep(listener: LogListener): Promise<void> {
@@ -112,24 +127,12 @@ export class SyncConnection {
       this.dispatch(partAcknowledged({ changeId: change.id, acknowledgedPartCount }));
       this.dispatch(transferProgressed(acknowledgedPartCount / partCount));
     });
-    if (result.ok) {
-      await this.receiveOwnChange(listener, change);
-    } else {
+    if (!result.ok) {
       this.dispatch(changeRejected());
+      return;
     }
-  }
-
-  private async receiveOwnChange(listener: LogListener, change: Change): Promise<void> {
-    try {
-      while (this.replica.queue.includes(change)) {
-        await this.mergeBatch(await this.receiveBatch(listener, this.replica.sync.cursor + 1));
-      }
-    } catch (error) {
-      // The change is in the log, so a head that has not passed the cursor means that the log has lost entries.
-      if (error instanceof TimeoutError && (await this.readHeadSequence()) <= this.replica.sync.cursor) {
-        await this.resetCursor();
-      }
-      throw error;
+    while (this.replica.queue.includes(change)) {
+      await this.mergeBatch(await this.receiveBatch(listener, this.replica.sync.cursor + 1));
     }
   }
 
@@ -140,10 +143,6 @@ export class SyncConnection {
       throw new ConnectionError('the account is deleted or disabled');
     }
     this.dispatch(syncStopped());
-  }
-
-  private readHeadSequence(): Promise<number> {
-    return sendRequest(this.session, () => this.session.libraryTransport.readHeadSequence(this.session.uid));
   }
 
   /** A request can be answered after its session has ended. Such an answer must not reach the store. */

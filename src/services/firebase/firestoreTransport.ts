@@ -9,9 +9,10 @@ import {
   where,
   type DocumentReference,
   type DocumentSnapshot,
+  type QuerySnapshot,
   type Transaction,
 } from 'firebase/firestore';
-import { LOG_SCHEMA_VERSION, type LibraryTransport } from '../sync/LibraryTransport';
+import { LOG_SCHEMA_VERSION, type LibraryTransport, type LogEntry } from '../sync/LibraryTransport';
 import { runAccountWrite } from './accountWrite';
 import type { FirebaseClient } from './firebaseClient';
 
@@ -77,25 +78,31 @@ export function createFirestoreTransport({ auth, firestore }: FirebaseClient): L
     },
 
     watchLog(uid, cursor, onEntries, onError) {
-      let deliveredSequence = cursor;
-      return onSnapshot(
-        query(getLogReference(uid), where('sequence', '>', cursor), orderBy('sequence')),
-        { includeMetadataChanges: true },
-        snapshot => {
-          // A cached snapshot can lack entries. Its documents arrive again once the server has confirmed them.
-          if (snapshot.metadata.fromCache) {
-            return;
-          }
-          const entries = snapshot.docs
-            .filter(change => getSequence(change) > deliveredSequence)
-            .map(change => ({ changeId: change.id, sequence: getSequence(change), data: change.data() }));
-          if (entries.length > 0) {
-            deliveredSequence = entries[entries.length - 1].sequence;
-            onEntries(entries);
-          }
-        },
-        onError,
-      );
+      let lastEntry: LogEntry | undefined;
+
+      function handleSnapshot({ metadata, docs }: QuerySnapshot): void {
+        // A cached snapshot can lack entries. Its documents arrive again once the server has confirmed them.
+        if (metadata.fromCache) {
+          return;
+        }
+        const lastIndex = docs.findIndex(change => change.id === lastEntry?.changeId);
+        if (lastEntry && (lastIndex === -1 || getSequence(docs[lastIndex]) !== lastEntry.sequence)) {
+          unsubscribe();
+          onError(new Error(`The log has lost the entry with sequence ${lastEntry.sequence}`));
+          return;
+        }
+        const entries = docs
+          .slice(lastIndex + 1)
+          .map(change => ({ changeId: change.id, sequence: getSequence(change), data: change.data() }));
+        if (entries.length > 0) {
+          lastEntry = entries.at(-1);
+          onEntries(entries);
+        }
+      }
+
+      const logQuery = query(getLogReference(uid), where('sequence', '>', cursor), orderBy('sequence'));
+      const unsubscribe = onSnapshot(logQuery, { includeMetadataChanges: true }, handleSnapshot, onError);
+      return unsubscribe;
     },
   };
 }

@@ -14,6 +14,7 @@ const syncStateSchema: z.ZodType<SyncState> = z.object({
   phase: z.enum(['stopped', 'active']),
   accountId: z.string().nullable(),
   cursor: z.int().nonnegative(),
+  cursorChangeId: z.string().nullable().default(null),
   unsentChangeCount: z.int().nonnegative(),
   partialUpload: z
     .object({ changeId: z.string(), acknowledgedPartCount: z.int().nonnegative() })

@@ -31,7 +31,8 @@ export interface LibraryTransport {
   readPart(uid: string, changeId: string, partIndex: number): Promise<unknown>;
   /**
    * Calls `onEntries` with each new batch of entries whose `sequence` is above `cursor`, in ascending order.
-   * `onError` ends the subscription. Returns the unsubscribe function.
+   * `onError` ends the subscription, and is also called when the log loses a delivered entry.
+   * Returns the unsubscribe function.
    */
   watchLog(
     uid: string,

@@ -1,3 +1,4 @@
+import type { LogPosition } from '../../domain/sync/replica';
 import type { LogEntry } from './LibraryTransport';
 import { assertActive, ConnectionError, type SyncSession } from './syncSession';
 
@@ -9,21 +10,40 @@ export interface LogListener {
   close(): void;
 }
 
-/** Buffers the entries after `cursor`. Calls `onUpdate` when entries arrive or the listener fails. */
-export function openLogListener(session: SyncSession, cursor: number, onUpdate: () => void): LogListener {
+/** The log does not hold the entry that this phone merged last, so it may lack earlier ones too. */
+export class CursorMismatchError extends Error {
+  constructor(cursor: number) {
+    super(`The log does not hold the expected entry at sequence ${cursor}`);
+    this.name = 'CursorMismatchError';
+  }
+}
+
+/**
+ * Verifies the entry at `cursor`, and buffers those after it. Calls `onUpdate` when entries arrive or the listener
+ * fails. A `cursor` that was stored without `cursorChangeId` cannot be verified, and counts as a mismatch.
+ */
+export function openLogListener(
+  session: SyncSession,
+  { cursor, cursorChangeId }: LogPosition,
+  onUpdate: () => void,
+): LogListener {
   const entries: LogEntry[] = [];
-  let lastSequence = cursor;
+  let lastSequence = Math.max(0, cursor - 1);
   let failure: Error | undefined;
 
-  function handleEntries(newEntries: LogEntry[]): void {
-    for (const entry of newEntries) {
-      if (entry.sequence === lastSequence + 1) {
-        entries.push(entry);
-        lastSequence = entry.sequence;
-      } else if (entry.sequence > lastSequence) {
-        failure ??= new Error(`The log skips from sequence ${lastSequence} to ${entry.sequence}`);
-      }
+  function handleEntry(entry: LogEntry): void {
+    if (entry.sequence === cursor && entry.changeId !== cursorChangeId) {
+      failure ??= new CursorMismatchError(cursor);
+    } else if (entry.sequence > lastSequence + 1) {
+      failure ??= new Error(`The log skips from sequence ${lastSequence} to ${entry.sequence}`);
+    } else {
+      entries.push(entry);
+      lastSequence = entry.sequence;
     }
+  }
+
+  function handleEntries(newEntries: LogEntry[]): void {
+    newEntries.forEach(handleEntry);
     onUpdate();
   }
 
@@ -40,7 +60,7 @@ export function openLogListener(session: SyncSession, cursor: number, onUpdate: 
       }
       return lastSequence >= sequence;
     },
-    takeEntries: () => entries.splice(0),
-    close: session.libraryTransport.watchLog(session.uid, cursor, handleEntries, handleError),
+    takeEntries: () => entries.splice(0).filter(entry => entry.sequence > cursor),
+    close: session.libraryTransport.watchLog(session.uid, lastSequence, handleEntries, handleError),
   };
 }

@@ -111,9 +111,11 @@ export async function readLogBatch(
   for (const entry of parsedEntries) {
     recordSets.push(...(await readRecordSets(session, entry, () => onProgress(requestedPartCount++ / totalPartCount))));
   }
+  const { cursor, cursorChangeId } = replica.sync;
+  const lastEntry = entries.at(-1);
   return {
     records: concatRecordSets(recordSets),
     changeIds: new Set(entries.map(entry => entry.changeId)),
-    cursor: entries.at(-1)?.sequence ?? replica.sync.cursor,
+    endPosition: { cursor: lastEntry?.sequence ?? cursor, cursorChangeId: lastEntry?.changeId ?? cursorChangeId },
   };
 }
