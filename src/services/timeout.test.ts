@@ -52,13 +52,13 @@ test('does not start the operation if the caller has already cancelled', async (
   expect(operation).not.toHaveBeenCalled();
 });
 
-test('the time before startTimeout does not count', () => {
+test('the time before setTimeoutMs does not count', () => {
   const operation = createPendingOperation();
   runAbortable(operation);
-  const [signal, startTimeout] = operation.mock.lastCall;
+  const [signal, setTimeoutMs] = operation.mock.lastCall;
   jest.advanceTimersByTime(TIMEOUT_MS);
 
-  startTimeout(TIMEOUT_MS);
+  setTimeoutMs(TIMEOUT_MS);
   jest.advanceTimersByTime(TIMEOUT_MS - 1);
 
   expect(signal.aborted).toBe(false);

@@ -21,12 +21,15 @@ type AbortReason = 'timeout' | 'cancelled';
 
 export type AbortableResult<Value> = Result<Value, AbortReason>;
 
+/** Replaces the pending timeout. `null` leaves none. */
+type SetTimeoutMs = (timeoutMs: number | null) => void;
+
 /**
  * Resolves to the value of `operation`. Fails without waiting for it if `callerSignal` aborts, or if the timeout that
- * `operation` starts elapses. The `signal` of `operation` aborts in every case, so that it can release its resources.
+ * `operation` sets elapses. The `signal` of `operation` aborts in every case, so that it can release its resources.
  */
 export function runAbortable<Value>(
-  operation: (signal: AbortSignal, startTimeout: (timeoutMs: number) => void) => Promise<Value>,
+  operation: (signal: AbortSignal, setTimeoutMs: SetTimeoutMs) => Promise<Value>,
   callerSignal?: AbortSignal,
 ): Promise<AbortableResult<Value>> {
   if (callerSignal?.aborted) {
@@ -37,8 +40,9 @@ export function runAbortable<Value>(
     const cancelOperation = () => abortOperation('cancelled');
     let timer: ReturnType<typeof setTimeout> | undefined;
 
-    function startTimeout(timeoutMs: number): void {
-      timer = setTimeout(() => abortOperation('timeout'), timeoutMs);
+    function setTimeoutMs(timeoutMs: number | null): void {
+      clearTimeout(timer);
+      timer = timeoutMs === null ? undefined : setTimeout(() => abortOperation('timeout'), timeoutMs);
     }
 
     function abortOperation(reason: AbortReason): void {
@@ -53,7 +57,7 @@ export function runAbortable<Value>(
     }
 
     callerSignal?.addEventListener('abort', cancelOperation);
-    operation(controller.signal, startTimeout)
+    operation(controller.signal, setTimeoutMs)
       .finally(releaseResources)
       .then(value => resolve(createSuccess(value)), reject);
   });
@@ -65,8 +69,8 @@ export function runWithTimeout<Value>(
   timeoutMs: number,
   callerSignal?: AbortSignal,
 ): Promise<AbortableResult<Value>> {
-  return runAbortable((signal, startTimeout) => {
-    startTimeout(timeoutMs);
+  return runAbortable((signal, setTimeoutMs) => {
+    setTimeoutMs(timeoutMs);
     return operation(signal);
   }, callerSignal);
 }

@@ -6,6 +6,7 @@ import { CloudConsentSheet } from '../ai/CloudConsentSheet';
 import { ExternalAppPrompt } from '../page/ExternalAppPrompt';
 import { TypedTextPrompt } from '../page/TypedTextPrompt';
 import { WorkflowApprovalPrompt } from '../workflows/WorkflowApprovalPrompt';
+import { WorkflowRedirectPrompt } from '../workflows/WorkflowRedirectPrompt';
 
 /** Shows the oldest prompt. It waits for the privacy cover, so that its input delay starts after the uncovering tap. */
 export function PromptHost() {
@@ -22,6 +23,8 @@ function PromptView({ prompt, submitAnswer }: QueuedPrompt) {
       return <CloudConsentSheet {...prompt} onAnswer={submitAnswer} />;
     case 'workflowApproval':
       return <WorkflowApprovalPrompt {...prompt} onAnswer={submitAnswer} />;
+    case 'workflowRedirect':
+      return <WorkflowRedirectPrompt {...prompt} onAnswer={submitAnswer} />;
     case 'agentApproval':
       return <AgentApprovalPrompt {...prompt} onAnswer={submitAnswer} />;
     case 'typedText':

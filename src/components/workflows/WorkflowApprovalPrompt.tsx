@@ -1,17 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import type { Library } from '../../domain/library/library';
-import { parseWebUrl } from '../../domain/url';
 import type { Run } from '../../domain/workflows/run';
 import { isSensitiveStep, type Step } from '../../domain/workflows/step';
-import { findPreviousStepIndex } from '../../domain/workflows/stepOrder';
+import { findOpenStep, findPreviousStepIndex } from '../../domain/workflows/stepOrder';
 import { useAppSelector } from '../../hooks/useStore';
-import { isolateLeftToRight } from '../../i18n/bidi';
 import { i18n } from '../../i18n/i18n';
 import { selectLibrary } from '../../redux/library/librarySelectors';
 import { ListRow } from '../ListRow';
 import { ApprovalDialog } from '../prompts/ApprovalDialog';
 import { STEP_ICONS } from './stepIcons';
-import { describeBookmarkFolder, formatHost } from './stepTexts';
+import { describeBookmarkFolder, formatFullUrl, formatHost } from './stepTexts';
 
 interface WorkflowApprovalPromptProps {
   run: Run;
@@ -38,15 +36,9 @@ export function WorkflowApprovalPrompt({ run, onAnswer }: WorkflowApprovalPrompt
   );
 }
 
-/** Returns `url` as the page view will request it. */
-function formatFullUrl(url: string): string {
-  return isolateLeftToRight(parseWebUrl(url)?.href ?? url);
-}
-
-/** Returns the host that the nearest step before `index` opens. */
 function findPageHost(steps: readonly Step[], index: number): string | undefined {
-  const step: Step | undefined = steps[findPreviousStepIndex(steps, index, 'openUrl')];
-  return step?.type === 'openUrl' ? formatHost(step.url) : undefined;
+  const step = findOpenStep(steps, index);
+  return step && formatHost(step.url);
 }
 
 function describeTarget(steps: readonly Step[], index: number, library: Library): { title: string; subtitle: string } {

@@ -13,6 +13,11 @@ export function formatHost(url: string): string {
   return isolateLeftToRight(getDisplayHost(url));
 }
 
+/** Returns `url` as the page view will request it. */
+export function formatFullUrl(url: string): string {
+  return isolateLeftToRight(parseWebUrl(url)?.href ?? url);
+}
+
 /** Returns the host and what follows it. The scheme and any credentials, which could pose as the host, are omitted. */
 function formatShortUrl(url: string): string {
   const path = parseWebUrl(url)?.href.replace(/^\w+:\/\/[^/]*|\/$/g, '') ?? '';

@@ -5,7 +5,7 @@ import type { Workflow } from './workflow';
 /** The number of ended runs that each workflow keeps. */
 export const MAX_RUN_COUNT = 50;
 
-const userDecisionSchema = z.enum(['cancelled', 'approvalDenied', 'consentDenied']);
+const userDecisionSchema = z.enum(['cancelled', 'approvalDenied', 'redirectDenied', 'consentDenied']);
 
 const stepFailureSchema = z.enum([
   'stepTimeout',

@@ -13,18 +13,26 @@ export function findPreviousStepIndex(steps: readonly Step[], index: number, typ
     .lastIndexOf(type);
 }
 
+/** Returns the step that opens the page of the step at `index`, which can be that step itself. */
+export function findOpenStep(steps: readonly Step[], index: number): Step<'openUrl'> | undefined {
+  return steps
+    .slice(0, index + 1)
+    .filter(step => step.type === 'openUrl')
+    .at(-1);
+}
+
 function needsPage(step: Step): boolean {
   return step.type === 'extractText' || (step.type === 'addBookmark' && step.url === null);
 }
 
 /** Whether the step at `index` reads the user's active tab, because no earlier step opens a page. */
 export function usesActiveTab(steps: readonly Step[], index: number): boolean {
-  return needsPage(steps[index]) && findPreviousStepIndex(steps, index, 'openUrl') === -1;
+  return needsPage(steps[index]) && !findOpenStep(steps, index);
 }
 
 /** Whether a later step reads or bookmarks the page that the step at `openIndex` opens. */
 export function isPageUsedLater(steps: readonly Step[], openIndex: number): boolean {
-  return steps.some((step, index) => needsPage(step) && findPreviousStepIndex(steps, index, 'openUrl') === openIndex);
+  return steps.some((step, index) => needsPage(step) && findOpenStep(steps, index) === steps[openIndex]);
 }
 
 export function findStepProblem(steps: readonly Step[], index: number, library: Library): StepProblem | undefined {

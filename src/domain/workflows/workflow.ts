@@ -1,12 +1,18 @@
 import { z } from 'zod';
 import { cleanTitle } from '../library/titles';
+import { hasPermittedHost } from '../page/navigationPolicy';
 import { truncateText } from '../unicode';
-import { isSensitiveStep, stepSchema } from './step';
+import { isSensitiveStep, stepSchema, type Step } from './step';
 
 export const MAX_WORKFLOW_NAME_LENGTH = 60;
 export const MAX_STEP_COUNT = 20;
 
-const approvalSchema = z.object({ workflowVersion: z.int(), grantedAt: z.number() });
+const approvalSchema = z.object({
+  workflowVersion: z.int(),
+  grantedAt: z.number(),
+  /** The other sites to which the page of the `openUrl` step `stepId` may redirect. */
+  redirects: z.array(z.object({ stepId: z.string(), origin: z.string() })).optional(),
+});
 
 export const workflowSchema = z.object({
   id: z.string(),
@@ -33,4 +39,9 @@ export function hasSameContent(first: WorkflowContent, second: WorkflowContent):
 
 export function needsApproval({ steps, version, approval }: Workflow): boolean {
   return steps.some(isSensitiveStep) && approval?.workflowVersion !== version;
+}
+
+export function isApprovedRedirect(approval: Workflow['approval'], step: Step<'openUrl'>, url: string): boolean {
+  const origins = approval?.redirects?.filter(({ stepId }) => stepId === step.id).map(({ origin }) => origin) ?? [];
+  return [step.url, ...origins].some(permittedUrl => hasPermittedHost(url, permittedUrl));
 }

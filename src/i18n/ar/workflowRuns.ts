@@ -15,6 +15,11 @@ export const workflowRuns = {
     textOfHost: 'نص من {{host}}. تراه قبل كل إرسال.',
     textOfActivePage: 'نص من الصفحة التي تتصفحها. تراه قبل كل إرسال.',
   },
+  redirect: {
+    title: 'المتابعة إلى موقع آخر؟',
+    message:
+      'صفحة فتحها «{{name, isolate}}» تعيد التوجيه إلى هذا الرابط. إن سمحت فسيستخدم سير العمل هذا الموقع أيضًا إلى أن تعدّله.',
+  },
   states: {
     pending: 'في الانتظار',
     running: 'قيد التشغيل',
@@ -41,7 +46,7 @@ export const workflowRuns = {
     addBookmark: 'جارٍ الحفظ…',
     wait: 'جارٍ الانتظار…',
   },
-  awaitingConsent: 'بانتظار ردك',
+  awaitingAnswer: 'بانتظار ردك',
   outcomes: {
     pageLoaded: 'تم تحميل {{host}}',
     tabOpened: 'فُتح {{host}} في تبويب جديد',
@@ -53,6 +58,7 @@ export const workflowRuns = {
   stopReasons: {
     cancelled: 'ألغيت هذا التشغيل. يبقى أثر الخطوات التي اكتملت.',
     approvalDenied: 'لم تسمح بهذا التشغيل، فلم يُنفَّذ شيء.',
+    redirectDenied: 'أعادت الصفحة التوجيه إلى موقع آخر، ولم تسمح بذلك.',
     consentDenied: 'اخترت عدم إرسال النص، فلم يغادر هذا الهاتف.',
     stepTimeout: 'استغرقت هذه الخطوة أكثر من {{seconds, number}} ثانية، فأُوقفت.',
     invalidUrl: 'لا يمكن استخدام هذا الرابط. تحقق منه في الخطوة.',

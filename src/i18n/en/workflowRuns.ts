@@ -12,6 +12,11 @@ export const workflowRuns = {
     textOfHost: 'Text from {{host}}. You see it each time before it is sent.',
     textOfActivePage: 'Text from the page you are on. You see it each time before it is sent.',
   },
+  redirect: {
+    title: 'Continue to another site?',
+    message:
+      'A page that “{{name, isolate}}” opened redirects here. If you allow it, the workflow uses this site too, until you edit it.',
+  },
   states: {
     pending: 'Waiting',
     running: 'Running',
@@ -38,7 +43,7 @@ export const workflowRuns = {
     addBookmark: 'Saving…',
     wait: 'Pausing…',
   },
-  awaitingConsent: 'Waiting for your answer',
+  awaitingAnswer: 'Waiting for your answer',
   outcomes: {
     pageLoaded: 'Loaded {{host}}',
     tabOpened: 'Opened {{host}} in a new tab',
@@ -50,6 +55,7 @@ export const workflowRuns = {
   stopReasons: {
     cancelled: 'You cancelled this run. Finished steps are not undone.',
     approvalDenied: 'You did not allow this run, so nothing was done.',
+    redirectDenied: 'The page redirected to another site, which you did not allow.',
     consentDenied: 'You chose not to send the text, so it never left this phone.',
     stepTimeout: 'This step took more than {{seconds, number}} seconds, so it was stopped.',
     invalidUrl: 'This address cannot be used. Check it in the step.',

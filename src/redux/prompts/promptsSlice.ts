@@ -8,6 +8,7 @@ export type Prompt =
   | { kind: 'externalApp'; url: string; pageHost: string }
   | ({ kind: 'cloudConsent' } & CloudConsent)
   | { kind: 'workflowApproval'; run: Run }
+  | { kind: 'workflowRedirect'; run: Run; redirectUrl: string }
   | { kind: 'agentApproval'; action: AgentAction }
   | { kind: 'typedText'; pageTitle: string };
 

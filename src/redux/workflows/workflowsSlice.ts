@@ -1,12 +1,18 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import { findItem } from '../../domain/versionedList';
+import type { Run } from '../../domain/workflows/run';
 import { hasSameContent, workflowSchema, type Workflow, type WorkflowContent } from '../../domain/workflows/workflow';
 import { addTimestamp } from '../addTimestamp';
 
 export const workflowsStateSchema = z.array(workflowSchema);
 
 const initialState: Workflow[] = [];
+
+function findApproval(workflows: Workflow[], run: Run): Workflow['approval'] {
+  const approval = findItem(workflows, run.workflowId)?.approval;
+  return approval?.workflowVersion === run.workflowVersion ? approval : null;
+}
 
 export const workflowsSlice = createSlice({
   name: 'workflows',
@@ -41,17 +47,39 @@ export const workflowsSlice = createSlice({
         }
       },
     ),
+    redirectApproved: create.reducer<{ run: Run; stepId: string; origin: string }>(
+      (state, { payload: { run, ...redirect } }) => {
+        const approval = findApproval(state, run);
+        if (approval) {
+          approval.redirects = [...(approval.redirects ?? []), redirect];
+        }
+      },
+    ),
     workflowRemoved: create.reducer((state, { payload: workflowId }: PayloadAction<string>) =>
       state.filter(({ id }) => id !== workflowId),
     ),
+    workflowRestored: create.reducer<{ workflow: Workflow; index: number }>((state, { payload }) => {
+      if (!findItem(state, payload.workflow.id)) {
+        state.splice(payload.index, 0, payload.workflow);
+      }
+    }),
   }),
   selectors: {
     /** Newest first. */
     selectWorkflows: state => state,
     selectWorkflow: (state, workflowId: string) => findItem(state, workflowId),
+    /** The approval of the version that the run executes. */
+    selectApproval: findApproval,
   },
 });
 
-export const { workflowsLoaded, workflowCreated, workflowEdited, workflowApproved, workflowRemoved } =
-  workflowsSlice.actions;
-export const { selectWorkflows, selectWorkflow } = workflowsSlice.selectors;
+export const {
+  workflowsLoaded,
+  workflowCreated,
+  workflowEdited,
+  workflowApproved,
+  redirectApproved,
+  workflowRemoved,
+  workflowRestored,
+} = workflowsSlice.actions;
+export const { selectWorkflows, selectWorkflow, selectApproval } = workflowsSlice.selectors;

@@ -8,17 +8,21 @@ import { addBookmark } from '../../library/itemThunks';
 import { selectLibrary } from '../../library/librarySelectors';
 import { waitForPageLoad, type LoadedPage } from '../../pages/waitForPageLoad';
 import type { AppThunk } from '../../types';
-import { verifyPageResult } from './currentPage';
+import { queryCurrentPage } from './currentPage';
 import type { StepContext, StepResult, StepThunk } from './stepContext';
 
-export function executeAddBookmark(step: Step<'addBookmark'>, { page, signal }: StepContext): StepThunk {
-  return async (dispatch, getState) => {
+export function executeAddBookmark(step: Step<'addBookmark'>, context: StepContext): StepThunk {
+  return async dispatch => {
     if (step.url !== null) {
       return dispatch(saveBookmark(step, { url: step.url, title: '' }));
     }
-    const load = await dispatch(waitForPageLoad(page.tabId, signal));
-    const loadedPage = verifyPageResult(getState(), page, load);
-    return loadedPage.ok ? dispatch(saveBookmark(step, loadedPage.value)) : loadedPage;
+    const { tabId } = context.page;
+    const load = await dispatch(queryCurrentPage(waitForPageLoad(tabId, context.signal), context));
+    if (!load.ok) {
+      return load;
+    }
+    const saved = dispatch(saveBookmark(step, load.value));
+    return saved.ok ? createSuccess({ ...saved.value, page: { tabId, url: load.value.url } }) : saved;
   };
 }
 

@@ -8,35 +8,30 @@ import type { StepContext, StepThunk } from './stepContext';
 import { executeExtractText, executeSummarize } from './textSteps';
 
 /** Executes the step at `context.index`, and aborts it after `STEP_TIMEOUT_MS` or when `context.signal` aborts. */
-export function executeStep(context: StepContext): StepThunk {
+export function executeStep(context: Omit<StepContext, 'startTimeout' | 'stopTimeout'>): StepThunk {
   return async dispatch => {
     const { run, index } = context;
-    const step = run.steps[index];
-    const result = await runAbortable((signal, startTimeout) => {
-      function startTimedStep(): void {
+    const result = await runAbortable((signal, setTimeoutMs) => {
+      const stopTimeout = () => setTimeoutMs(null);
+      function startTimeout(): void {
         dispatch(stepStarted({ runId: run.id }));
-        startTimeout(STEP_TIMEOUT_MS);
+        setTimeoutMs(STEP_TIMEOUT_MS);
       }
-      if (step.type === 'summarize') {
-        // Its timeout starts with the model, so that a consent prompt does not count.
-        dispatch(stepStarted({ runId: run.id }));
-      } else {
-        startTimedStep();
-      }
-      return dispatch(createStepThunk(step, { ...context, signal }, startTimedStep));
+      startTimeout();
+      return dispatch(createStepThunk(run.steps[index], { ...context, signal, startTimeout, stopTimeout }));
     }, context.signal);
     return result.ok ? result.value : createFailure(result.error === 'timeout' ? 'stepTimeout' : 'cancelled');
   };
 }
 
-function createStepThunk(step: Step, context: StepContext, onModelStart: () => void): StepThunk {
+function createStepThunk(step: Step, context: StepContext): StepThunk {
   switch (step.type) {
     case 'openUrl':
       return executeOpenUrl(step, context);
     case 'extractText':
       return executeExtractText(step, context);
     case 'summarize':
-      return executeSummarize(step, context, onModelStart);
+      return executeSummarize(step, context);
     case 'addBookmark':
       return executeAddBookmark(step, context);
     case 'wait':

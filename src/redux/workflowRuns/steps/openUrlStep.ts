@@ -12,7 +12,7 @@ import { openUrl } from '../../tabs/openUrl';
 import { selectTabs } from '../../tabs/tabsSlice';
 import { closeTemporaryTab } from '../endRun';
 import { selectActiveRuns, selectWorkflowRuns, temporaryTabChanged } from '../workflowRunsSlice';
-import { getPageStopReason } from './currentPage';
+import { queryCurrentPage } from './currentPage';
 import type { StepContext, StepThunk } from './stepContext';
 
 /**
@@ -47,9 +47,10 @@ function findUserTab(state: RootState, urls: readonly string[]): Tab | undefined
   return selectTabs(state).find(tab => urls.includes(tab.url) && !temporaryTabIds.includes(tab.id));
 }
 
-function loadPage(url: string, isTemporary: boolean, { run, signal }: StepContext): StepThunk {
-  return async (dispatch, getState) => {
-    const opened = await dispatch(openUrl(url, 'backgroundTab'));
+function loadPage(url: string, isTemporary: boolean, context: StepContext): StepThunk {
+  return async dispatch => {
+    const { run, signal } = context;
+    const opened = await dispatch(openUrl(url, 'backgroundTab', { isRestricted: true }));
     if (!opened.ok) {
       return opened;
     }
@@ -59,9 +60,9 @@ function loadPage(url: string, isTemporary: boolean, { run, signal }: StepContex
     }
     // Every tab is temporary until it has loaded, so that a failed or cancelled load leaves none behind.
     dispatch(temporaryTabChanged({ runId: run.id, tabId }));
-    const load = await dispatch(waitForPageLoad(tabId, signal));
+    const load = await dispatch(queryCurrentPage(waitForPageLoad(tabId, signal), { ...context, page: { tabId, url } }));
     if (!load.ok) {
-      return createFailure(getPageStopReason(getState(), tabId, load.error));
+      return load;
     }
     if (!isTemporary) {
       dispatch(temporaryTabChanged({ runId: run.id, tabId: null }));

@@ -10,9 +10,12 @@ export interface RunVariables {
 }
 
 export interface StepContext extends RunVariables {
-  readonly run: Pick<Run, 'id' | 'workflowId' | 'steps'>;
+  readonly run: Run;
   readonly index: number;
   readonly signal: AbortSignal;
+  /** A step stops its timeout before a prompt, and starts it again after the answer. */
+  stopTimeout(): void;
+  startTimeout(): void;
 }
 
 export type StepResult = Result<{ readonly outcome: StepOutcome } & Partial<RunVariables>, StopReason>;

@@ -3,28 +3,29 @@ import type { Step } from '../../../domain/workflows/step';
 import { generateText } from '../../ai/modelThunks';
 import { readPageText } from '../../pages/readPageText';
 import { writeOutput } from '../outputStorage';
-import { verifyPageResult } from './currentPage';
+import { queryCurrentPage } from './currentPage';
 import type { StepContext, StepThunk } from './stepContext';
 
 export function executeExtractText({ selector }: Step<'extractText'>, context: StepContext): StepThunk {
-  return async (dispatch, getState) => {
-    const { page, signal } = context;
-    const reply = await dispatch(
-      readPageText(page.tabId, selector === null ? { source: 'main' } : { selector }, signal),
-    );
-    const pageText = verifyPageResult(getState(), page, reply);
+  return async dispatch => {
+    const { tabId } = context.page;
+    const query = readPageText(tabId, selector === null ? { source: 'main' } : { selector }, context.signal);
+    const pageText = await dispatch(queryCurrentPage(query, context));
     if (!pageText.ok) {
       return pageText;
     }
-    const { text, isTruncated } = pageText.value;
+    const { url, text, isTruncated } = pageText.value;
     const saved = await dispatch(saveText(context, text, isTruncated));
-    return saved.ok ? createSuccess({ ...saved.value, extraction: { text, isTruncated } }) : saved;
+    return saved.ok
+      ? createSuccess({ ...saved.value, page: { tabId, url }, extraction: { text, isTruncated } })
+      : saved;
   };
 }
 
-export function executeSummarize({ backend }: Step<'summarize'>, context: StepContext, onStart: () => void): StepThunk {
+export function executeSummarize({ backend }: Step<'summarize'>, context: StepContext): StepThunk {
   return async dispatch => {
-    const { extraction, signal } = context;
+    const { extraction, signal, startTimeout: onStart } = context;
+    context.stopTimeout();
     const summary = await dispatch(
       generateText({ task: 'summarize', source: 'extractedText', ...extraction, backend, onStart }, signal),
     );

@@ -68,9 +68,10 @@ export function StepLogRow({ run, index }: StepLogRowProps) {
 function RunningStepRow({ run, index, title }: StepLogRowProps & { title: string }) {
   const { t } = useTranslation();
   const step = run.steps[index];
-  const isAwaitingConsent = useAppSelector(
-    state => isCloudStep(step) && selectCurrentPrompt(state)?.prompt.kind === 'cloudConsent',
-  );
+  const prompt = useAppSelector(selectCurrentPrompt)?.prompt;
+  const isAwaitingAnswer =
+    (prompt?.kind === 'cloudConsent' && isCloudStep(step)) ||
+    (prompt?.kind === 'workflowRedirect' && prompt.run.id === run.id);
   const [now, setNow] = useState(Date.now);
   useEffect(() => {
     const timer = setInterval(() => setNow(Date.now()), CLOCK_INTERVAL_MS);
@@ -81,8 +82,8 @@ function RunningStepRow({ run, index, title }: StepLogRowProps & { title: string
     <ListRow
       leading={<RunStateTile state="running" />}
       title={title}
-      subtitle={isAwaitingConsent ? t('workflowRuns.awaitingConsent') : t(`workflowRuns.activities.${step.type}`)}
-      value={seconds > 0 && !isAwaitingConsent ? formatDuration(seconds * 1_000) : undefined}
+      subtitle={isAwaitingAnswer ? t('workflowRuns.awaitingAnswer') : t(`workflowRuns.activities.${step.type}`)}
+      value={seconds > 0 && !isAwaitingAnswer ? formatDuration(seconds * 1_000) : undefined}
     />
   );
 }
