@@ -36,7 +36,8 @@ function printWarnings(file: BookmarkFile): void {
   if (file.isTruncated) {
     console.error(i18n.t('importExport.preview.truncatedNotice'));
   }
-  if (file.hasUndecodableText) {
+  if (file.undecodableCount > 0) {
+    console.error(i18n.t('importExport.preview.undecodableTitle', { total: file.undecodableCount }));
     console.error(i18n.t('importExport.preview.undecodableNotice'));
   }
 }

@@ -119,6 +119,28 @@ describe('import', () => {
     expect(screen.getByText(/old Windows text encoding.*save the file as UTF-8/)).toBeOnTheScreen();
   });
 
+  test('a Replace with unreadable letters asks before it changes the profile', async () => {
+    const { services } = await renderAppWithProfile(['Café']);
+    await chooseImportFile(services, Buffer.from(createBookmarkHtml(['Café']), 'latin1'));
+    fireEvent.press(screen.getByRole('radio', { name: 'Replace' }));
+    await openPreview();
+
+    await pressButton('Replace profile');
+
+    expect(screen.getByText('Replace with unreadable letters?')).toBeOnTheScreen();
+    await pressButton('Replace anyway');
+    expect(listRowTitles()).toEqual(['Caf\ufffd']);
+  });
+
+  test('a Firefox file goes to Firefox while a Chrome profile is open', async () => {
+    const { services } = await renderAppWithProfile(['Alpha']);
+    await chooseImportFile(services, '<H1>Bookmarks Menu</H1><DL><DT><A HREF="https://b.example/">Beta</A></DL>');
+
+    await openPreview();
+
+    expect(screen.getByText('Firefox · Personal')).toBeOnTheScreen();
+  });
+
   test('a large import shows the busy dialog until it is applied', async () => {
     const { services } = await renderAppAtLibrary();
     await chooseImportFile(services, createBookmarkHtml([{ News: createTitles(MIN_BUSY_RECORD_COUNT) }]));

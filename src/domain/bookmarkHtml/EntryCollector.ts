@@ -18,6 +18,13 @@ const WEB_PAGE_TAGS = new Set(['div', 'footer', 'form', 'h2', 'img', 'link', 'ma
 /** Vivaldi exports a separator line as a link to this URL. */
 const SEPARATOR_URL = 'http://bookmark.placeholder.url/';
 
+/** Instapaper exports a web page, in which an `<h1>` names a folder and the next `<ol>` holds its links. */
+const INSTAPAPER_TITLE = 'Instapaper: Export';
+const NETSCAPE_TAGS_BY_INSTAPAPER_TAG = new Map([
+  ['h1', 'h3'],
+  ['ol', 'dl'],
+]);
+
 /** An `<A>` or `<H3>` whose title is still being read. */
 interface OpenEntry {
   readonly kind: FileEntry['kind'];
@@ -43,22 +50,26 @@ export class EntryCollector implements TagHandler {
   private openEntry: OpenEntry | undefined;
   private previousStartTag = '';
   private isInNote = false;
+  private isAfterDocumentTitle = false;
+  private isInstapaperExport = false;
   private hasBookmarkSignature = false;
   private hasDefinitionTermEntry = false;
   private hasWebPageMarkup = false;
 
   /** Some exporters omit the doctype, and some web pages have links in a `<dl>`. */
   isBookmarkFile(): boolean {
-    return this.hasBookmarkSignature || (this.hasDefinitionTermEntry && !this.hasWebPageMarkup);
+    return (
+      this.hasBookmarkSignature || this.isInstapaperExport || (this.hasDefinitionTermEntry && !this.hasWebPageMarkup)
+    );
   }
 
   hasOpenList(): boolean {
     return this.listStack.length > 0;
   }
 
-  /** An unescaped `<script>` in a title or note would otherwise turn the rest of the file into text. */
+  /** An unclosed `<TITLE>`, or an unescaped `<script>` in an entry, must not turn the rest of the file into text. */
   allowsRawText(): boolean {
-    return !this.isBookmarkFile();
+    return !this.isBookmarkFile() || (this.isAfterDocumentTitle && !this.hasOpenList() && !this.isInEntry());
   }
 
   handleDeclaration(declaration: string): void {
@@ -70,7 +81,7 @@ export class EntryCollector implements TagHandler {
   }
 
   handleStartTag(name: string, attributes: Attributes): void {
-    switch (name) {
+    switch (this.getNetscapeTag(name)) {
       case 'dt':
       case 'dd':
         this.finishEntry();
@@ -86,16 +97,19 @@ export class EntryCollector implements TagHandler {
         this.startList();
         break;
       default:
-        this.hasWebPageMarkup ||= !this.isInNote && !this.openEntry && WEB_PAGE_TAGS.has(name);
+        this.hasWebPageMarkup ||= !this.isInEntry() && WEB_PAGE_TAGS.has(name);
     }
     this.previousStartTag = name;
   }
 
   handleEndTag(name: string): void {
-    if (name === 'a' || name === 'h3' || name === 'dt' || name === 'li') {
+    const tag = this.getNetscapeTag(name);
+    if (tag === 'a' || tag === 'h3' || tag === 'dt' || tag === 'li') {
       this.finishEntry();
-    } else if (name === 'dl') {
+    } else if (tag === 'dl') {
       this.finishList();
+    } else if (tag === 'title') {
+      this.isAfterDocumentTitle = true;
     }
   }
 
@@ -104,6 +118,8 @@ export class EntryCollector implements TagHandler {
       this.openEntry.rawTitle += text;
     } else if (this.isInNote) {
       this.hasTagsOrNotes ||= text.trim() !== '';
+    } else if (this.previousStartTag === 'title') {
+      this.isInstapaperExport ||= text.trim() === INSTAPAPER_TITLE;
     }
   }
 
@@ -123,6 +139,14 @@ export class EntryCollector implements TagHandler {
       this.addLink({ kind, parent, title, addedAt, url: decodeHTMLAttribute(attributes.href ?? '').trim() });
       this.hasTagsOrNotes ||= Boolean(attributes.tags || attributes.description);
     }
+  }
+
+  private isInEntry(): boolean {
+    return this.openEntry !== undefined || this.isInNote;
+  }
+
+  private getNetscapeTag(name: string): string {
+    return this.isInstapaperExport ? NETSCAPE_TAGS_BY_INSTAPAPER_TAG.get(name) ?? name : name;
   }
 
   private addFolder(folder: FileFolder): void {

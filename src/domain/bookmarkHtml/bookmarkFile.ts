@@ -1,3 +1,5 @@
+import type { BuiltInSourceId } from '../library/builtInSources';
+
 export const MAX_FILE_SIZE_MB = 64;
 export const MAX_FILE_BYTE_COUNT = MAX_FILE_SIZE_MB * 1024 * 1024;
 export const MAX_LINK_COUNT = 100_000;
@@ -33,8 +35,10 @@ export interface BookmarkFile {
   readonly hasTagsOrNotes: boolean;
   /** The file ends inside a list, as an interrupted download does. */
   readonly isTruncated: boolean;
-  /** The text contains U+FFFD, which replaces bytes that are invalid in the file's encoding. */
-  readonly hasUndecodableText: boolean;
+  /** The number of entries whose title or URL has U+FFFD, which replaces bytes that are invalid in the encoding. */
+  readonly undecodableCount: number;
+  /** The browser that wrote the file, if its header is distinctive. */
+  readonly sourceId: BuiltInSourceId | undefined;
 }
 
 export type FileLimitFailure = 'fileTooLarge' | 'tooManyLinks' | 'tooManyFolders' | 'tooDeep';

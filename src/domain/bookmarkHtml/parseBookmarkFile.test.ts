@@ -46,6 +46,23 @@ describe('structure', () => {
     expect(parseContent(html).value.entries).toMatchObject([{ title: 'A', addedAt: 1_700_000_000_000 }]);
   });
 
+  test("reads the headings of Instapaper's export as folders", () => {
+    const html = `<!DOCTYPE html><title>Instapaper: Export</title>
+      <h1>Unread</h1><ol><li><a href="https://a.example/">A</a></ol>
+      <h1>Archive</h1><ol><li><a href="https://b.example/">B</a></ol>`;
+
+    expect(listPaths(parseContent(html).value)).toEqual(['Unread/', 'Unread/A', 'Archive/', 'Archive/B']);
+  });
+
+  test.each([
+    ['an unclosed TITLE tag', '<TITLE>Bookmarks'],
+    ['a script that contains tags', '<TITLE>Bookmarks</TITLE><script>// Folds each <h3> element</script>'],
+  ])('reads the list that follows %s', (_name, head) => {
+    const html = `<!DOCTYPE NETSCAPE-Bookmark-file-1>${head}<DL>${LINK_A}</DL>`;
+
+    expect(listPaths(parseContent(html).value)).toEqual(['A']);
+  });
+
   test.each([
     ['a link inside a note', '<DD>See <a href="https://note.example/">this</a>'],
     ['a link inside a comment', '<!-- <DT><A HREF="https://comment.example/">Old</A> -->'],
@@ -113,7 +130,7 @@ describe('notices', () => {
   test('sets none for a complete file with empty tags and notes', () => {
     const file = parseMarkup('<DT><A HREF="https://a.example/" TAGS="">A</A><DD>\n');
 
-    expect(file).toMatchObject({ hasTagsOrNotes: false, isTruncated: false, hasUndecodableText: false });
+    expect(file).toMatchObject({ hasTagsOrNotes: false, isTruncated: false, undecodableCount: 0 });
   });
 
   test.each([
@@ -129,11 +146,20 @@ describe('notices', () => {
     expect(file).toMatchObject({ isTruncated: true, linkCount: 1 });
   });
 
-  test('reports bytes that are invalid in the encoding', () => {
-    const file = parseContent(Buffer.from(createBookmarkHtml(['Café']), 'latin1')).value;
+  test('counts the entries with bytes that are invalid in the encoding', () => {
+    const html = createBookmarkHtml([{ Bücher: ['Café', 'Tea', ['Menu', 'https://a.example/é']] }]);
 
-    expect(file).toMatchObject({ hasUndecodableText: true, linkCount: 1 });
+    expect(parseContent(Buffer.from(html, 'latin1')).value).toMatchObject({ undecodableCount: 3, linkCount: 3 });
   });
+});
+
+test.each([
+  ['firefox', `<meta http-equiv="Content-Security-Policy"><H1>Lesezeichen-Menü</H1><DL>${LINK_A}</DL>`],
+  ['firefox', `<H1>Bookmarks Menu</H1><DL>${LINK_A}</DL>`],
+  ['safari', `<HTML>\n<H1>Signets</H1>\n<DT><H3 FOLDED>Favoris</H3><DL>${LINK_A}</DL>`],
+  [undefined, `<H1>Bookmarks</H1><DL><DT><H3 FOLDED>Links</H3><DL>${LINK_A}</DL></DL>`],
+])('detects the source %s by the header', (expectedSourceId, html) => {
+  expect(parseContent(html).value.sourceId).toBe(expectedSourceId);
 });
 
 describe('refusals', () => {

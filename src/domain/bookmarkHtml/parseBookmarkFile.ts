@@ -1,11 +1,13 @@
 import { TextDecoder } from '@exodus/bytes/encoding.js';
 import sniffHtmlEncoding from 'html-encoding-sniffer';
+import type { BuiltInSourceId } from '../library/builtInSources';
 import { createFailure, createSuccess, type Result } from '../result';
 import type { Task } from '../task';
 import {
   MAX_FILE_BYTE_COUNT,
   type BookmarkFile,
   type BookmarkFileFailure,
+  type FileEntry,
   type UnrecognizedFileFailure,
 } from './bookmarkFile';
 import { EntryCollector } from './EntryCollector';
@@ -33,6 +35,18 @@ function classifyUnrecognizedFile(header: string): UnrecognizedFileFailure {
   return /<(?:!doctype html|html|head|body|div|p|a)[\s>]/i.test(header) ? 'webPage' : 'unknownFormat';
 }
 
+/** Chrome, Edge and Brave write the same header as each other. */
+function detectSourceId(header: string): BuiltInSourceId | undefined {
+  if (/<meta http-equiv="Content-Security-Policy"|<H1>Bookmarks Menu</.test(header)) {
+    return 'firefox';
+  }
+  return /<HTML>.*<\/H1>\s*<DT><H3 FOLDED/s.test(header) ? 'safari' : undefined;
+}
+
+function hasUndecodableText(entry: FileEntry): boolean {
+  return entry.title.includes('\ufffd') || (entry.kind === 'link' && entry.url.includes('\ufffd'));
+}
+
 /** Decodes and parses `bytes` chunk by chunk, so that the whole text, icons included, is never in memory. */
 export function* parseBookmarkFile(bytes: Uint8Array): Task<Result<BookmarkFile, BookmarkFileFailure>> {
   if (bytes.length > MAX_FILE_BYTE_COUNT) {
@@ -52,13 +66,10 @@ export function* parseBookmarkFile(bytes: Uint8Array): Task<Result<BookmarkFile,
 
   const collector = new EntryCollector();
   const tagStream = createTagStream(collector);
-  let hasUndecodableText = false;
   for (let start = 0; start < bytes.length && !collector.exceededLimit; start += CHUNK_BYTE_COUNT) {
     yield start / bytes.length;
     const end = start + CHUNK_BYTE_COUNT;
-    const chunk = decoder.decode(bytes.subarray(start, end), { stream: end < bytes.length });
-    hasUndecodableText ||= chunk.includes('\ufffd');
-    tagStream.write(chunk);
+    tagStream.write(decoder.decode(bytes.subarray(start, end), { stream: end < bytes.length }));
   }
   tagStream.end();
   collector.finishEntry();
@@ -76,6 +87,7 @@ export function* parseBookmarkFile(bytes: Uint8Array): Task<Result<BookmarkFile,
     folderCount,
     hasTagsOrNotes,
     isTruncated: collector.hasOpenList(),
-    hasUndecodableText,
+    undecodableCount: entries.filter(hasUndecodableText).length,
+    sourceId: detectSourceId(header),
   });
 }

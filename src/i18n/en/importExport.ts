@@ -102,8 +102,10 @@ export const importExport = {
     skippedNotice_other: '{{count, number}} links will be skipped.',
     tagsNotice: 'This file has tags or notes. They are not kept.',
     truncatedNotice: 'This file ends early, so bookmarks may be missing. Export it again to be sure.',
+    undecodableTitle: 'Items with unreadable letters: {{total, number}}',
     undecodableNotice:
-      'Some letters in this file cannot be read, most likely because it uses an old Windows text encoding. To keep them, save the file as UTF-8 in a text editor, then choose it again.',
+      'This file most likely uses an old Windows text encoding. To keep those letters, save the file as UTF-8 in a text editor, then choose it again.',
+    undecodableReplace: { title: 'Replace with unreadable letters?', confirm: 'Replace anyway' },
     recomputedNotice: 'Your library changed, so this preview was updated.',
     nothingNewNotice: 'There is nothing new to import.',
     undoHint: 'You can undo this until you close the app.',

@@ -1,3 +1,4 @@
+import type { BookmarkFile } from '../../domain/bookmarkHtml/bookmarkFile';
 import type { ImportOptions, ImportPlan } from '../../domain/libraryImport/importPlan';
 import { selectLibrary } from '../library/librarySelectors';
 import type { RootState } from '../rootReducer';
@@ -5,6 +6,11 @@ import type { FileState, PreviewState } from './importSlice';
 
 export function selectImportFile(state: RootState): FileState {
   return state.libraryImport.file;
+}
+
+export function selectParsedFile(state: RootState): BookmarkFile | undefined {
+  const file = selectImportFile(state);
+  return file.status === 'ready' ? file.content : undefined;
 }
 
 export function selectImportOptions(state: RootState): ImportOptions | undefined {

@@ -5,7 +5,7 @@ import { Screen } from '../../components/Screen';
 import type { ImportMode } from '../../domain/libraryImport/importPlan';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/routes';
-import { selectImportFile } from '../../redux/libraryImport/importSelectors';
+import { selectParsedFile } from '../../redux/libraryImport/importSelectors';
 import { optionsChanged, resetImport } from '../../redux/libraryImport/importSlice';
 import { ExportHelp } from './components/ExportHelp';
 import { FileCard } from './components/FileCard';
@@ -16,8 +16,8 @@ import { useImportTarget } from './useImportTarget';
 export function ImportScreen({ navigation }: ScreenProps<'Import'>) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const isFileReady = useAppSelector(state => selectImportFile(state).status === 'ready');
-  const targetState = useImportTarget();
+  const file = useAppSelector(selectParsedFile);
+  const targetState = useImportTarget(file?.sourceId);
   const [chosenMode, setChosenMode] = useState<ImportMode>('add');
   const { target } = targetState;
   const canReplace = 'id' in target.profile;
@@ -37,7 +37,7 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>) {
   return (
     <Screen
       title={t('importExport.import.title')}
-      footer={<Button label={t('importExport.import.showPreview')} isDisabled={!isFileReady} onPress={openPreview} />}
+      footer={<Button label={t('importExport.import.showPreview')} isDisabled={!file} onPress={openPreview} />}
     >
       <FileCard />
       <TargetSection {...targetState} />

@@ -17,27 +17,30 @@ export interface ImportTargetState {
   chooseProfile(profile: RecordChoice): void;
 }
 
-/** The target starts as the open profile, unless that holds Peekmark's own bookmarks. */
-export function useImportTarget(): ImportTargetState {
+/**
+ * Until the user chooses, the target is the open profile, unless that holds Peekmark's own bookmarks or `fileSourceId`
+ * names another browser.
+ */
+export function useImportTarget(fileSourceId: BuiltInSourceId | undefined): ImportTargetState {
   const { t } = useTranslation();
   const library = useAppSelector(selectLibrary);
   const location = useAppSelector(selectCurrentLocation);
-  const [chosenTarget, setChosenTarget] = useState(createInitialTarget);
+  const [chosenTarget, setChosenTarget] = useState<ImportTarget>();
 
   function createTargetInSource(source: RecordChoice): ImportTarget {
     const profile = listTargetProfiles(library, source).at(0);
     return { source, profile: profile ? { id: profile.id } : { newName: t('importExport.import.defaultProfileName') } };
   }
 
-  function createInitialTarget(): ImportTarget {
+  function createDefaultTarget(): ImportTarget {
     const profile = location && findProfile(library, location.profileId);
-    return profile && profile.sourceId !== PEEKMARK_SOURCE_ID
-      ? { source: { id: profile.sourceId }, profile: { id: profile.id } }
-      : createTargetInSource({ id: DEFAULT_SOURCE_ID });
+    const openSourceId = profile?.sourceId === PEEKMARK_SOURCE_ID ? undefined : profile?.sourceId;
+    const source = { id: fileSourceId ?? openSourceId ?? DEFAULT_SOURCE_ID };
+    return profile?.sourceId === source.id ? { source, profile: { id: profile.id } } : createTargetInSource(source);
   }
 
   // Sync can delete the chosen profile, or take its name, while the screen is open.
-  const target = isTargetAvailable(library, chosenTarget) ? chosenTarget : createInitialTarget();
+  const target = chosenTarget && isTargetAvailable(library, chosenTarget) ? chosenTarget : createDefaultTarget();
   return {
     target,
     chooseSource: source => setChosenTarget(createTargetInSource(source)),

@@ -80,6 +80,7 @@ export function ImportPreviewScreen({ navigation }: ScreenProps<'ImportPreview'>
         <PreviewFooter
           preview={preview}
           mode={options.mode}
+          hasUndecodableText={file.content.undecodableCount > 0}
           onCancel={goBack}
           onConfirm={() => dispatch(runWithBusyDialog(countRecords(plan.change.records), confirmPlan))}
         />

@@ -26,7 +26,13 @@ export function PlanNotices({ plan, file, hasLibraryChanged, onShowList }: PlanN
         />
       )}
       {file.isTruncated && <Banner tone="warning" message={t('importExport.preview.truncatedNotice')} />}
-      {file.hasUndecodableText && <Banner tone="warning" message={t('importExport.preview.undecodableNotice')} />}
+      {file.undecodableCount > 0 && (
+        <Banner
+          tone="warning"
+          title={t('importExport.preview.undecodableTitle', { total: file.undecodableCount })}
+          message={t('importExport.preview.undecodableNotice')}
+        />
+      )}
       {plan.skipped.length > 0 && (
         <Banner
           tone="neutral"

@@ -1,7 +1,10 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
+import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { hasItemChanges, type ImportMode } from '../../../domain/libraryImport/importPlan';
 import type { PreviewState } from '../../../redux/libraryImport/importSlice';
@@ -9,13 +12,23 @@ import type { PreviewState } from '../../../redux/libraryImport/importSlice';
 interface PreviewFooterProps {
   preview: PreviewState;
   mode: ImportMode;
+  hasUndecodableText: boolean;
   onCancel(): void;
   onConfirm(): void;
 }
 
-export function PreviewFooter({ preview, mode, onCancel, onConfirm }: PreviewFooterProps) {
+export function PreviewFooter({ preview, mode, hasUndecodableText, onCancel, onConfirm }: PreviewFooterProps) {
   const { t } = useTranslation();
   const canConfirm = preview.status === 'ready' && hasItemChanges(preview.plan);
+  const [isWarningOpen, setIsWarningOpen] = useState(false);
+  // The preview's own notice can be below the visible area.
+  const canDamageTitles = mode === 'replace' && hasUndecodableText;
+
+  function acceptWarning() {
+    setIsWarningOpen(false);
+    onConfirm();
+  }
+
   return (
     <>
       {preview.status === 'pending' ? (
@@ -27,8 +40,23 @@ export function PreviewFooter({ preview, mode, onCancel, onConfirm }: PreviewFoo
       )}
       <ButtonRow>
         <Button label={t('general.cancel')} variant="outline" onPress={onCancel} />
-        <Button label={t(`importExport.preview.confirm.${mode}`)} isDisabled={!canConfirm} onPress={onConfirm} />
+        <Button
+          label={t(`importExport.preview.confirm.${mode}`)}
+          isDisabled={!canConfirm}
+          onPress={canDamageTitles ? () => setIsWarningOpen(true) : onConfirm}
+        />
       </ButtonRow>
+      {isWarningOpen && (
+        <ConfirmDialog
+          icon={TriangleAlert}
+          title={t('importExport.preview.undecodableReplace.title')}
+          message={t('importExport.preview.undecodableNotice')}
+          confirmLabel={t('importExport.preview.undecodableReplace.confirm')}
+          isDestructive
+          onConfirm={acceptWarning}
+          onCancel={() => setIsWarningOpen(false)}
+        />
+      )}
     </>
   );
 }
