@@ -34,11 +34,12 @@ export function useExport(): ExportControls {
     setHasFailed(false);
     setProgress(0);
     const observer = { onProgress: setProgress, isCancelled: () => isCancelled.current };
-    const outcome = await dispatch(exportBookmarks({ profileId, getProfileName }, observer));
+    const result = await dispatch(exportBookmarks({ profileId, getProfileName }, observer));
     setProgress(undefined);
-    setHasFailed(outcome === 'failed');
-    if (outcome === 'shared') {
-      dispatch(showToast({ message: t('importExport.export.shared') }));
+    setHasFailed(!result.ok && result.error === 'failed');
+    if (result.ok) {
+      const textKey = result.value > 1 ? 'sharedInParts' : 'shared';
+      dispatch(showToast({ message: t(`importExport.export.${textKey}`) }));
     }
   }
 

@@ -15,11 +15,16 @@ export interface PickedFile {
   readBytes(): Promise<Uint8Array>;
 }
 
+export interface TextFile {
+  readonly name: string;
+  readonly text: string;
+}
+
 export interface FileService {
   /** Resolves to `null` if the user cancels. Reads no content, so the caller can check `byteCount` first. */
   pickFile(): Promise<PickedFile | null>;
-  /** Writes `text` as UTF-8 and opens the system share sheet. Resolves to `false` if the user cancels. */
-  shareFile(file: { name: string; mimeType: string; text: string }): Promise<boolean>;
+  /** Writes `files` as UTF-8 and opens one system share sheet. Resolves to `false` if the user cancels. */
+  shareFiles(files: readonly TextFile[], mimeType: string): Promise<boolean>;
 }
 
 export interface SharingService {

@@ -173,16 +173,20 @@ describe('export', () => {
     await pressButton('Export and share');
 
     expect(await screen.findByText('Bookmarks exported')).toBeOnTheScreen();
-    expect(services.files.shareFile).toHaveBeenCalledWith({
-      name: expect.stringMatching(/^peekmark-work-.*\.html$/),
-      mimeType: 'text/html',
-      text: expect.stringContaining('>Alpha</A>'),
-    });
+    expect(services.files.shareFiles).toHaveBeenCalledWith(
+      [
+        {
+          name: expect.stringMatching(/^peekmark-work-.*\.html$/),
+          text: expect.stringContaining('>Alpha</A>'),
+        },
+      ],
+      'text/html',
+    );
   });
 
   test('shows a failed write', async () => {
     const { services } = await renderAppWithProfile(['Alpha']);
-    services.files.shareFile.mockRejectedValue(new Error('ENOSPC'));
+    services.files.shareFiles.mockRejectedValue(new Error('ENOSPC'));
     await pressButton('Export');
 
     await pressButton('Export and share');

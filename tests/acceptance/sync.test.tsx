@@ -161,8 +161,9 @@ describe('when another account signs in', () => {
     await screen.findByText('Bookmarks exported');
 
     expect(screen.getByText('1 change was never sent to the previous account.')).toBeOnTheScreen();
-    expect(services.files.shareFile).toHaveBeenCalledWith(
-      expect.objectContaining({ text: expect.stringContaining('Alpha') }),
+    expect(services.files.shareFiles).toHaveBeenCalledWith(
+      [expect.objectContaining({ text: expect.stringContaining('Alpha') })],
+      'text/html',
     );
   });
 

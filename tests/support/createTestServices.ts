@@ -9,7 +9,7 @@ export function createTestServices(overrides = {}) {
     ...createMemoryServices(),
     pages,
     PageView: pages.PageView,
-    files: { pickFile: jest.fn(async () => null), shareFile: jest.fn(async () => true) },
+    files: { pickFile: jest.fn(async () => null), shareFiles: jest.fn(async () => true) },
     sharing: { copyText: jest.fn(), shareText: jest.fn(async () => {}) },
     links: createMemoryLinks({
       openInExternalBrowser: jest.fn(async () => true),

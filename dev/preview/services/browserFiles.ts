@@ -18,12 +18,14 @@ export function createBrowserFiles(): BrowserFiles {
         }
       );
     },
-    async shareFile({ name, mimeType, text }) {
-      const link = document.createElement('a');
-      link.download = name;
-      link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
-      link.click();
-      URL.revokeObjectURL(link.href);
+    async shareFiles(files, mimeType) {
+      for (const { name, text } of files) {
+        const link = document.createElement('a');
+        link.download = name;
+        link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+        link.click();
+        URL.revokeObjectURL(link.href);
+      }
       return true;
     },
     setPresetFile(file) {

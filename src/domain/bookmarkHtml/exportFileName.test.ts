@@ -8,3 +8,9 @@ test.each([
 ])('names the export of profile %j %s', (profileName, expectedName) => {
   expect(createExportFileName(profileName, new Date(2027, 0, 8).getTime())).toBe(expectedName);
 });
+
+test('numbers the parts of a split export', () => {
+  expect(createExportFileName('Work', new Date(2027, 0, 8).getTime(), 0, 2)).toBe(
+    'peekmark-work-2027-01-08-part-1-of-2.html',
+  );
+});

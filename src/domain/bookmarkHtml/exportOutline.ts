@@ -13,8 +13,12 @@ const PROFILE_DEPTH = 2;
 function appendItem(outline: OutlineEntry[], library: Library, item: Item, depth: number): void {
   const { title, addedAt } = item;
   if (isFolder(item)) {
-    outline.push({ depth, title, addedAt });
-    listChildren(library, getContentLocation(item)).forEach(child => appendItem(outline, library, child, depth + 1));
+    // Moves on two phones can combine to a depth that the importer refuses.
+    const folderDepth = Math.min(depth, MAX_FOLDER_DEPTH);
+    outline.push({ depth: folderDepth, title, addedAt });
+    listChildren(library, getContentLocation(item)).forEach(child =>
+      appendItem(outline, library, child, folderDepth + 1),
+    );
   } else {
     outline.push({ depth, title, addedAt, url: item.url });
   }

@@ -10,7 +10,7 @@ function runExport({ store }, { profileId = undefined, isCancelled = false } = {
 }
 
 function getSharedText({ services }) {
-  return services.files.shareFile.mock.lastCall[0].text;
+  return services.files.shareFiles.mock.lastCall[0][0].text;
 }
 
 async function readSharedTree(app) {
@@ -49,6 +49,14 @@ test('keeps an export of all profiles within the depth limit', async () => {
   ]);
 });
 
+test('keeps a profile that is over the depth limit importable', async () => {
+  const app = createAppWithLibrary([...createFolderChain(MAX_FOLDER_DEPTH + 1), 'A']);
+
+  await runExport(app, { profileId: 'Work' });
+
+  expect(await readSharedTree(app)).toContain('A');
+});
+
 test('escapes titles and URLs', async () => {
   const app = createAppWithLibrary([{ '</H3>': [["<b>Q&A's", 'https://a.example/?a="><b>&c']] }]);
 
@@ -62,15 +70,15 @@ test('escapes titles and URLs', async () => {
 test('shares nothing after a cancellation', async () => {
   const app = createAppWithLibrary(['A']);
 
-  expect(await runExport(app, { isCancelled: true })).toBe('cancelled');
-  expect(app.services.files.shareFile).not.toHaveBeenCalled();
+  expect(await runExport(app, { isCancelled: true })).toEqual({ ok: false, error: 'cancelled' });
+  expect(app.services.files.shareFiles).not.toHaveBeenCalled();
 });
 
 test('reports a failed write', async () => {
   const app = createAppWithLibrary(['A']);
   const error = new Error('ENOSPC');
-  app.services.files.shareFile.mockRejectedValue(error);
+  app.services.files.shareFiles.mockRejectedValue(error);
 
-  expect(await runExport(app)).toBe('failed');
+  expect(await runExport(app)).toEqual({ ok: false, error: 'failed' });
   expect(app.services.crashReporter.reportError).toHaveBeenCalledWith(error);
 });

@@ -1,22 +1,23 @@
 import { createLibraryOutline, createProfileOutline } from '../../domain/bookmarkHtml/exportOutline';
 import { createExportFileName } from '../../domain/bookmarkHtml/exportFileName';
-import { serializeBookmarkFile } from '../../domain/bookmarkHtml/serializeBookmarkFile';
+import { serializeInParts } from '../../domain/bookmarkHtml/serializeInParts';
+import { createFailure, createSuccess, type Result } from '../../domain/result';
 import { runTaskInSlices, type TaskObserver } from '../../domain/task';
 import { selectLibrary } from '../library/librarySelectors';
 import type { AppThunk } from '../types';
 
-export interface ExportRequest {
+interface ExportRequest {
   /** `undefined` exports all profiles. */
   readonly profileId: string | undefined;
   /** Returns the name that the user sees, since a recovered profile has no stored name. */
   getProfileName(profileId: string): string;
 }
 
-/** Android also reports `cancelled` for some apps that did receive the file. */
-export type ExportOutcome = 'shared' | 'cancelled' | 'failed';
+/** The number of shared files. Android also reports `cancelled` for some apps that did receive them. */
+type ExportResult = Result<number, 'cancelled' | 'failed'>;
 
-/** Writes a bookmark HTML file and opens the share sheet. */
-export function exportBookmarks(request: ExportRequest, observer: TaskObserver): AppThunk<Promise<ExportOutcome>> {
+/** Writes bookmark HTML and opens the share sheet. */
+export function exportBookmarks(request: ExportRequest, observer: TaskObserver): AppThunk<Promise<ExportResult>> {
   return async (_dispatch, getState, { files, crashReporter }) => {
     const { profileId, getProfileName } = request;
     const library = selectLibrary(getState());
@@ -24,16 +25,19 @@ export function exportBookmarks(request: ExportRequest, observer: TaskObserver):
       const outline = profileId
         ? createProfileOutline(library, profileId)
         : createLibraryOutline(library, getProfileName);
-      const text = await runTaskInSlices(serializeBookmarkFile(outline), observer);
-      if (text === undefined) {
-        return 'cancelled';
+      const texts = await runTaskInSlices(serializeInParts(outline), observer);
+      if (!texts) {
+        return createFailure('cancelled');
       }
       observer.onProgress(1);
-      const name = createExportFileName(profileId && getProfileName(profileId), Date.now());
-      return (await files.shareFile({ name, mimeType: 'text/html', text })) ? 'shared' : 'cancelled';
+      const parts = texts.map((text, index) => ({
+        name: createExportFileName(profileId && getProfileName(profileId), Date.now(), index, texts.length),
+        text,
+      }));
+      return (await files.shareFiles(parts, 'text/html')) ? createSuccess(parts.length) : createFailure('cancelled');
     } catch (error) {
       crashReporter.reportError(error);
-      return 'failed';
+      return createFailure('failed');
     }
   };
 }

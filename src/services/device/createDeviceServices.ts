@@ -11,7 +11,7 @@ import { createDeviceNetwork } from './deviceNetwork';
 import { createDeviceSharing } from './deviceSharing';
 import { createDeviceStorage } from './deviceStorage';
 import { pickFile } from './pickFile';
-import { shareFile } from './shareFile';
+import { shareFiles } from './shareFiles';
 import { createSystemModel } from './systemModel';
 import { WebViewPage } from './WebViewPage';
 
@@ -21,7 +21,7 @@ export function createDeviceServices(settings: BuildSettings = parseBuildSetting
     // Created first, so that it reports a crash in the others.
     crashReporter: createCrashReporter(sentryDsn),
     storage: createDeviceStorage(),
-    files: { pickFile, shareFile },
+    files: { pickFile, shareFiles },
     sharing: createDeviceSharing(),
     ...createPlatformServices(),
     ...createAgentServices(),

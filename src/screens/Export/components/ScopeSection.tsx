@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ChoiceRow } from '../../../components/ChoiceRow';
 import { Section } from '../../../components/Section';
+import { MAX_LINK_COUNT } from '../../../domain/bookmarkHtml/bookmarkFile';
 import { getRootLocation, listProfiles } from '../../../domain/library/profiles';
 import { countBookmarks } from '../../../domain/library/tree';
 import { useLibraryNames } from '../../../hooks/useLibraryNames';
@@ -29,14 +30,17 @@ export function ScopeSection({ profileId, isDisabled, onChange }: ScopeSectionPr
     label: t('importExport.export.allProfiles'),
     count: profileScopes.reduce((sum, scope) => sum + scope.count, 0),
   };
+  const scopes = [libraryScope, ...profileScopes];
+  const needsParts = scopes.some(scope => scope.id === profileId && scope.count > MAX_LINK_COUNT);
+  const singleFileHint = t(profileId === undefined ? 'importExport.export.allHint' : 'importExport.export.profileHint');
 
   return (
     <Section
       title={t('importExport.export.scope')}
-      footnote={t(profileId === undefined ? 'importExport.export.allHint' : 'importExport.export.profileHint')}
+      footnote={needsParts ? t('importExport.export.partsHint') : singleFileHint}
     >
       <View role="radiogroup" aria-label={t('importExport.export.scope')}>
-        {[libraryScope, ...profileScopes].map(({ id, label, count }) => (
+        {scopes.map(({ id, label, count }) => (
           <ChoiceRow
             key={id ?? ''}
             title={label}

@@ -1,20 +1,20 @@
 import Share from 'react-native-share';
 import { contentsByPath } from '../../../tests/support/mockFileSystem';
-import { shareFile } from './shareFile';
+import { shareFiles } from './shareFiles';
 
 jest.mock('@dr.pogodin/react-native-fs', () => require('../../../tests/support/mockFileSystem'));
 jest.mock('react-native-share', () => ({ open: jest.fn(async () => ({ success: true })) }));
 
-const FILE = { name: 'bookmarks.html', mimeType: 'text/html', text: 'Café مكتبة 📚' };
+const FILE = { name: 'bookmarks.html', text: 'Café مكتبة 📚' };
 
 test('writes the text as UTF-8 into the cache directory', async () => {
-  await shareFile(FILE);
+  await shareFiles([FILE], 'text/html');
 
   expect(contentsByPath.get('/cache/bookmarks.html').toString('utf8')).toBe(FILE.text);
 });
 
 test('shares a percent-encoded file URL', async () => {
-  await shareFile({ ...FILE, name: 'Café #1.html' });
+  await shareFiles([{ ...FILE, name: 'Café #1.html' }], 'text/html');
 
   expect(Share.open).toHaveBeenLastCalledWith({
     url: 'file:///cache/Caf%C3%A9%20%231.html',
@@ -23,8 +23,14 @@ test('shares a percent-encoded file URL', async () => {
   });
 });
 
+test('shares several files in one sheet', async () => {
+  await shareFiles([FILE, { ...FILE, name: 'more.html' }], 'text/html');
+
+  expect(Share.open.mock.lastCall[0].urls).toEqual(['file:///cache/bookmarks.html', 'file:///cache/more.html']);
+});
+
 test('replaces path separators in the file name', async () => {
-  await shareFile({ ...FILE, name: 'Work/Home: 1.html' });
+  await shareFiles([{ ...FILE, name: 'Work/Home: 1.html' }], 'text/html');
 
   expect(contentsByPath.has('/cache/Work-Home- 1.html')).toBe(true);
 });
@@ -32,5 +38,5 @@ test('replaces path separators in the file name', async () => {
 test.each([true, false])('resolves to the success value %s of the share sheet', async success => {
   Share.open.mockResolvedValueOnce({ success });
 
-  expect(await shareFile(FILE)).toBe(success);
+  expect(await shareFiles([FILE], 'text/html')).toBe(success);
 });
