@@ -1,8 +1,9 @@
 import { decodeUrl } from '../library/addressExcerpt';
 import type { Library } from '../library/library';
 import type { Bookmark } from '../library/records';
-import { collectMatches, type SearchResults } from '../library/search';
+import { searchGroups } from '../library/search';
 import { containsAllWords, normalizeSearchText, splitQuery } from '../library/searchText';
+import { memoizeByIdentity } from '../memoizeByIdentity';
 import { listTopBookmarks } from './bookmarkRanking';
 import type { Tab } from './tab';
 
@@ -11,18 +12,17 @@ export const MAX_BOOKMARK_SUGGESTION_COUNT = 6;
 /** Leaves room for title matches when one site has many bookmarks. */
 const MAX_HOST_MATCH_COUNT = 3;
 /** Bounds the work for a query that matches much of the library. */
-const MAX_RANKED_MATCH_COUNT = 200;
+export const MAX_RANKED_MATCH_COUNT = 200;
 
 const HOST_PREFIXES = ['://', '://www.'];
 const ASCII_WORD_PATTERN = /^[ -~]+$/;
 
+const listBookmarkGroups = memoizeByIdentity((library: Library) => Array.from(library.bookmarkGroups.values()));
+
 /** Returns bookmarks that have all `words`, title matches first, and stops once it has `MAX_RANKED_MATCH_COUNT`. */
 function listMatches(library: Library, words: readonly string[]): Bookmark[] {
-  // A longer word is usually rarer, so it rules a text out sooner.
-  const longestWordsFirst = [...words].sort((first, second) => second.length - first.length);
-  const results: SearchResults<Bookmark> = { titleMatches: [], urlMatches: [] };
-  library.bookmarkGroups.forEach(group => collectMatches(group, longestWordsFirst, results, MAX_RANKED_MATCH_COUNT));
-  return results.titleMatches.concat(results.urlMatches);
+  const { titleMatches, urlMatches } = searchGroups(listBookmarkGroups(library), words, MAX_RANKED_MATCH_COUNT);
+  return titleMatches.concat(urlMatches);
 }
 
 /** Returns bookmarks whose host starts with `word`. The shortest URL, usually a home page, comes first. */

@@ -1,8 +1,9 @@
-import type { DeletedEntry, DeletedRecord, Deletion } from './deletions';
-import { getCachedSearchEntry } from './search';
+import type { DeletedEntry, Deletion } from './deletions';
+import type { AnyRecord } from './records';
+import { getCachedSearchEntry } from './groupText';
 import { containsAllWords, normalizeSearchText } from './searchText';
 
-function getSearchText(record: DeletedRecord): string {
+function getSearchText(record: AnyRecord): string {
   return 'name' in record ? normalizeSearchText(record.name) : getCachedSearchEntry(record).titleAndUrl;
 }
 

@@ -2,7 +2,8 @@ import fc from 'fast-check';
 import { createStoreWithLibrary, findItemIds, seedProfile } from '../../../tests/support/libraryFixtures';
 import { deleteItems, editBookmark } from '../../redux/library/itemThunks';
 import { selectLibrary } from '../../redux/library/librarySelectors';
-import { searchLibrary } from './search';
+import { searchGroups, searchLibrary } from './search';
+import { containsAllWords } from './searchText';
 
 function searchTitles(store, query, profileIds = ['Work']) {
   const { titleMatches, urlMatches } = searchLibrary(selectLibrary(store.getState()), query, profileIds);
@@ -89,22 +90,27 @@ test('results follow edits and deletions made after an earlier search', () => {
   expect(searchTitles(store, 'night')).toEqual(['Night buses']);
 });
 
-test('skipping through the joined text finds the same bookmarks as checking each one', () => {
-  const word = fc.stringMatching(/^[abc]{1,3}$/);
-  const bookmark = fc.tuple(
-    word,
-    word.map(path => `https://x.org/${path}`),
-  );
+test('searching the joined text of each group finds the same bookmarks as checking each one', () => {
+  const word = fc.stringMatching(/^[ab東]{1,3}$/);
+  const bookmark = fc.record({
+    title: fc.stringMatching(/^[ab東 ]{0,6}$/),
+    url: word.map(path => `https://x.org/${path}`),
+  });
+  const groupList = fc.array(fc.array(bookmark));
+  const wordList = fc.array(word, { minLength: 1, maxLength: 3 });
+  const optionalCount = fc.option(fc.integer({ min: 1, max: 10 }), { nil: undefined, freq: 2 });
 
   fc.assert(
-    fc.property(fc.array(bookmark), fc.array(word, { minLength: 1, maxLength: 3 }), (bookmarks, words) => {
-      const hasAllWords = text => words.every(searchedWord => text.includes(searchedWord));
-      const titleMatches = bookmarks.filter(([title]) => hasAllWords(title));
-      const urlMatches = bookmarks.filter(([title, url]) => !hasAllWords(title) && hasAllWords(`${title} ${url}`));
+    fc.property(groupList, wordList, optionalCount, (groups, words, maxCount) => {
+      const matches = groups
+        .flat()
+        .filter(({ title, url }) => containsAllWords(`${title} ${url}`, words))
+        .slice(0, maxCount);
 
-      const titles = searchTitles(createStoreWithLibrary(bookmarks), words.join(' '));
-
-      expect(titles).toEqual([...titleMatches, ...urlMatches].map(([title]) => title));
+      expect(searchGroups(groups, words, maxCount)).toEqual({
+        titleMatches: matches.filter(({ title }) => containsAllWords(title, words)),
+        urlMatches: matches.filter(({ title }) => !containsAllWords(title, words)),
+      });
     }),
     { seed: 1, numRuns: 200 },
   );

@@ -17,12 +17,12 @@ const LETTER_REPLACEMENTS: Readonly<Record<string, string>> = {
 /** Latin, Greek and Cyrillic accents, Arabic diacritics and tatweel, and the emoji variation selector. */
 const IGNORED_MARKS = '\u0300-\u036F\u0610-\u061A\u0640\u064B-\u065F\u0670\u06D6-\u06ED\uFE0F';
 
-const PRINTABLE_ASCII_TEXT = /^[ -~]*$/;
+const NON_ASCII_CHARACTER = /[\u0080-\uFFFF]/;
 const REPLACED_CHARACTERS = new RegExp(`[${IGNORED_MARKS}${Object.keys(LETTER_REPLACEMENTS).join('')}]`, 'g');
 
 /** Returns `text` without the differences that search ignores: case, accents, diacritics and character width. */
 export function normalizeSearchText(text: string): string {
-  if (PRINTABLE_ASCII_TEXT.test(text)) {
+  if (!NON_ASCII_CHARACTER.test(text)) {
     return text.toLowerCase();
   }
   return text
