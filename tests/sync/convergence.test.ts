@@ -1,8 +1,12 @@
 import fc from 'fast-check';
+import { EMPTY_RECORD_SET } from '../../src/domain/library/records';
 import { isNewerVersion } from '../../src/domain/library/recordVersions';
+import { planProfileRepair } from '../../src/domain/sync/profileRepair';
+import { selectLibrary } from '../../src/redux/library/librarySelectors';
 import { createId } from '../../src/services/createId';
 import { listVisibleItems } from '../support/libraryFixtures';
-import { listPhoneRecords, runScenario, scenarioArbitrary } from './simulation';
+import { listPhoneRecords } from './simulatedPhone';
+import { runScenario, scenarioArbitrary } from './simulation';
 import { createPhone, installFakeTimers } from './testPhones';
 
 jest.mock('../../src/services/createId');
@@ -38,6 +42,7 @@ function expectSyncedRecords(phone, expectedRecords) {
   expect(phone.getStatus().kind).toBe('synced');
   expect(sortById(listPhoneRecords(phone))).toEqual(expectedRecords);
   expect(sortById(listVisibleItems(phone.store)).map(item => item.id)).toEqual(expectedItems.map(item => item.id));
+  expect(planProfileRepair(selectLibrary(phone.store.getState()))).toEqual(EMPTY_RECORD_SET);
 }
 
 test.each(SEEDS)('three phones converge on the latest version of every record (seed %i)', async seed => {

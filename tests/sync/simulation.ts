@@ -1,16 +1,15 @@
 import fc from 'fast-check';
-import { isDeepStrictEqual } from 'node:util';
-import { createMemoryStorage } from '../../dev/standIns/memoryStorage';
-import { listAllRecords } from '../../src/domain/library/library';
 import { MAX_TITLE_LENGTH } from '../../src/domain/library/limits';
 import { getUndoChangeId } from '../../src/domain/library/undo';
+import { isUpload } from '../../src/domain/sync/replica';
 import { undoLastChange } from '../../src/redux/library/changeThunks';
-import { selectLastUndoEntry, selectLibrary, selectProfiles } from '../../src/redux/library/librarySelectors';
+import { selectLastUndoEntry, selectProfiles } from '../../src/redux/library/librarySelectors';
 import { changeSettings } from '../../src/redux/settings/settingsSlice';
-import { selectReplica } from '../../src/redux/sync/syncSelectors';
+import { selectRejection, selectReplica } from '../../src/redux/sync/syncSelectors';
 import { discardRejectedChange, retryRejectedChange } from '../../src/redux/sync/syncThunks';
 import { applyOperation, importLinks, operationArbitrary } from '../support/randomOperations';
-import { createServer, getAccount, listLogEntries, TestPhone } from './testPhones';
+import { listWrittenVersions, SimulatedPhone } from './simulatedPhone';
+import { createServer, getAccount, listLogEntries } from './testPhones';
 
 /** One for each phone: correct, a minute behind, and a year ahead. */
 const CLOCK_OFFSETS_MS = [0, -60_000, 365 * 24 * 60 * 60 * 1000];
@@ -18,49 +17,6 @@ const CLOCK_OFFSETS_MS = [0, -60_000, 365 * 24 * 60 * 60 * 1000];
 const CLOCK_STEP_MS = 50;
 /** Longer than the network timeout. */
 const WRITE_DELAY_MS = 20_000;
-const TRANSPORT_REQUESTS = ['readHeadSequence', 'uploadPart', 'publishChange', 'readPart'];
-
-export function listPhoneRecords(phone) {
-  return Object.values(listAllRecords(selectLibrary(phone.store.getState()))).flat();
-}
-
-/** A phone with slow storage and requests, and a journal of the user's writes that is independent of the engine. */
-class SimulatedPhone extends TestPhone {
-  journal = [];
-  storedJournalLength = 0;
-
-  constructor(server, waitForLatency) {
-    super(server, entries => {
-      const storage = createMemoryStorage(entries);
-      const setMany = async batch => {
-        const journalLength = this.journal.length;
-        await waitForLatency();
-        if (this.storage.entries === storage.entries) {
-          this.storedJournalLength = journalLength;
-          await storage.setMany(batch);
-        }
-      };
-      return { ...storage, setMany };
-    });
-    for (const name of TRANSPORT_REQUESTS) {
-      const sendRequest = this.transport[name];
-      this.transport[name] = (...args) =>
-        waitForLatency()
-          .then(() => (server.isDown ? Promise.reject(new Error('The server is down')) : sendRequest(...args)))
-          .finally(waitForLatency);
-    }
-  }
-
-  /** `commitChange` returns the id of the change, if it made one. */
-  recordWrite(commitChange) {
-    const previousRecords = new Set(listPhoneRecords(this));
-    // The entry is added first, because the save starts during `commitChange`.
-    const entry = {};
-    this.journal.push(entry);
-    entry.changeId = commitChange();
-    entry.versions = listPhoneRecords(this).filter(record => !previousRecords.has(record));
-  }
-}
 
 function undoChange({ store }) {
   const changeId = selectLastUndoEntry(store.getState())?.id;
@@ -74,11 +30,20 @@ function importLongLinks({ store }) {
   return profile && store.dispatch(importLinks({ profile, mode: 'replace', title, linkCount: 35 })).value.id;
 }
 
+function listRecordIds(change) {
+  return Object.values(change.records).flatMap(records => records.map(record => record.id));
+}
+
 function discardChange(phone) {
-  const { heldChanges } = selectReplica(phone.store.getState());
-  // With a held undo, Discard drops more than one change. undo.test.ts covers that.
-  if (heldChanges.length > 0 && heldChanges.every(change => change.summary.operation !== 'undo')) {
-    phone.journal.push({ discardedChangeIds: [heldChanges[0].id], versions: [] });
+  const { heldChanges, sync } = selectReplica(phone.store.getState());
+  // The journal reads rebased changes from the queue. discard.test.ts covers a stopped phone and a held undo.
+  const isCovered = sync.phase === 'active' && heldChanges.every(change => change.summary.operation !== 'undo');
+  if (isCovered && selectRejection(phone.store.getState())?.canDiscard) {
+    const recordIds = listRecordIds(heldChanges[0]);
+    const replacedChanges = heldChanges.filter(
+      change => !isUpload(change) && listRecordIds(change).some(id => recordIds.includes(id)),
+    );
+    phone.journal.push({ discardedChangeIds: replacedChanges.map(change => change.id), versions: [] });
     phone.store.dispatch(discardRejectedChange());
   }
 }
@@ -137,26 +102,6 @@ export const scenarioArbitrary = fc.record({
   events: fc.array(eventArbitrary, { minLength: 150, maxLength: 150 }),
   latenciesMs: fc.array(fc.nat(12), { minLength: 7, maxLength: 7 }),
 });
-
-/** Returns every version that a user wrote, unless the app was killed before storing it or the user discarded it. */
-function listWrittenVersions(server, phones) {
-  const journal = phones.flatMap(phone => phone.journal);
-  const discardedIds = new Set(journal.flatMap(entry => entry.discardedChangeIds ?? []));
-  const finalRecords = listPhoneRecords(phones[0]);
-
-  // An attempt that timed out can still commit a change that was discarded later. If a backup then loses that entry,
-  // the change survives only if a phone had merged it.
-  function survivedDiscard({ changeId }, version) {
-    const isIn = entries => entries.some(entry => entry.changeId === changeId);
-    return (
-      isIn(listLogEntries(server)) ||
-      (isIn(server.lostEntries) && finalRecords.some(record => isDeepStrictEqual(record, version)))
-    );
-  }
-  return journal.flatMap(entry =>
-    entry.versions.filter(version => !discardedIds.has(entry.changeId) || survivedDiscard(entry, version)),
-  );
-}
 
 /** Applies the events to three phones of one account, then lets all of them sync until nothing is left to do. */
 export async function runScenario({ events, latenciesMs }) {

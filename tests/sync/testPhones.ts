@@ -2,15 +2,25 @@ import { createMemoryCloud } from '../../dev/standIns/memoryCloud';
 import { createMemoryNetwork } from '../../dev/standIns/memoryNetwork';
 import { createMemoryServer } from '../../dev/standIns/memoryServer';
 import { createMemoryStorage } from '../../dev/standIns/memoryStorage';
+import { listDeletions } from '../../src/domain/library/deletions';
 import { getRootLocation } from '../../src/domain/library/profiles';
 import { watchAccountSession } from '../../src/redux/account/sessionThunks';
-import { addBookmark, deleteItems, editBookmark } from '../../src/redux/library/itemThunks';
+import {
+  addBookmark,
+  deleteItems,
+  editBookmark,
+  eraseRecords,
+  moveItems,
+  reorderItems,
+} from '../../src/redux/library/itemThunks';
+import { selectLibrary } from '../../src/redux/library/librarySelectors';
 import { startLibrarySync } from '../../src/redux/sync/syncEngine';
 import { selectSyncStatus } from '../../src/redux/sync/syncSelectors';
 import { createTestServices } from '../support/createTestServices';
 import { launchTestStore } from '../support/createTestStore';
 import {
   createProfileRecord,
+  findFolderLocation,
   findItemByTitle,
   findItemIds,
   getLibraryTree,
@@ -101,6 +111,39 @@ export class TestPhone {
     return this.dispatch(deleteItems(findItemIds(this.store, titles)));
   }
 
+  moveToFolder(title, folderTitle) {
+    const destination = findFolderLocation(this.store, folderTitle);
+    return this.dispatch(moveItems({ itemIds: findItemIds(this.store, [title]), destination }));
+  }
+
+  moveToProfile(title, profileId) {
+    return this.dispatch(
+      moveItems({ itemIds: findItemIds(this.store, [title]), destination: getRootLocation(profileId) }),
+    );
+  }
+
+  moveToBottom(title) {
+    return this.dispatch(reorderItems({ itemIds: findItemIds(this.store, [title]), position: 'bottom' }));
+  }
+
+  listDeletedIds() {
+    return listDeletions(selectLibrary(this.store.getState())).flatMap(({ entries }) =>
+      entries.map(({ record }) => record.id),
+    );
+  }
+
+  emptyRecentlyDeleted() {
+    return this.dispatch(eraseRecords(this.listDeletedIds()));
+  }
+
+  /** Queues what `makeChanges` commits, then has the server reject the first of it. */
+  async rejectChanges(makeChanges) {
+    await this.setOnline(false);
+    await makeChanges();
+    this.transport.rejectNextWrite();
+    await this.setOnline(true);
+  }
+
   importLargeFile(mode = 'add') {
     const profile = createProfileRecord('Work');
     return this.dispatch(importLinks({ profile, mode, title: 'Imported', linkCount: LARGE_LINK_COUNT }));
@@ -126,9 +169,10 @@ export async function createPhone(server, tree?, profileName = 'Work') {
 }
 
 /** Returns two phones of one account whose profile `Work` holds `tree`. The log has one entry. */
-export async function createSyncedPhones(tree) {
+export async function createSyncedPhones(tree, emptyProfileNames = []) {
   const server = createServer();
   const phone = await createPhone(server, tree);
+  emptyProfileNames.forEach(name => seedProfile(phone.store, [], name));
   const otherPhone = await createPhone(server);
   await phone.signIn();
   await otherPhone.signIn();

@@ -1,6 +1,6 @@
 import { EMPTY_RECORD_SET, type RecordSet } from './records';
 
-/** `upload` sends the records that the account lacks when sync starts; the user makes all other operations. */
+/** Sync makes an `upload` of the local records that the account lacks; the user makes all other operations. */
 export const CHANGE_OPERATIONS = [
   'add',
   'edit',
@@ -10,6 +10,7 @@ export const CHANGE_OPERATIONS = [
   'reorder',
   'import',
   'restore',
+  'erase',
   'undo',
   'upload',
 ] as const;

@@ -1,15 +1,16 @@
 import { groupBy } from '../groupBy';
 import { memoizeByIdentity } from '../memoizeByIdentity';
+import { isRestorable } from './erasure';
 import { findCyclicFolderIds } from './folderCycles';
 import { listAllRecords, type Library } from './library';
 import { compareItems } from './ordering';
-import { getLocationId, getStoredLocation, type Item, type Profile, type Source } from './records';
-
-export type DeletedRecord = Source | Profile | Item;
+import { listProfiles } from './profiles';
+import { getOwnerId, type AnyRecord } from './records';
+import { listSources } from './sources';
 
 /** A soft-deleted record, with the records under it that the same change deleted. */
 export interface DeletedEntry {
-  readonly record: DeletedRecord;
+  readonly record: AnyRecord;
   readonly children: readonly DeletedEntry[];
   readonly bookmarkCount: number;
 }
@@ -21,18 +22,11 @@ export interface Deletion {
   readonly bookmarkCount: number;
 }
 
-export function getOwnerId(record: DeletedRecord): string | undefined {
-  if ('profileId' in record) {
-    return getLocationId(getStoredLocation(record));
-  }
-  return 'sourceId' in record ? record.sourceId : undefined;
-}
-
 export function sumBookmarkCounts(entries: readonly DeletedEntry[]): number {
   return entries.reduce((sum, entry) => sum + entry.bookmarkCount, 0);
 }
 
-function buildDeletion(deletedAt: number, records: readonly DeletedRecord[]): Deletion {
+function buildDeletion(deletedAt: number, records: readonly AnyRecord[], shownIds: ReadonlySet<string>): Deletion {
   const ids = new Set<string | undefined>(records.map(record => record.id));
   const cyclicIds = findCyclicFolderIds(records.filter(record => 'parentId' in record));
   const recordsByOwnerId = groupBy(records, record => {
@@ -40,22 +34,33 @@ function buildDeletion(deletedAt: number, records: readonly DeletedRecord[]): De
     return ids.has(ownerId) && !cyclicIds.has(record.id) ? ownerId : undefined;
   });
   function buildEntries(ownerId: string | undefined): DeletedEntry[] {
-    return (recordsByOwnerId.get(ownerId) ?? []).map(record => {
-      const children = 'url' in record ? [] : buildEntries(record.id);
-      return { record, children, bookmarkCount: 'url' in record ? 1 : sumBookmarkCounts(children) };
-    });
+    return (recordsByOwnerId.get(ownerId) ?? [])
+      .map(record => {
+        const children = 'url' in record ? [] : buildEntries(record.id);
+        return { record, children, bookmarkCount: 'url' in record ? 1 : sumBookmarkCounts(children) };
+      })
+      .filter(entry => entry.children.length > 0 || !shownIds.has(entry.record.id));
   }
   const entries = buildEntries(undefined);
   return { deletedAt, entries, bookmarkCount: sumBookmarkCounts(entries) };
 }
 
-/** Returns every soft-deleted record exactly once, grouped by the change that deleted it, newest first. */
+/** Returns the ids of the sources and profiles in the Library. A deleted one is among them while it has a live item. */
+export function getShownOwnerIds(library: Library): Set<string> {
+  return new Set([...listSources(library), ...listProfiles(library)].map(record => record.id));
+}
+
+/**
+ * Returns each restorable record once, grouped by the change that deleted it, newest first. A profile or source that
+ * the Library still shows is listed only as the parent of other entries.
+ */
 export const listDeletions = memoizeByIdentity((library: Library): readonly Deletion[] => {
   const { sources, profiles, folders, bookmarks } = listAllRecords(library);
-  const deletedOwners = [...sources, ...profiles].filter(record => record.deleted);
-  const deletedItems = [...folders, ...bookmarks].filter(item => item.deleted).sort(compareItems);
+  const deletedOwners = [...sources, ...profiles].filter(isRestorable);
+  const deletedItems = [...folders, ...bookmarks].filter(isRestorable).sort(compareItems);
   const groups = groupBy([...deletedOwners, ...deletedItems], record => record.deletedAt ?? record.updatedAt);
-  return Array.from(groups, ([deletedAt, records]) => buildDeletion(deletedAt, records)).sort(
-    (first, second) => second.deletedAt - first.deletedAt,
-  );
+  const shownIds = getShownOwnerIds(library);
+  return Array.from(groups, ([deletedAt, records]) => buildDeletion(deletedAt, records, shownIds))
+    .filter(deletion => deletion.entries.length > 0)
+    .sort((first, second) => second.deletedAt - first.deletedAt);
 });

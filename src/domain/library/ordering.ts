@@ -1,4 +1,5 @@
 import type { Item } from './records';
+import { adjustRecord } from './recordVersions';
 
 /** The distance between appended siblings. It allows 20 insertions at one index before any renumbering. */
 export const ORDER_GAP = 2 ** 20;
@@ -10,11 +11,6 @@ export function compareItems(first: Item, second: Item): number {
 /** Returns the `order` that puts an item after all of the sorted `siblings`. */
 export function getNextOrder(siblings: readonly Item[]): number {
   return (siblings.at(-1)?.order ?? 0) + ORDER_GAP;
-}
-
-/** Raises `updatedAt` by only 1, so that the new `order` cannot outrank another phone's edit or deletion. */
-export function renumberItem<Value extends Item>(item: Value, order: number): Value {
-  return { ...item, order, updatedAt: item.updatedAt + 1 };
 }
 
 export interface OrderRange {
@@ -40,6 +36,6 @@ export function allocateOrders(siblings: readonly Item[], index: number, count: 
   const firstOrder = lowerOrder + ORDER_GAP;
   const renumberedSiblings = siblings
     .slice(index)
-    .map((sibling, offset) => renumberItem(sibling, firstOrder + (count + offset) * ORDER_GAP));
+    .map((sibling, offset) => adjustRecord(sibling, { order: firstOrder + (count + offset) * ORDER_GAP }));
   return { firstOrder, step: ORDER_GAP, renumberedSiblings };
 }

@@ -1,17 +1,19 @@
 import { memoizeByIdentity } from '../memoizeByIdentity';
 import { isBuiltInSourceId, PEEKMARK_SOURCE_ID } from './builtInSources';
+import { isErased } from './erasure';
 import { listLiveFolders } from './folderTree';
 import { findFolder, type Library } from './library';
 import type { FolderLocation, Profile } from './records';
 import { findRecord, listRecords } from './recordTable';
 
-/** A missing profile gets an empty name, and a profile whose source is missing is listed under Peekmark. */
+/** A missing profile gets an empty name, and a profile whose source is missing or erased is listed under Peekmark. */
 function resolveProfile(library: Library, id: string): Profile {
   const profile = findRecord(library.profiles, id);
   if (!profile) {
     return { id, sourceId: PEEKMARK_SOURCE_ID, name: '', createdAt: 0, updatedAt: 0, deleted: false };
   }
-  const hasSource = isBuiltInSourceId(profile.sourceId) || findRecord(library.sources, profile.sourceId);
+  const source = findRecord(library.sources, profile.sourceId);
+  const hasSource = isBuiltInSourceId(profile.sourceId) || (source && !isErased(source));
   return hasSource ? profile : { ...profile, sourceId: PEEKMARK_SOURCE_ID };
 }
 

@@ -5,6 +5,14 @@ export function updateRecord<Value extends LibraryRecord>(record: Value, fields:
   return { ...record, ...fields, updatedAt: getNextUpdatedAt(record.updatedAt, now) };
 }
 
+/**
+ * For a write that changes neither the content nor the folder of `record`. It raises `updatedAt` by only 1, so that it
+ * cannot outrank another phone's edit, move or deletion.
+ */
+export function adjustRecord<Value extends LibraryRecord>(record: Value, fields: Partial<Value>): Value {
+  return { ...record, ...fields, updatedAt: record.updatedAt + 1 };
+}
+
 export function deleteRecord<Value extends LibraryRecord>(record: Value, now: number): Value {
   // In V8, adding a field after a spread gives each record its own hidden class, which slows every later read.
   return Object.assign({}, record, {

@@ -41,6 +41,8 @@ export interface Bookmark extends LibraryRecord {
 /** Anything that a folder can contain. */
 export type Item = Folder | Bookmark;
 
+export type AnyRecord = Source | Profile | Item;
+
 /** A folder, or the root of the profile when `folderId` is `null`. */
 export interface FolderLocation {
   readonly profileId: string;
@@ -98,4 +100,12 @@ export function setStoredLocation<Value extends Item>(item: Value, { profileId, 
 /** Returns the id of the folder, or of the profile for its root. */
 export function getLocationId(location: FolderLocation): string {
   return location.folderId ?? location.profileId;
+}
+
+/** Returns the id of the folder, profile or source that directly contains `record`. */
+export function getOwnerId(record: AnyRecord): string | undefined {
+  if ('profileId' in record) {
+    return getLocationId(getStoredLocation(record));
+  }
+  return 'sourceId' in record ? record.sourceId : undefined;
 }

@@ -1,23 +1,25 @@
-import { sumBookmarkCounts, type DeletedEntry, type DeletedRecord } from './deletions';
+import { sumBookmarkCounts, type DeletedEntry } from './deletions';
+import { isRestorable } from './erasure';
 import type { Library } from './library';
-import type { LibraryRecord, RecordKind } from './records';
+import type { AnyRecord, LibraryRecord, RecordKind } from './records';
 import { findRecord } from './recordTable';
 
 // Restoring a nested record also restores its ancestors, and `listDeletions` then lists its siblings at the top level.
 // These functions keep the structure of an entry from before such a restore, so that a user can go on browsing it.
 
-function getRecordKind(record: DeletedRecord): RecordKind {
+function getRecordKind(record: AnyRecord): RecordKind {
   if ('profileId' in record) {
     return 'url' in record ? 'bookmarks' : 'folders';
   }
   return 'sourceId' in record ? 'profiles' : 'sources';
 }
 
-function isStillDeleted(library: Library, record: DeletedRecord): boolean {
-  return findRecord<LibraryRecord>(library[getRecordKind(record)], record.id)?.deleted ?? false;
+function isStillDeleted(library: Library, record: AnyRecord): boolean {
+  const current = findRecord<LibraryRecord>(library[getRecordKind(record)], record.id);
+  return current !== undefined && isRestorable(current);
 }
 
-/** Returns `entry` without the branches that are completely restored, or `undefined` if all of it is. */
+/** Returns `entry` without the branches that are completely restored or erased, or `undefined` if all of it is. */
 export function getRemainingEntry(library: Library, entry: DeletedEntry): DeletedEntry | undefined {
   const children = entry.children.flatMap(child => getRemainingEntry(library, child) ?? []);
   if (children.length === 0 && !isStillDeleted(library, entry.record)) {

@@ -49,15 +49,6 @@ export function pushUndoEntry(
   return [...undoStack, { id, summary, writes }].slice(-MAX_UNDO_ENTRY_COUNT);
 }
 
-/** Returns whether `after` is what `renumberItem` makes of `before`. */
-function wasOnlyRenumbered(before: LibraryRecord, after: LibraryRecord): boolean {
-  if (!('order' in after) || after.updatedAt !== before.updatedAt + 1) {
-    return false;
-  }
-  const renumbered = { ...before, order: after.order };
-  return hasSameContent(renumbered, after);
-}
-
 function revertWrites<Value extends LibraryRecord>(
   table: RecordTable<Value>,
   writes: readonly RecordWrite<Value>[],
@@ -72,10 +63,9 @@ function revertWrites<Value extends LibraryRecord>(
     if (!before) {
       return deleteRecord(current, now);
     }
-    const updatedAt = wasOnlyRenumbered(before, after)
-      ? current.updatedAt + 1
-      : getNextUpdatedAt(current.updatedAt, now);
-    return { ...before, updatedAt };
+    // The inverse of a write that could not outrank another phone's edit must not outrank it either.
+    const wasAdjustment = after.updatedAt <= before.updatedAt + 1;
+    return { ...before, updatedAt: wasAdjustment ? current.updatedAt + 1 : getNextUpdatedAt(current.updatedAt, now) };
   }
   return writes.map(revertWrite).filter(record => record !== undefined);
 }

@@ -1,6 +1,8 @@
 import type { Change } from '../library/change';
+import { countRecords } from '../library/records';
 import { getUndoChangeId, pushUndoEntry, type UndoEntry } from '../library/undo';
-import { applyLocalChange, isInitialUpload, type Replica } from './replica';
+import { createChangeRebaser } from './changeRebase';
+import { applyLocalChange, isUpload, type Replica } from './replica';
 
 export interface UndoableReplica {
   readonly replica: Replica;
@@ -10,11 +12,11 @@ export interface UndoableReplica {
 
 /**
  * Rolls back the first queued change and those behind it, which may build on it, and removes their undo entries.
- * An initial upload is held alone: its records stay in the library, so the changes behind it remain valid.
+ * An upload is held alone: its records stay in the library, so the changes behind it remain valid.
  */
 export function holdRejectedChange({ replica, undoStack }: UndoableReplica): UndoableReplica {
   const { queue, heldChanges, syncedLibrary } = replica;
-  if (isInitialUpload(queue[0])) {
+  if (isUpload(queue[0])) {
     return { replica: { ...replica, queue: queue.slice(1), heldChanges: [...heldChanges, queue[0]] }, undoStack };
   }
   const queuedIds = new Set(queue.map(change => change.id));
@@ -35,13 +37,13 @@ function reapplyChange(state: UndoableReplica, change: Change): UndoableReplica 
   return { replica, undoStack: hasEffect ? pushUndoEntry(state.undoStack, library, change) : state.undoStack };
 }
 
-/** Clears the held changes, and applies `changes` again under their own ids. */
-function releaseChanges({ replica, undoStack }: UndoableReplica, changes: readonly Change[]): UndoableReplica {
-  return changes.reduce(reapplyChange, { replica: { ...replica, heldChanges: [] }, undoStack });
+function clearHeldChanges({ replica, undoStack }: UndoableReplica): UndoableReplica {
+  return { replica: { ...replica, heldChanges: [] }, undoStack };
 }
 
+/** Applies the held changes again under their own ids. */
 export function releaseAllHeldChanges(state: UndoableReplica): UndoableReplica {
-  return releaseChanges(state, state.replica.heldChanges);
+  return state.replica.heldChanges.reduce(reapplyChange, clearHeldChanges(state));
 }
 
 /** Returns `changes` without each pair of a change and its undo. */
@@ -52,15 +54,23 @@ function omitUndonePairs(changes: readonly Change[]): Change[] {
 }
 
 /**
- * Drops the rejected change, unless it is an initial upload, and releases the rest. A held change and its undo cancel
- * out, and both are dropped: the undo writes whole records, which could restore the rejected content.
+ * Drops the rejected change, unless it is an upload, and releases the rest without its content. A held change and its
+ * undo cancel out, and both are dropped.
  */
 export function dropRejectedChange(state: UndoableReplica): UndoableReplica {
   const { heldChanges } = state.replica;
   const rejectedChange = heldChanges.at(0);
-  if (!rejectedChange || isInitialUpload(rejectedChange)) {
+  if (!rejectedChange || isUpload(rejectedChange)) {
     return state;
   }
-  const remainingChanges = omitUndonePairs(heldChanges).filter(change => change !== rejectedChange);
-  return releaseChanges(state, remainingChanges);
+  const rebaseChange = createChangeRebaser(rejectedChange);
+  let releasedState = clearHeldChanges(state);
+  for (const heldChange of omitUndonePairs(heldChanges).filter(change => change !== rejectedChange)) {
+    // An upload has only records of the synced library, which never held the rejected content.
+    const change = isUpload(heldChange) ? heldChange : rebaseChange(heldChange, releasedState.replica.library);
+    if (countRecords(change.records) > 0) {
+      releasedState = reapplyChange(releasedState, change);
+    }
+  }
+  return releasedState;
 }

@@ -5,7 +5,7 @@ import type { Task } from '../task';
 import { releaseAllHeldChanges, type UndoableReplica } from './heldChanges';
 import { listChangedRecords } from './libraryDiff';
 import { sliceRecordSet } from './parts';
-import { isInitialUpload, listPendingChanges, type LogPosition, type Replica } from './replica';
+import { isUpload, listPendingChanges, type LogPosition, type Replica } from './replica';
 
 const MIN_MERGE_STEP_RECORD_COUNT = 2_000;
 /** Each step can copy every bucket of the library, so only a bounded number of steps keeps a merge linear. */
@@ -57,7 +57,7 @@ export function applyLogMerge({ replica, undoStack }: UndoableReplica, merge: Lo
   function isInLog(change: Change): boolean {
     return merge.changeIds.has(change.id);
   }
-  const isUploadInLog = listPendingChanges(replica).filter(isInitialUpload).some(isInLog);
+  const isUploadInLog = listPendingChanges(replica).filter(isUpload).some(isInLog);
   const unsentChangeCount = isUploadInLog ? 0 : replica.sync.unsentChangeCount;
   const mergedReplica = {
     library: rebaseLibrary('library'),

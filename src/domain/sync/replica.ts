@@ -55,16 +55,16 @@ export const EMPTY_REPLICA: Replica = {
   },
 };
 
-export function createInitialUpload(id: string, records: RecordSet): Change {
+export function createUpload(id: string, records: RecordSet): Change {
   return { id, summary: { operation: 'upload', subject: 'item', count: countRecords(records) }, records };
 }
 
-export function isInitialUpload(change: Change): boolean {
+export function isUpload(change: Change): boolean {
   return change.summary.operation === 'upload';
 }
 
 function listUserChanges(changes: readonly Change[]): Change[] {
-  return changes.filter(change => !isInitialUpload(change));
+  return changes.filter(change => !isUpload(change));
 }
 
 export function listPendingChanges(replica: Replica): Change[] {
@@ -110,6 +110,16 @@ export function startSync(replica: Replica, accountId: string, upload: Change): 
   const queue = upload.summary.count > 0 ? [upload] : [];
   const unsentChangeCount = queue.length > 0 ? Math.max(1, replica.sync.unsentChangeCount) : 0;
   return { ...replica, queue, sync: { ...replica.sync, phase: 'active', accountId, unsentChangeCount } };
+}
+
+/** Applies and queues `upload`, whose records the user did not write and no rejection rolls back. */
+export function applyRepair(replica: Replica, upload: Change): Replica {
+  return {
+    ...replica,
+    library: mergeRecords(replica.library, upload.records),
+    syncedLibrary: mergeRecords(replica.syncedLibrary, upload.records),
+    queue: [...replica.queue, upload],
+  };
 }
 
 export function setPartialUpload(replica: Replica, partialUpload: PartialUpload): Replica {

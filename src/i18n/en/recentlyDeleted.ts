@@ -6,10 +6,22 @@ export const recentlyDeleted = {
   profile: 'Profile',
   source: 'Browser',
   backTo: 'Back to {{name, isolate}}',
+  restore: 'Restore',
   restoreNamed: 'Restore {{name, isolate}}',
   restoreAll: 'Restore all',
   restoreMatches: 'Restore these',
   checking: 'Checking for duplicates',
+  erase: {
+    label: 'Delete permanently',
+    question: 'Delete permanently?',
+    all: 'Empty',
+    allQuestion: 'Empty Recently deleted?',
+    message_one: '“{{name, isolate}}” will be erased, and cannot be restored later.',
+    message_other: '{{count, number}} items will be erased, and cannot be restored later.',
+    content: 'That includes {{bookmarks}}.',
+    accountNotice:
+      'This also applies to your synced phones. The sync server keeps earlier versions until you delete your account.',
+  },
   earlierVersion: {
     notice: 'This is an earlier version of the profile.',
     revert: 'Revert',

@@ -2,6 +2,7 @@ import { getItemLocation } from '../../domain/library/folderTree';
 import { planAddBookmark, planAddFolder } from '../../domain/library/planners/planAdd';
 import { planDeleteItems } from '../../domain/library/planners/planDelete';
 import { planEditBookmark, planRenameFolder } from '../../domain/library/planners/planEdit';
+import { planErase } from '../../domain/library/planners/planErase';
 import { planReorder } from '../../domain/library/planners/planReorder';
 import { planRestore } from '../../domain/library/planners/planRestore';
 import { planRevertReplace } from '../../domain/library/planners/planRevertReplace';
@@ -22,6 +23,7 @@ export const copyItems = createLibraryThunk(planCopy);
 export const reorderItems = createLibraryThunk(planReorder);
 export const deleteItems = createLibraryThunk(planDeleteItems);
 export const restoreRecords = createLibraryThunk(planRestore);
+export const eraseRecords = createLibraryThunk(planErase);
 export const revertReplace = createLibraryThunk(planRevertReplace);
 
 /** Moves `item` by `indexOffset` positions within its folder. A negative offset moves it up. */

@@ -10,6 +10,7 @@ import {
 import { applyLogMerge, type LogMerge } from '../../domain/sync/logMerge';
 import {
   applyLocalChange,
+  applyRepair,
   EMPTY_REPLICA,
   setPartialUpload,
   startSync,
@@ -31,6 +32,7 @@ export const changeUndone = createAction<Change | undefined>('library/changeUndo
 
 export const syncStarted = createAction<{ accountId: string; merge: LogMerge; upload: Change }>('library/syncStarted');
 export const logMerged = createAction<LogMerge>('library/logMerged');
+export const repairPlanned = createAction<Change>('library/repairPlanned');
 export const partAcknowledged = createAction<PartialUpload>('library/partAcknowledged');
 /** The server refused the first change in the queue. */
 export const changeRejected = createAction('library/changeRejected');
@@ -47,6 +49,9 @@ function reduceSyncAction(state: LibraryState, action: UnknownAction): LibrarySt
   }
   if (logMerged.match(action)) {
     return applyLogMerge(state, action.payload);
+  }
+  if (repairPlanned.match(action)) {
+    return { replica: applyRepair(replica, action.payload), undoStack };
   }
   if (partAcknowledged.match(action)) {
     return { replica: setPartialUpload(replica, action.payload), undoStack };

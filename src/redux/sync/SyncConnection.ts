@@ -1,9 +1,10 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 import type { Change } from '../../domain/library/change';
-import { concatRecordSets } from '../../domain/library/records';
+import { concatRecordSets, countRecords, EMPTY_RECORD_SET } from '../../domain/library/records';
 import { listChangedRecords, listUnsentRecords } from '../../domain/sync/libraryDiff';
 import { planLogMerge, type LogBatch } from '../../domain/sync/logMerge';
-import { createInitialUpload, type Replica } from '../../domain/sync/replica';
+import { planProfileRepair } from '../../domain/sync/profileRepair';
+import { createUpload, type Replica } from '../../domain/sync/replica';
 import { createId } from '../../services/createId';
 import { ConditionWaiter } from '../../services/sync/conditionWaiter';
 import { CursorMismatchError, openLogListener, type LogListener } from '../../services/sync/logListener';
@@ -17,7 +18,14 @@ import {
 } from '../../services/sync/syncSession';
 import { uploadChange } from '../../services/sync/uploadChange';
 import { applyTimeout } from '../../services/timeout';
-import { changeRejected, logMerged, partAcknowledged, syncStarted, syncStopped } from '../library/librarySlice';
+import {
+  changeRejected,
+  logMerged,
+  partAcknowledged,
+  repairPlanned,
+  syncStarted,
+  syncStopped,
+} from '../library/librarySlice';
 import type { RootState } from '../rootReducer';
 import type { AppDispatch } from '../types';
 import { watchState } from '../watchState';
@@ -70,6 +78,7 @@ export class SyncConnection {
     try {
       await this.mergeUpToHead(listener, headSequence);
       while (true) {
+        this.repairProfiles();
         this.dispatch(logCaughtUp({ now: Date.now() }));
         await this.runNextStep(listener);
       }
@@ -83,6 +92,14 @@ export class SyncConnection {
   private async mergeUpToHead(listener: LogListener, headSequence: number): Promise<void> {
     const batch = await this.receiveBatch(listener, headSequence);
     await (this.replica.sync.phase === 'stopped' ? this.mergeWholeLog(batch) : this.mergeBatch(batch));
+  }
+
+  /** Waits for an empty queue, because a repair that built on a queued change would survive its rollback. */
+  private repairProfiles(): void {
+    const records = this.replica.queue.length === 0 ? planProfileRepair(this.replica.library) : EMPTY_RECORD_SET;
+    if (countRecords(records) > 0) {
+      this.dispatch(repairPlanned(createUpload(createId(), records)));
+    }
   }
 
   private async runNextStep(listener: LogListener): Promise<void> {
@@ -116,7 +133,7 @@ export class SyncConnection {
     const merge = await runSessionTask(this.session, planLogMerge(base, batch));
     const unsentRecords = await runSessionTask(this.session, listUnsentRecords(base.library, batch.records));
     const recordsChangedMeanwhile = listChangedRecords(base.library, this.replica.library);
-    const upload = createInitialUpload(createId(), concatRecordSets([unsentRecords, recordsChangedMeanwhile]));
+    const upload = createUpload(createId(), concatRecordSets([unsentRecords, recordsChangedMeanwhile]));
     this.dispatch(syncStarted({ accountId: this.session.uid, merge, upload }));
     this.session.partCache.clear();
   }

@@ -1,7 +1,7 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import type { ChangeSummary } from '../../domain/library/change';
-import { countUnsentChanges, countWaitingChanges, isInitialUpload, type Replica } from '../../domain/sync/replica';
+import { countUnsentChanges, countWaitingChanges, isUpload, type Replica } from '../../domain/sync/replica';
 import { selectAccount } from '../account/accountSlice';
 import { selectIsPro } from '../entitlement/entitlementSlice';
 import type { RootState } from '../rootReducer';
@@ -27,7 +27,7 @@ export type SyncStatus =
 
 export interface Rejection {
   readonly summary: ChangeSummary;
-  /** False for an initial upload, whose records stay in the library. */
+  /** False for an upload, whose records stay in the library. */
   readonly canDiscard: boolean;
   /** The number of other changes that are rolled back until the user retries or discards. */
   readonly otherHeldCount: number;
@@ -57,7 +57,7 @@ export function selectUnsentChangeCount(state: RootState): number {
 export const selectRejection = createSelector(
   (state: RootState) => selectReplica(state).heldChanges,
   ([change, ...otherChanges]): Rejection | undefined =>
-    change && { summary: change.summary, canDiscard: !isInitialUpload(change), otherHeldCount: otherChanges.length },
+    change && { summary: change.summary, canDiscard: !isUpload(change), otherHeldCount: otherChanges.length },
 );
 
 function getSyncStatus(state: RootState): SyncStatus {

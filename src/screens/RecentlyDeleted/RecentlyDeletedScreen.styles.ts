@@ -5,7 +5,8 @@ import { SPACING } from '../../theme/tokens';
 const TOAST_CLEARANCE = 68;
 
 export const styles = StyleSheet.create({
-  searchField: { paddingHorizontal: SPACING.gutter, paddingBottom: 4 },
+  toolbar: { flexDirection: 'row', alignItems: 'center', gap: 4, paddingHorizontal: SPACING.gutter, paddingBottom: 4 },
+  searchField: { flex: 1 },
   listContent: { flexGrow: 1, paddingHorizontal: SPACING.gutter, paddingBottom: TOAST_CLEARANCE },
   deletionHeader: { flexDirection: 'row', alignItems: 'flex-end', paddingTop: SPACING.gap, paddingBottom: 6 },
   deletionTexts: { flex: 1 },

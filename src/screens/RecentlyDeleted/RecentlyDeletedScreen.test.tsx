@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createBookmarkHtml } from '../../../tests/support/bookmarkFiles';
 import { createTestServices } from '../../../tests/support/createTestServices';
 import { launchTestStore, waitUntilSaved } from '../../../tests/support/createTestStore';
@@ -11,6 +11,7 @@ import {
 } from '../../../tests/support/libraryFixtures';
 import { renderWithProviders } from '../../../tests/support/renderWithProviders';
 import { pressButton, pressDialogButton } from '../../../tests/support/screenActions';
+import { accountChanged } from '../../redux/account/accountSlice';
 import { deleteItems } from '../../redux/library/itemThunks';
 import { deleteProfile } from '../../redux/library/profileThunks';
 import { RecentlyDeletedScreen } from './RecentlyDeletedScreen';
@@ -83,6 +84,51 @@ test('an opened folder keeps listing its other bookmarks after one is restored',
   expect(screen.getByRole('heading', { name: 'Local' })).toBeOnTheScreen();
   expect(screen.getByText('Beta')).toBeOnTheScreen();
   expect(screen.queryByText('Alpha')).not.toBeOnTheScreen();
+});
+
+describe('permanent deletion', () => {
+  test('a bookmark inside a deleted folder is erased from its menu', async () => {
+    renderAfterDelete([{ News: ['Alpha', 'Beta'] }], ['News']);
+    await pressButton('News');
+    await pressButton('Alpha');
+    await pressDialogButton('Alpha', 'Delete permanently');
+
+    await pressDialogButton('Delete permanently?', 'Delete');
+
+    expect(screen.getByText('Beta')).toBeOnTheScreen();
+    expect(screen.queryByText('Alpha')).not.toBeOnTheScreen();
+  });
+
+  test('during a search, a group erases only its matches', async () => {
+    renderAfterDelete(['Alpha', 'Beta'], ['Alpha', 'Beta']);
+    fireEvent.changeText(screen.getByLabelText('Search deleted items'), 'beta');
+    await pressButton(/^Delete permanently/);
+
+    await pressDialogButton('Delete permanently?', 'Delete');
+
+    expect(screen.getByText('Permanently deleted 1 bookmark')).toBeOnTheScreen();
+  });
+
+  test('Empty leaves nothing to restore', async () => {
+    renderAfterDelete([{ News: ['Alpha'] }, 'Beta'], ['News', 'Beta']);
+    await pressButton('Empty');
+
+    await pressDialogButton('Empty Recently deleted?', 'Delete');
+
+    expect(screen.getByText('Nothing to restore')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['signed in', { uid: 'uid', email: 'ada@example.com' }, 1],
+    ['signed out', null, 0],
+  ])('the question mentions the server only with an account: %s', async (_description, account, expectedCount) => {
+    const store = renderAfterDelete(['Alpha'], ['Alpha']);
+    act(() => store.dispatch(accountChanged(account)));
+
+    await pressButton('Empty');
+
+    expect(screen.queryAllByText(/keeps earlier versions/)).toHaveLength(expectedCount);
+  });
 });
 
 describe('after a Replace and a relaunch', () => {

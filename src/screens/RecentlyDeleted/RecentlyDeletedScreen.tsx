@@ -2,6 +2,7 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
@@ -9,7 +10,10 @@ import { listDeletions, type DeletedEntry } from '../../domain/library/deletions
 import { useAppSelector } from '../../hooks/useStore';
 import { selectLibrary } from '../../redux/library/librarySelectors';
 import { DeletedContentSheet } from './components/DeletedContentSheet';
+import { DeletedEntryMenu } from './components/DeletedEntryMenu';
 import { DeletionList } from './components/DeletionList';
+import { EraseDialog } from './components/EraseDialog';
+import type { EntryActions } from './entryActions';
 import { styles } from './RecentlyDeletedScreen.styles';
 import { useRestore } from './useRestore';
 
@@ -19,8 +23,19 @@ export function RecentlyDeletedScreen() {
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
   const [openedEntry, setOpenedEntry] = useState<DeletedEntry>();
+  const [erasure, setErasure] = useState<{ title: string; entries: readonly DeletedEntry[] }>();
   const { restoreEntries, restoreDialog } = useRestore();
   const isEmpty = deletions.length === 0;
+  const actions: EntryActions = {
+    onRestore: restoreEntries,
+    onErase: entries => setErasure({ title: t('recentlyDeleted.erase.question'), entries }),
+  };
+  const EntrySheet = openedEntry?.children.length === 0 ? DeletedEntryMenu : DeletedContentSheet;
+
+  function askToEraseAll() {
+    setErasure({ title: t('recentlyDeleted.erase.allQuestion'), entries: deletions.flatMap(({ entries }) => entries) });
+  }
+
   return (
     <>
       <Screen title={t('recentlyDeleted.title')} isScrollable={isEmpty}>
@@ -32,8 +47,11 @@ export function RecentlyDeletedScreen() {
           />
         ) : (
           <>
-            <View style={styles.searchField}>
-              <SearchField label={t('recentlyDeleted.search')} value={query} onChangeText={setQuery} />
+            <View style={styles.toolbar}>
+              <View style={styles.searchField}>
+                <SearchField label={t('recentlyDeleted.search')} value={query} onChangeText={setQuery} />
+              </View>
+              <Button label={t('recentlyDeleted.erase.all')} variant="text" color="error" onPress={askToEraseAll} />
             </View>
             {/* A new key scrolls each query's results to the top. */}
             <DeletionList
@@ -41,15 +59,14 @@ export function RecentlyDeletedScreen() {
               deletions={deletions}
               query={deferredQuery}
               onOpen={setOpenedEntry}
-              onRestore={restoreEntries}
+              {...actions}
             />
           </>
         )}
       </Screen>
-      {openedEntry && (
-        <DeletedContentSheet entry={openedEntry} onRestore={restoreEntries} onClose={() => setOpenedEntry(undefined)} />
-      )}
+      {openedEntry && <EntrySheet entry={openedEntry} {...actions} onClose={() => setOpenedEntry(undefined)} />}
       {restoreDialog}
+      {erasure && <EraseDialog {...erasure} onClose={() => setErasure(undefined)} />}
     </>
   );
 }

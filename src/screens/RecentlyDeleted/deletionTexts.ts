@@ -1,13 +1,16 @@
-import { getOwnerId, type DeletedEntry, type DeletedRecord } from '../../domain/library/deletions';
+import { sumBookmarkCounts, type DeletedEntry } from '../../domain/library/deletions';
 import type { Library } from '../../domain/library/library';
-import { getStoredLocation, type Item } from '../../domain/library/records';
+import { getOwnerId, getStoredLocation, type AnyRecord, type Item } from '../../domain/library/records';
 import { findRecord } from '../../domain/library/recordTable';
+import { truncateText } from '../../domain/unicode';
 import { getDisplayHost } from '../../domain/url';
 import { isolateLeftToRight, joinDetails } from '../../i18n/bidi';
 import { i18n } from '../../i18n/i18n';
 import { createLibraryNames, getItemTitle } from '../../i18n/libraryNames';
 
-export function getRecordTitle(library: Library, record: DeletedRecord): string {
+const MAX_QUOTED_TITLE_LENGTH = 60;
+
+export function getRecordTitle(library: Library, record: AnyRecord): string {
   if ('profileId' in record) {
     return getItemTitle(record);
   }
@@ -58,4 +61,17 @@ export function describeOrigin(library: Library, entries: readonly DeletedEntry[
     ? names.getProfileLabel(profileId)
     : names.getLocationPath(getStoredLocation(first));
   return i18n.t('recentlyDeleted.origin', { name });
+}
+
+/** Names a single entry, and counts several. Also counts the bookmarks if some are nested. */
+export function describeErasure(library: Library, entries: readonly DeletedEntry[]): string {
+  const title = getRecordTitle(library, entries[0].record);
+  const name = title.length > MAX_QUOTED_TITLE_LENGTH ? `${truncateText(title, MAX_QUOTED_TITLE_LENGTH)}…` : title;
+  const message = i18n.t('recentlyDeleted.erase.message', { count: entries.length, name });
+  const bookmarkCount = sumBookmarkCounts(entries);
+  if (bookmarkCount === 0 || entries.every(({ record }) => 'url' in record)) {
+    return message;
+  }
+  const bookmarks = i18n.t('changes.subjects.bookmark', { count: bookmarkCount });
+  return `${message} ${i18n.t('recentlyDeleted.erase.content', { bookmarks })}`;
 }

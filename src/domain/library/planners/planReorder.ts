@@ -6,7 +6,7 @@ import type { Library } from '../library';
 import { allocateOrders } from '../ordering';
 import type { PlanResult } from '../planResult';
 import { getLocationId, partitionItems, type Item } from '../records';
-import { updateRecord } from '../recordVersions';
+import { adjustRecord } from '../recordVersions';
 import { resolveSelection, summarizeItems } from '../selection';
 import { listChildren } from '../tree';
 
@@ -17,7 +17,7 @@ export interface Reordering {
 }
 
 /** Returns the records that put `items`, which share one folder, at `position`. */
-function reorderSiblings(library: Library, items: Item[], position: Reordering['position'], now: number): Item[] {
+function reorderSiblings(library: Library, items: Item[], position: Reordering['position']): Item[] {
   const children = listChildren(library, getItemLocation(library, items[0]));
   const movedItems = new Set(items);
   const siblings = children.filter(child => !movedItems.has(child));
@@ -29,7 +29,7 @@ function reorderSiblings(library: Library, items: Item[], position: Reordering['
     return [];
   }
   const { firstOrder, step, renumberedSiblings } = allocateOrders(siblings, targetIndex, items.length);
-  const reorderedItems = items.map((item, offset) => updateRecord(item, { order: firstOrder + offset * step }, now));
+  const reorderedItems = items.map((item, offset) => adjustRecord(item, { order: firstOrder + offset * step }));
   return [...reorderedItems, ...renumberedSiblings];
 }
 
@@ -40,9 +40,7 @@ export function planReorder(library: Library, { itemIds, position }: Reordering,
     return createFailure('notFound');
   }
   const siblingGroups = groupBy(items, item => getLocationId(getItemLocation(library, item)));
-  const records = Array.from(siblingGroups.values()).flatMap(group =>
-    reorderSiblings(library, group, position, context.now),
-  );
+  const records = Array.from(siblingGroups.values()).flatMap(group => reorderSiblings(library, group, position));
   return records.length === 0
     ? createFailure('unchanged')
     : createSuccess(createChange(context, summarizeItems('reorder', items), partitionItems(records)));

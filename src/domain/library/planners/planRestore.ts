@@ -1,6 +1,7 @@
 import { createFailure, createSuccess } from '../../result';
-import { createChange, type ChangeSummary, type PlanContext } from '../change';
-import { listDeletions, type DeletedEntry, type DeletedRecord } from '../deletions';
+import { createChange, type PlanContext } from '../change';
+import { resolveDeletedSelection } from '../deletionSelection';
+import { isErased, isRestorable } from '../erasure';
 import { getContentLocation, getFolderPath, listChildFolders } from '../folderTree';
 import { mergeRecords, type Library } from '../library';
 import { MAX_FOLDER_DEPTH } from '../limits';
@@ -20,18 +21,8 @@ import {
 } from '../records';
 import { findRecord, listRecords, type RecordTable } from '../recordTable';
 import { restoreRecord } from '../recordVersions';
-import { summarizeItems } from '../selection';
 import { listSources } from '../sources';
 import { createUniqueName } from './uniqueName';
-
-/** Returns the outermost entries whose record is in `ids`. */
-function findEntries(entries: readonly DeletedEntry[], ids: ReadonlySet<string>): DeletedEntry[] {
-  return entries.flatMap(entry => (ids.has(entry.record.id) ? [entry] : findEntries(entry.children, ids)));
-}
-
-function flattenEntry(entry: DeletedEntry): DeletedRecord[] {
-  return [entry.record].concat(entry.children.flatMap(flattenEntry));
-}
 
 /** Returns live versions of `items`, and of the deleted folders that they need as ancestors. */
 function restoreItems(library: Library, items: readonly Item[], now: number): Item[] {
@@ -42,7 +33,7 @@ function restoreItems(library: Library, items: readonly Item[], now: number): It
   function resolveParentLocation(item: Item): FolderLocation {
     const { folderId } = getStoredLocation(item);
     const parent = folderId === null ? undefined : findRecord(library.folders, folderId);
-    if (!parent) {
+    if (!parent || isErased(parent)) {
       return getRootLocation(item.profileId);
     }
     return parent.deleted ? restoreFolder(parent) : getContentLocation(parent);
@@ -95,31 +86,19 @@ function restoreNamedRecords<Value extends Profile | Source>(
 ): Value[] {
   const idSet = new Set(ids);
   return listRecords(table)
-    .filter(record => record.deleted && idSet.has(record.id))
+    .filter(record => isRestorable(record) && idSet.has(record.id))
     .map(record => {
       const others = listSiblings(record).filter(sibling => sibling.id !== record.id);
       return restoreRecord({ ...record, name: createUniqueName(record.name, others) }, now);
     });
 }
 
-function summarizeRestore(records: readonly DeletedRecord[]): ChangeSummary {
-  if (records.every(record => 'profileId' in record)) {
-    return summarizeItems('restore', records);
-  }
-  if (records.length > 1) {
-    return { operation: 'restore', subject: 'item', count: records.length };
-  }
-  return { operation: 'restore', subject: 'sourceId' in records[0] ? 'profile' : 'source', count: 1 };
-}
-
 /** Restores the records, what was deleted with them, and the folders, profile and source that contain them. */
 export function planRestore(library: Library, recordIds: readonly string[], context: PlanContext): PlanResult {
-  const allEntries = listDeletions(library).flatMap(deletion => deletion.entries);
-  const entries = findEntries(allEntries, new Set(recordIds));
-  if (entries.length === 0) {
+  const { records, subject, count } = resolveDeletedSelection(library, recordIds);
+  if (count === 0) {
     return createFailure('notFound');
   }
-  const records = entries.flatMap(flattenEntry);
   const ownerIds = records.filter(record => 'name' in record).map(record => record.id);
   const requestedItems = records.filter(record => 'profileId' in record);
 
@@ -140,6 +119,6 @@ export function planRestore(library: Library, recordIds: readonly string[], cont
     () => listSources(library),
     context.now,
   );
-  const summary = summarizeRestore(entries.map(entry => entry.record));
+  const summary = { operation: 'restore', subject, count } as const;
   return createSuccess(createChange(context, summary, { sources, profiles, folders, bookmarks }));
 }

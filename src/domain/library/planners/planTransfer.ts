@@ -7,7 +7,7 @@ import { getNextOrder, ORDER_GAP } from '../ordering';
 import type { LibraryFailure, PlanResult } from '../planResult';
 import { hasLocation } from '../profiles';
 import { isFolder, partitionItems, setStoredLocation, type FolderLocation, type Item } from '../records';
-import { updateRecord } from '../recordVersions';
+import { adjustRecord, updateRecord } from '../recordVersions';
 import { listNestedItems, resolveSelection, summarizeItems } from '../selection';
 import { listChildren } from '../tree';
 
@@ -32,12 +32,12 @@ function findTransferFailure(
  * The folders of a cycle are shown at the root. Moving one of them would pull the others back inside it, or keep the
  * cycle, so this returns versions of the others that store the root as their parent.
  */
-function detachCyclicFolders(library: Library, movedItems: readonly Item[], now: number): Item[] {
+function detachCyclicFolders(library: Library, movedItems: readonly Item[]): Item[] {
   const cyclicFolders = listCyclicFolders(library);
   const otherFolders = cyclicFolders.filter(folder => !movedItems.includes(folder));
   return otherFolders.length === cyclicFolders.length
     ? []
-    : otherFolders.map(folder => updateRecord(folder, { parentId: null }, now));
+    : otherFolders.map(folder => adjustRecord(folder, { parentId: null }));
 }
 
 /** Appends the items to `destination`. Items that are already there keep their position. */
@@ -64,8 +64,8 @@ export function planMove(library: Library, { itemIds, destination }: Transfer, c
     ...items.map((item, index) =>
       updateRecord(setStoredLocation(item, destination), { order: firstOrder + index * ORDER_GAP }, context.now),
     ),
-    ...listNestedItems(library, itemsFromOtherProfiles).map(item => updateRecord(item, { profileId }, context.now)),
-    ...detachCyclicFolders(library, items, context.now),
+    ...listNestedItems(library, itemsFromOtherProfiles).map(item => adjustRecord(item, { profileId })),
+    ...detachCyclicFolders(library, items),
   ]);
   return createSuccess(createChange(context, summarizeItems('move', items), records));
 }

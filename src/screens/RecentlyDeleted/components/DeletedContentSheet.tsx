@@ -12,22 +12,24 @@ import { getRemainingEntry, resolveEntryPath } from '../../../domain/library/rem
 import { useAppSelector } from '../../../hooks/useStore';
 import { selectLibrary } from '../../../redux/library/librarySelectors';
 import { describeEntry, getRecordTitle } from '../deletionTexts';
+import type { EntryActions } from '../entryActions';
 import { styles } from '../RecentlyDeletedScreen.styles';
+import { DeletedEntryMenu } from './DeletedEntryMenu';
 import { DeletedEntryRow } from './DeletedEntryRow';
 
-interface DeletedContentSheetProps {
+interface DeletedContentSheetProps extends EntryActions {
   /** The folder, profile or source as it was when the user opened it. */
   entry: DeletedEntry;
-  onRestore(entries: readonly DeletedEntry[]): void;
   /** Also called once nothing in `entry` is left to restore. */
   onClose(): void;
 }
 
 /** Browses the content of a deleted folder, profile or source, one level at a time. */
-export function DeletedContentSheet({ entry, onRestore, onClose }: DeletedContentSheetProps) {
+export function DeletedContentSheet({ entry, onRestore, onErase, onClose }: DeletedContentSheetProps) {
   const { t } = useTranslation();
   const library = useAppSelector(selectLibrary);
   const [openedIds, setOpenedIds] = useState<readonly string[]>([]);
+  const [menuEntry, setMenuEntry] = useState<DeletedEntry>();
   const root = useMemo(() => getRemainingEntry(library, entry), [library, entry]);
   const hasContent = root !== undefined && root.children.length > 0;
 
@@ -58,7 +60,15 @@ export function DeletedContentSheet({ entry, onRestore, onClose }: DeletedConten
         )
       }
       footer={
-        <Button label={t('recentlyDeleted.restoreAll')} icon={ArchiveRestore} onPress={() => onRestore([current])} />
+        <>
+          <Button label={t('recentlyDeleted.restoreAll')} icon={ArchiveRestore} onPress={() => onRestore([current])} />
+          <Button
+            label={t('recentlyDeleted.erase.label')}
+            variant="text"
+            color="error"
+            onPress={() => onErase([current])}
+          />
+        </>
       }
       isScrollable={false}
       onClose={onClose}
@@ -71,12 +81,22 @@ export function DeletedContentSheet({ entry, onRestore, onClose }: DeletedConten
           <DeletedEntryRow
             entry={child}
             position={getRowPosition(index, current.children.length)}
-            onOpen={() => setOpenedIds([...pathIds, child.record.id])}
+            onOpen={() =>
+              child.children.length > 0 ? setOpenedIds([...pathIds, child.record.id]) : setMenuEntry(child)
+            }
             onRestore={() => onRestore([child])}
           />
         )}
         contentContainerStyle={styles.listContent}
       />
+      {menuEntry && (
+        <DeletedEntryMenu
+          entry={menuEntry}
+          onRestore={onRestore}
+          onErase={onErase}
+          onClose={() => setMenuEntry(undefined)}
+        />
+      )}
     </BottomSheet>
   );
 }

@@ -9,10 +9,10 @@ import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
 import type { RowPosition } from '../../../components/rowPosition';
 import { SiteTile } from '../../../components/SiteTile';
-import type { DeletedEntry, DeletedRecord } from '../../../domain/library/deletions';
+import type { DeletedEntry } from '../../../domain/library/deletions';
+import type { AnyRecord } from '../../../domain/library/records';
 import { getDisplayHost } from '../../../domain/url';
 import { useAppSelector } from '../../../hooks/useStore';
-import { joinDetails } from '../../../i18n/bidi';
 import { selectLibrary } from '../../../redux/library/librarySelectors';
 import { describeEntry, getRecordTitle } from '../deletionTexts';
 
@@ -22,7 +22,6 @@ interface DeletedEntryRowProps {
   /** The normalized words to highlight in the title. */
   words?: readonly string[];
   showsParent?: boolean;
-  /** Called only for an entry that has children. */
   onOpen(): void;
   onRestore(): void;
 }
@@ -31,17 +30,14 @@ export function DeletedEntryRow({ entry, position, words = [], showsParent, onOp
   const { t } = useTranslation();
   const library = useAppSelector(selectLibrary);
   const title = getRecordTitle(library, entry.record);
-  const subtitle = describeEntry(library, entry, showsParent);
-  const hasChildren = entry.children.length > 0;
   return (
     <ListRow
       leading={<RecordTile record={entry.record} />}
       title={<HighlightedText text={title} words={words} />}
-      subtitle={subtitle}
-      // Only a pressable row has its subtitle as a hint.
-      accessibilityLabel={hasChildren ? title : joinDetails([title, subtitle])}
+      subtitle={describeEntry(library, entry, showsParent)}
+      accessibilityLabel={title}
       isSingleLine
-      hasChevron={hasChildren}
+      hasChevron={entry.children.length > 0}
       position={position}
       trailing={
         <IconButton
@@ -52,12 +48,12 @@ export function DeletedEntryRow({ entry, position, words = [], showsParent, onOp
           onPress={onRestore}
         />
       }
-      onPress={hasChildren ? onOpen : undefined}
+      onPress={onOpen}
     />
   );
 }
 
-function RecordTile({ record }: { record: DeletedRecord }) {
+function RecordTile({ record }: { record: AnyRecord }) {
   if ('profileId' in record) {
     return 'url' in record ? <SiteTile host={getDisplayHost(record.url)} /> : <IconTile icon={Folder} />;
   }

@@ -1,10 +1,12 @@
 import SearchX from 'lucide-react-native/icons/search-x';
+import Trash from 'lucide-react-native/icons/trash';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
+import { IconButton } from '../../../components/IconButton';
 import { getRowPosition } from '../../../components/rowPosition';
 import { SectionTitle } from '../../../components/SectionTitle';
 import type { DeletedEntry, Deletion } from '../../../domain/library/deletions';
@@ -17,6 +19,7 @@ import { joinDetails } from '../../../i18n/bidi';
 import { formatRelativeTime } from '../../../i18n/formatting';
 import { selectLibrary } from '../../../redux/library/librarySelectors';
 import { describeOrigin, hasSeveralLocations } from '../deletionTexts';
+import type { EntryActions } from '../entryActions';
 import { styles } from '../RecentlyDeletedScreen.styles';
 import { DeletedEntryRow } from './DeletedEntryRow';
 import { EarlierVersionBanner } from './EarlierVersionBanner';
@@ -44,14 +47,13 @@ function listSections(library: Library, deletions: readonly Deletion[], words: r
     }));
 }
 
-interface DeletionListProps {
+interface DeletionListProps extends EntryActions {
   deletions: readonly Deletion[];
   query: string;
   onOpen(entry: DeletedEntry): void;
-  onRestore(entries: readonly DeletedEntry[]): void;
 }
 
-export function DeletionList({ deletions, query, onOpen, onRestore }: DeletionListProps) {
+export function DeletionList({ deletions, query, onOpen, onRestore, onErase }: DeletionListProps) {
   const { t } = useTranslation();
   const library = useAppSelector(selectLibrary);
   const words = useMemo(() => splitQuery(query), [query]);
@@ -63,7 +65,7 @@ export function DeletionList({ deletions, query, onOpen, onRestore }: DeletionLi
       keyExtractor={entry => entry.record.id}
       renderSectionHeader={({ section }) => (
         <>
-          <DeletionHeader section={section} isSearching={isSearching} onRestore={() => onRestore(section.data)} />
+          <DeletionHeader section={section} isSearching={isSearching} onRestore={onRestore} onErase={onErase} />
           {!isSearching && canRevertReplace(library, section.deletion.deletedAt) && (
             <EarlierVersionBanner deletion={section.deletion} />
           )}
@@ -94,13 +96,12 @@ export function DeletionList({ deletions, query, onOpen, onRestore }: DeletionLi
   );
 }
 
-interface DeletionHeaderProps {
+interface DeletionHeaderProps extends EntryActions {
   section: DeletionSection;
   isSearching: boolean;
-  onRestore(): void;
 }
 
-function DeletionHeader({ section, isSearching, onRestore }: DeletionHeaderProps) {
+function DeletionHeader({ section, isSearching, onRestore, onErase }: DeletionHeaderProps) {
   const { t } = useTranslation();
   const { deletion, data, origin } = section;
   const time = formatRelativeTime(deletion.deletedAt);
@@ -126,9 +127,16 @@ function DeletionHeader({ section, isSearching, onRestore }: DeletionHeaderProps
           label={restoreLabel}
           accessibilityLabel={joinDetails([restoreLabel, details, time])}
           variant="text"
-          onPress={onRestore}
+          onPress={() => onRestore(data)}
         />
       )}
+      <IconButton
+        icon={Trash}
+        label={joinDetails([t('recentlyDeleted.erase.label'), details, time])}
+        variant="plain"
+        color="textMuted"
+        onPress={() => onErase(data)}
+      />
     </View>
   );
 }
