@@ -18,6 +18,7 @@ import {
 import { MAX_RUN_COUNT } from '../../domain/workflows/run';
 import { selectCurrentPrompt } from '../prompts/promptsSlice';
 import { selectTabs } from '../tabs/tabsSlice';
+import { hideToast } from '../toast/toastSlice';
 import { deleteWorkflow } from '../workflows/deleteWorkflow';
 import { readOutput } from './outputStorage';
 import { selectEndedRuns, selectRun, selectWorkflowRuns } from './workflowRunsSlice';
@@ -72,7 +73,7 @@ describe('after a relaunch', () => {
   test('a run that outlived its workflow is gone', async () => {
     const app = await launchWithWorkflow([WAIT_STEP]);
     requestRun(app.store);
-    await app.store.dispatch(deleteWorkflow(WORKFLOW_ID));
+    app.store.dispatch(deleteWorkflow(WORKFLOW_ID));
     await jest.advanceTimersByTimeAsync(WAIT_MS);
 
     const store = await relaunchStore(app);
@@ -96,11 +97,13 @@ test('each workflow keeps its last MAX_RUN_COUNT runs, and only their outputs', 
   expect(countStoredOutputs(services)).toBe(MAX_RUN_COUNT);
 });
 
-test('deleting a workflow removes its runs and their outputs', async () => {
+test('deleting a workflow removes its runs and their outputs once its toast is hidden', async () => {
   const { store, services } = await launchWithWorkflow(STEPS);
   await completeRun(store);
 
-  await store.dispatch(deleteWorkflow(WORKFLOW_ID));
+  store.dispatch(deleteWorkflow(WORKFLOW_ID));
+  store.dispatch(hideToast());
+  await jest.advanceTimersByTimeAsync(0);
 
   expect(selectEndedRuns(store.getState())).toEqual([]);
   expect(countStoredOutputs(services)).toBe(0);

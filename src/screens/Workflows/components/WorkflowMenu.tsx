@@ -10,7 +10,6 @@ import { MenuSheet } from '../../../components/MenuSheet';
 import { PromptDialog } from '../../../components/PromptDialog';
 import { cleanWorkflowName, MAX_WORKFLOW_NAME_LENGTH, type Workflow } from '../../../domain/workflows/workflow';
 import { useAppDispatch } from '../../../hooks/useStore';
-import { showToast } from '../../../redux/toast/toastSlice';
 import { deleteWorkflow } from '../../../redux/workflows/deleteWorkflow';
 import { workflowEdited } from '../../../redux/workflows/workflowsSlice';
 
@@ -30,11 +29,6 @@ export function WorkflowMenu({ workflow: { id, name, steps }, isRunning, onEdit 
   function submitName(text: string) {
     closeOverlay();
     dispatch(workflowEdited({ id, name: cleanWorkflowName(text), steps }));
-  }
-
-  function confirmDeletion() {
-    dispatch(deleteWorkflow(id));
-    dispatch(showToast({ message: t('workflows.deletion.done', { name }) }));
   }
 
   return (
@@ -74,7 +68,7 @@ export function WorkflowMenu({ workflow: { id, name, steps }, isRunning, onEdit 
           message={t(isRunning ? 'workflows.deletion.activeRun' : 'workflows.deletion.message')}
           confirmLabel={t('general.delete')}
           isDestructive
-          onConfirm={confirmDeletion}
+          onConfirm={() => dispatch(deleteWorkflow(id))}
           onCancel={closeOverlay}
         />
       )}
