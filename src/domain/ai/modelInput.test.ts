@@ -11,8 +11,15 @@ test.each([
   ['control characters', '\0\x1B'],
   ['directional overrides', '\u202E'],
   ['tag characters', '\u{E0068}\u{E0069}'],
+  ['zero-width characters', '\u200B\u2060\uFEFF'],
+  ['a sequence of joiners', '\u200C\u200D\u200C'],
+  ['a sequence of variation selectors', '\uFE0F\uFE01\u{E0158}'],
 ])('removes %s, which the consent sheet could not show', (_kind, characters) => {
   expect(prepareModelInput(`Night${characters} trains`).text).toBe('Night trains');
+});
+
+test('collapses blank lines, which could push text out of view', () => {
+  expect(prepareModelInput(`Night${' \n'.repeat(500)}trains`).text).toBe('Night \n\ntrains');
 });
 
 test('keeps line breaks, tabs and the joiners of emoji and Persian', () => {

@@ -19,12 +19,20 @@ export interface CloudConsent extends ModelInput {
   readonly source: InputSource;
 }
 
-/** Control characters other than tab and line feed, directional overrides, and Unicode tag characters. */
+/** Every control character except tab and line feed. */
 // eslint-disable-next-line no-control-regex
-const INVISIBLE_CHARACTERS = /[\0-\x08\x0B-\x1F\x7F-\x9F\u202D\u202E]|\uDB40[\uDC00-\uDC7F]/g;
+const CONTROL_CHARACTERS = /[\0-\x08\x0B-\x1F\x7F-\x9F]/g;
+const INVISIBLE_SEQUENCE = /\p{Default_Ignorable_Code_Point}+/gu;
+/** The joiners and the variation selector that Persian, Indic scripts and emoji need. */
+const SHAPING_SEQUENCES = ['\u200C', '\u200D', '\uFE0F', '\uFE0F\u200D'];
+const BLANK_LINES = /\n\s*\n/g;
 
-/** Removes the characters that could hide part of `rawText` from the consent sheet, and applies the length limit. */
+/** Removes whatever could hide part of `rawText` from the consent sheet, and applies the length limit. */
 export function prepareModelInput(rawText: string): ModelInput {
-  const text = replaceLoneSurrogates(rawText).replace(INVISIBLE_CHARACTERS, '').trim();
+  const text = replaceLoneSurrogates(rawText)
+    .replace(CONTROL_CHARACTERS, '')
+    .replace(INVISIBLE_SEQUENCE, sequence => (SHAPING_SEQUENCES.includes(sequence) ? sequence : ''))
+    .replace(BLANK_LINES, '\n\n')
+    .trim();
   return { text: truncateText(text, MAX_INPUT_LENGTH), isTruncated: text.length > MAX_INPUT_LENGTH };
 }
