@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { createMemoryCloud } from '../../dev/standIns/memoryCloud';
 import { createMemoryNetwork } from '../../dev/standIns/memoryNetwork';
 import { createMemoryServer } from '../../dev/standIns/memoryServer';
@@ -6,7 +6,7 @@ import { createFailure } from '../../src/domain/result';
 import { chooseMenuItem, openAddress } from '../support/browserFlows';
 import { createTestServices } from '../support/createTestServices';
 import { renderApp } from '../support/renderApp';
-import { pressButton } from '../support/screenActions';
+import { pressButton, pressDelayedButton } from '../support/screenActions';
 
 const PAGE_URL = 'https://rail.example/night-trains';
 const PAGE_TEXT = 'Trains run at night. Berths sell out early.';
@@ -39,11 +39,6 @@ async function startCloudBrief() {
   await pressButton('Summarize this page');
 }
 
-async function giveConsent() {
-  await waitFor(() => expect(screen.getByRole('button', { name: 'Send' })).toBeEnabled(), { timeout: 10_000 });
-  await pressButton('Send');
-}
-
 describe('Page Brief without a model', () => {
   beforeEach(() => services.systemModel.setReady(false));
 
@@ -59,7 +54,7 @@ describe('Page Brief without a model', () => {
     await openBrief();
 
     await pressButton('Summarize in the cloud');
-    await giveConsent();
+    await pressDelayedButton('Send');
 
     expect(await screen.findByText(PAGE_BRIEF)).toBeOnTheScreen();
   });
@@ -91,7 +86,7 @@ describe('cloud consent', () => {
     await pressButton('Explain the selection');
     expect(within(await screen.findByLabelText('Send this to the cloud?')).getByText(SELECTION)).toBeOnTheScreen();
 
-    await giveConsent();
+    await pressDelayedButton('Send');
 
     expect(cloudModel.requests).toEqual([
       { task: 'explain', text: SELECTION, language: 'en', signal: expect.anything() },
@@ -105,11 +100,11 @@ describe('cloud consent', () => {
   ])('is asked again by Retry after the failure %s', async (failure, expectedMessage) => {
     cloudModel.queueAnswer(createFailure(failure));
     await startCloudBrief();
-    await giveConsent();
+    await pressDelayedButton('Send');
     expect(await screen.findByRole('alert')).toHaveTextContent(expectedMessage);
 
     await pressButton('Retry');
-    await giveConsent();
+    await pressDelayedButton('Send');
 
     expect(await screen.findByText(PAGE_BRIEF)).toBeOnTheScreen();
   });

@@ -15,6 +15,16 @@ export async function pressButtons(...names) {
   }
 }
 
+/** Finds a button that ignores input just after it appears. */
+export function findEnabledButton(name) {
+  return screen.findByRole('button', { name, disabled: false }, { timeout: 10_000 });
+}
+
+export async function pressDelayedButton(name) {
+  await findEnabledButton(name);
+  await pressButton(name);
+}
+
 export function pressDialogButton(dialogTitle, name) {
   return pressButton(name, within(screen.getByLabelText(dialogTitle)));
 }
