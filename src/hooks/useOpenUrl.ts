@@ -30,7 +30,7 @@ export function useOpenUrl(): (url: string, target: OpenTarget, title?: string) 
         }
       }
 
-      const result = await dispatch(openUrl(url, target, title));
+      const result = await dispatch(openUrl(url, target, { title }));
       if (result.ok) {
         showSuccess(result.value.tabId);
       } else if (result.error !== 'tabLimit') {

@@ -39,6 +39,23 @@ test('a delete from the official MCP client raises the prompt, and Allow deletes
   await expect(page.getByRole('status')).toContainText('An agent deleted 1 bookmark');
 });
 
+for (const { kind, path, siteName } of [
+  { kind: 'an HTTP redirect', path: '/dining-car', siteName: 'oven' },
+  { kind: 'a meta refresh', path: '/lounge', siteName: 'radio' },
+]) {
+  test(`${kind} from an approved host to another one raises a second prompt`, async ({ page }) => {
+    const client = await connectClient(await enableAgentAccess(page));
+    const allowPrompt = name => page.getByRole('dialog', { name }).getByRole('button', { name: 'Allow' }).click();
+
+    const call = client.callTool({ name: 'open_tab', arguments: { url: getSiteUrl(page.url(), 'rail', path) } });
+    await allowPrompt(/^Open .*rail/);
+    await allowPrompt(new RegExp(`^Continue to .*${siteName}`));
+
+    const tab = { url: getSiteUrl(page.url(), siteName) };
+    expect((await call).structuredContent).toMatchObject({ status: 'loaded', tab });
+  });
+}
+
 test('a refund withdraws the prompt and refuses its call', async ({ page }) => {
   // The dev panel needs a wide window.
   await page.setViewportSize({ width: 1200, height: 950 });

@@ -1,4 +1,5 @@
 import type { MemoryPages } from '../../dev/standIns/memoryPageView';
+import { needsView } from '../../src/domain/page/pageLoad';
 import { createPageScript } from '../../src/domain/page/scripts/pageScript';
 import type { AppStore } from '../../src/redux/createStore';
 import { attachPageView } from '../../src/redux/pages/attachPageView';
@@ -26,7 +27,7 @@ export function connectMemoryPages(store: AppStore, pages: MemoryPages): void {
   }
 
   store.subscribe(() => {
-    const livePages = selectLivePages(store.getState());
+    const livePages = selectLivePages(store.getState()).filter(page => needsView(page.load));
     for (const [viewId, cleanups] of cleanupsByViewId) {
       if (!livePages.some(page => page.viewId === viewId)) {
         cleanupsByViewId.delete(viewId);

@@ -22,7 +22,7 @@ export async function renderBrowser({ tabTitles = [], bookmarks = null, tier = '
   for (const title of tabTitles) {
     const url = `https://${title.toLowerCase()}.example/`;
     services.pages.setSite(url, { title });
-    await store.dispatch(openUrl(url, 'newTab', title));
+    await store.dispatch(openUrl(url, 'newTab', { title }));
   }
   await renderAsync(
     <AppProviders store={store} services={services}>

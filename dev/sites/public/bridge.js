@@ -30,6 +30,13 @@
       sendMessage({ type: 'navigationRequested', url: link.href });
     }
   });
+  // A script or a meta refresh navigates without a click.
+  window.navigation?.addEventListener('navigate', event => {
+    if (!event.destination.sameDocument) {
+      event.preventDefault();
+      sendMessage({ type: 'navigationRequested', url: event.destination.url });
+    }
+  });
   addEventListener('load', () => {
     window.eval(endScript);
     sendMessage({ type: 'documentLoaded', title: document.title });

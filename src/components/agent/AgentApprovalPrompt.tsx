@@ -26,6 +26,7 @@ function ActionTargets({ action }: { action: AgentAction }) {
     case 'openExternally':
       return <AddressRow url={action.url} />;
     case 'navigateTab':
+    case 'followRedirect':
       return (
         <>
           <TabRow tab={action.tab} />

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import CornerUpRight from 'lucide-react-native/icons/corner-up-right';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import SearchX from 'lucide-react-native/icons/search-x';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
@@ -10,9 +11,10 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import type { LoadFailure } from '../../domain/page/pageLoad';
 import { getDisplayHost } from '../../domain/url';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { isolateLeftToRight } from '../../i18n/bidi';
-import { selectPage } from '../../redux/pages/pageSelectors';
+import { selectPage, selectPageLoad } from '../../redux/pages/pageSelectors';
 import { goBack, reloadTab } from '../../redux/pages/pageThunks';
 import { SPACING } from '../../theme/tokens';
 import type { Tone } from '../../theme/tones';
@@ -27,21 +29,29 @@ const FAILURE_TILES: Record<LoadFailure, { icon: LucideIcon; tone: Tone }> = {
   network: { icon: CloudOff, tone: 'warning' },
   stopped: { icon: CircleSlash, tone: 'neutral' },
   blocked: { icon: ShieldAlert, tone: 'error' },
+  redirectBlocked: { icon: CornerUpRight, tone: 'warning' },
   crashed: { icon: TriangleAlert, tone: 'warning' },
 };
 
 export function ErrorPage({ tabId, failure }: { tabId: string; failure: LoadFailure }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const openUrl = useOpenUrl();
   const { url, canGoBack } = useAppSelector(state => selectPage(state, tabId));
+  const redirectUrl = useAppSelector(state => selectPageLoad(state, tabId)?.redirectUrl);
+  const [host, redirectHost] = [url, redirectUrl ?? ''].map(pageUrl => isolateLeftToRight(getDisplayHost(pageUrl)));
   return (
     <ScrollView contentContainerStyle={styles.content}>
       <EmptyState
         {...FAILURE_TILES[failure]}
         title={t(`page.failures.${failure}.title`)}
-        message={t(`page.failures.${failure}.message`, { host: isolateLeftToRight(getDisplayHost(url)) })}
+        message={t(`page.failures.${failure}.message`, { host, redirectHost })}
       >
-        <Button label={t('general.retry')} onPress={() => dispatch(reloadTab(tabId))} />
+        {redirectUrl ? (
+          <Button label={t('page.followRedirect')} onPress={() => openUrl(redirectUrl, { tabId })} />
+        ) : (
+          <Button label={t('general.retry')} onPress={() => dispatch(reloadTab(tabId))} />
+        )}
         {canGoBack && <Button label={t('page.goBack')} variant="outline" onPress={() => dispatch(goBack(tabId))} />}
       </EmptyState>
     </ScrollView>

@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { needsView } from '../../domain/page/pageLoad';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectLivePage } from '../../redux/pages/pagesSlice';
 import { ConnectedPageView } from './ConnectedPageView';
@@ -24,9 +25,7 @@ export const PageLayer = memo(({ tabId, isActive }: PageLayerProps) => {
       <HideableLayer isHidden={load.failure !== null}>
         <EmulationFrame tabId={tabId}>
           <HideableLayer isHidden={!load.isCommitted}>
-            {load.failure !== 'crashed' && (
-              <ConnectedPageView key={viewId} tabId={tabId} viewId={viewId} initialUrl={load.url} />
-            )}
+            {needsView(load) && <ConnectedPageView key={viewId} tabId={tabId} viewId={viewId} initialUrl={load.url} />}
           </HideableLayer>
         </EmulationFrame>
       </HideableLayer>

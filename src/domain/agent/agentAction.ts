@@ -26,7 +26,7 @@ export type ItemSnapshot = BookmarkSnapshot | FolderSnapshot;
 /** What a tool call is about to change. The approval prompt displays it. */
 export type AgentAction =
   | { readonly type: 'openTab' | 'openBackgroundTab' | 'openExternally'; readonly url: string }
-  | { readonly type: 'navigateTab'; readonly tab: TabSnapshot; readonly url: string }
+  | { readonly type: 'navigateTab' | 'followRedirect'; readonly tab: TabSnapshot; readonly url: string }
   | { readonly type: 'activateTab' | 'closeTab' | 'reloadTab'; readonly tab: TabSnapshot }
   | { readonly type: 'addBookmark' | 'addFolder'; readonly item: ItemSnapshot }
   | { readonly type: 'editBookmark' | 'renameFolder'; readonly item: ItemSnapshot; readonly editedItem: ItemSnapshot }

@@ -1,6 +1,8 @@
 /** With `PAGE_WAIT_TIMEOUT_MS`, this stays below the 60 s after which MCP clients usually abandon a call. */
 export const APPROVAL_TIMEOUT_MS = 50_000;
 export const PAGE_WAIT_TIMEOUT_MS = 8_000;
+/** A meta refresh or a script redirects just after its page has loaded. */
+export const REDIRECT_WAIT_TIMEOUT_MS = 250;
 
 export const MAX_UNAPPROVED_PROMPT_COUNT = 5;
 export const DENIAL_WINDOW_MS = 60_000;

@@ -13,13 +13,18 @@ export const TOOL_FAILURES = {
     logResult: 'userDenied',
     message: 'The user denied this action, and nothing changed. Do not repeat it unless the user asks you to.',
   },
+  redirectDenied: {
+    logResult: 'userDenied',
+    message:
+      'The page redirects to another host, which the user denied. Its tab stays open without the page. Do not repeat the call unless the user asks you to.',
+  },
   approvalTimeout: {
     logResult: 'approvalTimeout',
-    message: `The prompt got no answer in ${APPROVAL_TIMEOUT_MS} ms, and nothing changed. Ask the user to open Peekmark, then call again.`,
+    message: `The prompt got no answer in ${APPROVAL_TIMEOUT_MS} ms, so it counts as denied. Ask the user to open Peekmark, then call again.`,
   },
   cancelled: {
     logResult: 'cancelled',
-    message: 'The call was cancelled, and nothing changed. Ask the user whether agent access is still on.',
+    message: 'The call was cancelled before its action ran. Ask the user whether agent access is still on.',
   },
   tooManyPrompts: {
     logResult: 'tooManyPrompts',

@@ -1,6 +1,6 @@
 import { isRoutedExternally, type RoutingRule } from '../browser/routing';
 import { MAX_URL_LENGTH } from '../library/limits';
-import { getScheme, parseWebUrl, type WebUrl } from '../url';
+import { getDisplayHost, getScheme, parseWebUrl, type WebUrl } from '../url';
 
 export interface NavigationRequest {
   readonly url: string;
@@ -35,6 +35,13 @@ export function parsePageUrl(url: string): WebUrl | undefined {
 export function hasSameOrigin(url: string, otherUrl: string | null): boolean {
   const [first, second] = [url, otherUrl ?? ''].map(parsePageUrl);
   return first !== undefined && first.host === second?.host && first.isSecure === second.isSecure;
+}
+
+/** Whether `url` has the host of `permittedUrl`. It may add or drop `www.` and add TLS, but not drop TLS. */
+export function hasPermittedHost(url: string, permittedUrl: string): boolean {
+  const host = getDisplayHost(url);
+  const dropsTls = getScheme(permittedUrl) === 'https' && getScheme(url) !== 'https';
+  return host !== '' && host === getDisplayHost(permittedUrl) && !dropsTls;
 }
 
 /** Whether the page view itself may load the request. `rules` apply to the top frame only. */

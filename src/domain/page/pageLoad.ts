@@ -1,6 +1,6 @@
 import { cleanTitle } from '../library/titles';
 import { truncateText } from '../unicode';
-import { hasSameOrigin, parsePageUrl } from './navigationPolicy';
+import { hasPermittedHost, hasSameOrigin, parsePageUrl } from './navigationPolicy';
 
 export const MAX_PAGE_TITLE_LENGTH = 300;
 
@@ -9,8 +9,11 @@ const INITIAL_PROGRESS = 0.1;
 
 export type NetworkFailure = 'offline' | 'hostNotFound' | 'certificate' | 'timeout' | 'network';
 
-/** `stopped`: the load ended with no document and no error, as a download or a refused redirect does. */
-export type LoadFailure = NetworkFailure | 'stopped' | 'blocked' | 'crashed';
+/**
+ * `stopped`: the load ended with no document and no error, as a download or a redirect to another app does.
+ * `redirectBlocked`: the page of a restricted tab tried to leave its host.
+ */
+export type LoadFailure = NetworkFailure | 'stopped' | 'blocked' | 'redirectBlocked' | 'crashed';
 
 export type LoadEvent =
   /** The top frame sent a request. */
@@ -37,6 +40,8 @@ export interface PageLoad {
   readonly title: string;
   readonly progress: number;
   readonly failure: LoadFailure | null;
+  /** The target of the redirect if `failure` is `redirectBlocked`. */
+  readonly redirectUrl: string | null;
   readonly canGoBack: boolean;
   readonly canGoForward: boolean;
 }
@@ -47,7 +52,7 @@ export function createPageLoad(url: string): PageLoad {
 }
 
 function getRequestFields(url: string) {
-  return { url, pendingUrl: url, isCommitted: false, progress: INITIAL_PROGRESS, failure: null };
+  return { url, pendingUrl: url, isCommitted: false, progress: INITIAL_PROGRESS, failure: null, redirectUrl: null };
 }
 
 /** Returns the state after the app has asked for `url`. A reload leaves the document uncovered. */
@@ -59,7 +64,15 @@ export function startAppRequest(load: PageLoad, url: string): PageLoad {
 export function restoreDocument(load: PageLoad): PageLoad {
   return load.documentUrl === null
     ? failLoad(load, 'stopped')
-    : { ...load, url: load.documentUrl, isCommitted: true, pendingUrl: null, progress: 1, failure: null };
+    : {
+        ...load,
+        url: load.documentUrl,
+        isCommitted: true,
+        pendingUrl: null,
+        progress: 1,
+        failure: null,
+        redirectUrl: null,
+      };
 }
 
 /** Whether the document of another URL lies under the cover or the error page. */
@@ -67,7 +80,27 @@ export function hasCoveredDocument(load: PageLoad): boolean {
   return load.documentUrl !== null && load.documentUrl !== load.url;
 }
 
+/** Whether `url` is a web page on a host other than that of the requested URL and that of the document. */
+export function isOnOtherHost(load: PageLoad, url: string): boolean {
+  const permittedUrls = [load.url, load.documentUrl ?? load.url];
+  return parsePageUrl(url) !== undefined && !permittedUrls.some(permittedUrl => hasPermittedHost(url, permittedUrl));
+}
+
+/** Returns the state after the app has refused to follow the page to `redirectUrl`. The first target stays. */
+export function blockRedirect(load: PageLoad, redirectUrl: string): PageLoad {
+  return { ...failLoad(load, 'redirectBlocked'), redirectUrl: load.redirectUrl ?? redirectUrl };
+}
+
+/** A view loads `url` when it mounts, so a page that must not load again by itself has none. */
+export function needsView({ failure, documentUrl }: PageLoad): boolean {
+  return failure !== 'crashed' && !(failure === 'redirectBlocked' && documentUrl === null);
+}
+
 export function applyLoadEvent(load: PageLoad, event: LoadEvent): PageLoad {
+  // The remaining events of the refused load must not replace its error page.
+  if (load.failure === 'redirectBlocked') {
+    return load;
+  }
   switch (event.type) {
     case 'started':
       return load.failure || isFragmentNavigation(load, event.url)

@@ -22,12 +22,17 @@ export const page = {
       message: 'توقف تحميل {{host}}، أو أن الرابط يؤدي إلى ملف أو إلى تطبيق آخر.',
     },
     blocked: { title: 'حُظرت الصفحة', message: 'حاول {{host}} عرض محتوى ليس صفحة ويب.' },
+    redirectBlocked: {
+      title: 'هذه الصفحة تؤدي إلى موقع آخر',
+      message: 'فتح وكيلٌ أو سير عمل الموقع {{host}}، وهو يريد نقلك إلى {{redirectHost}}.',
+    },
     crashed: {
       title: 'هذه الصفحة تتعطل باستمرار',
       message: 'توقف {{host}} عن العمل مرتين. قد يفيد إغلاق التبويبات الأخرى.',
     },
   },
   opening: 'جارٍ فتح {{host}}…',
+  followRedirect: 'المتابعة إلى ذلك الموقع',
   goBack: 'الصفحة السابقة',
   linkBlocked: 'حاولت هذه الصفحة فتح رابط من تلقاء نفسها',
   openBlockedLink: 'فتح',

@@ -138,7 +138,11 @@ export const agent = {
     },
     navigateTab: {
       title: 'Go to {{subject}}?',
-      message: 'A local agent asks to load this address in one of your tabs.',
+      message: 'A local agent asks to load this address in one of your tabs. Text typed in the page is lost.',
+    },
+    followRedirect: {
+      title: 'Continue to {{subject}}?',
+      message: 'A page that a local agent opened wants to send you to this address.',
     },
     activateTab: { title: 'Switch to this tab?', message: 'A local agent asks to make this your current tab.' },
     closeTab: { title: 'Close this tab?', message: 'A local agent asks to close it. Text typed in the page is lost.' },

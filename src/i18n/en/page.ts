@@ -22,12 +22,17 @@ export const page = {
       message: 'Loading {{host}} was stopped, or the link leads to a file or to another app.',
     },
     blocked: { title: 'Page blocked', message: '{{host}} tried to show something that isn’t a web page.' },
+    redirectBlocked: {
+      title: 'This page leads to another site',
+      message: 'An agent or a workflow opened {{host}}, which wants to send you to {{redirectHost}}.',
+    },
     crashed: {
       title: 'This page keeps crashing',
       message: '{{host}} stopped working twice. Closing other tabs may help.',
     },
   },
   opening: 'Opening {{host}}…',
+  followRedirect: 'Continue to that site',
   goBack: 'Go back',
   linkBlocked: 'This page tried to open a link by itself',
   openBlockedLink: 'Open',

@@ -16,10 +16,16 @@ interface ToolPlan {
   /** The action needs approval even if the user does not confirm every change. */
   readonly isSensitive?: boolean;
   /** Valid only for the state that it was planned on. */
-  readonly run: AppThunk<ToolResult | Promise<ToolResult>>;
+  readonly run: AppThunk<ToolResult | Promise<ToolResult | Continuation>>;
 }
 
 export type ToolPlanResult = Result<ToolPlan, ToolFailure>;
+export type CallPlanner = (state: RootState) => ToolPlanResult;
+
+/** The call needs one more action, which is checked and approved like the first. */
+export interface Continuation {
+  readonly planNextAction: CallPlanner;
+}
 
 export interface AgentTool<Input = unknown> extends ToolDeclaration<Input> {
   /** Changes nothing, and finds nothing outside the permitted content. */

@@ -1,4 +1,5 @@
 import { isSameAction } from '../../domain/agent/agentAction';
+import type { AgentScope } from '../../domain/agent/agentSettings';
 import type { ToolName } from '../../domain/agent/requestLog';
 import { TOOL_FAILURES, type ToolResult } from '../../domain/agent/toolResult';
 import { createFailure } from '../../domain/result';
@@ -9,7 +10,7 @@ import { selectAgentSettings, unseenChangeMade } from '../agent/agentSlice';
 import type { RootState } from '../rootReducer';
 import { showToast } from '../toast/toastSlice';
 import type { AppThunk } from '../types';
-import type { AgentTool, ToolPlanResult } from './agentTool';
+import type { AgentTool, CallPlanner, ToolPlanResult } from './agentTool';
 import { listBookmarksTool, listProfilesTool, searchBookmarksTool } from './bookmarkReadTools';
 import {
   addBookmarkTool,
@@ -39,16 +40,21 @@ export const AGENT_TOOLS: Record<ToolName, AgentTool> = {
   delete_bookmarks: deleteBookmarksTool,
 };
 
-function planPermittedCall(state: RootState, tool: AgentTool, input: unknown, signal: AbortSignal): ToolPlanResult {
+function planPermittedCall(
+  state: RootState,
+  scope: AgentScope,
+  planCall: CallPlanner,
+  signal: AbortSignal,
+): ToolPlanResult {
   if (signal.aborted || !selectIsAgentAccessOn(state)) {
     return createFailure('cancelled');
   }
-  return selectAgentSettings(state).scopes[tool.scope] ? tool.planCall(state, input) : createFailure('scopeOff');
+  return selectAgentSettings(state).scopes[scope] ? planCall(state) : createFailure('scopeOff');
 }
 
-function executeCall(tool: AgentTool, input: unknown, signal: AbortSignal): AppThunk<Promise<ToolResult>> {
+function executeCall(scope: AgentScope, planCall: CallPlanner, signal: AbortSignal): AppThunk<Promise<ToolResult>> {
   return async (dispatch, getState) => {
-    let plan = planPermittedCall(getState(), tool, input, signal);
+    let plan = planPermittedCall(getState(), scope, planCall, signal);
     if (!plan.ok) {
       return plan;
     }
@@ -59,7 +65,7 @@ function executeCall(tool: AgentTool, input: unknown, signal: AbortSignal): AppT
         return createFailure(answer);
       }
       // The permissions and the target may have changed while the prompt waited.
-      plan = planPermittedCall(getState(), tool, input, signal);
+      plan = planPermittedCall(getState(), scope, planCall, signal);
       if (!plan.ok || !isSameAction(action, plan.value.action)) {
         dispatch(showToast({ message: i18n.t('agent.changes.outdated') }));
         return plan.ok ? createFailure('targetChanged') : plan;
@@ -68,17 +74,21 @@ function executeCall(tool: AgentTool, input: unknown, signal: AbortSignal): AppT
     if (action && selectIsUserAway(getState())) {
       dispatch(unseenChangeMade());
     }
-    return dispatch(plan.value.run);
+    const result = await dispatch(plan.value.run);
+    return 'planNextAction' in result ? dispatch(executeCall(scope, result.planNextAction, signal)) : result;
   };
 }
 
 /** The one path of every call: check the scope, plan, ask the user if needed, check and plan again, run, log. */
 export function callTool(name: ToolName, input: unknown, signal: AbortSignal): AppThunk<Promise<ToolResult>> {
   return async (dispatch, _getState, { crashReporter }) => {
-    const result = await dispatch(executeCall(AGENT_TOOLS[name], input, signal)).catch(error => {
-      crashReporter.reportError(error);
-      return createFailure('internalError');
-    });
+    const tool = AGENT_TOOLS[name];
+    const result = await dispatch(executeCall(tool.scope, state => tool.planCall(state, input), signal)).catch(
+      error => {
+        crashReporter.reportError(error);
+        return createFailure('internalError');
+      },
+    );
     dispatch(requestLogged({ method: name, result: result.ok ? 'allowed' : TOOL_FAILURES[result.error].logResult }));
     return result;
   };

@@ -1,9 +1,11 @@
 import { z } from 'zod';
-import { hasSameOrigin } from '../../domain/page/navigationPolicy';
+import { hasPermittedHost } from '../../domain/page/navigationPolicy';
 import { createFailure, createSuccess } from '../../domain/result';
 import { getDisplayHost } from '../../domain/url';
 import { i18n } from '../../i18n/i18n';
+import { selectPage } from '../pages/pageSelectors';
 import { reloadTab } from '../pages/pageThunks';
+import { tabRestricted } from '../tabs/tabsSlice';
 import { defineTool, DESTRUCTIVE, idSchema, NON_DESTRUCTIVE, urlSchema } from './agentTool';
 import { announceChange } from './announceChange';
 import { openPage, planOpening, reportPageLoad } from './pageOpening';
@@ -23,8 +25,8 @@ export const navigateTabTool = defineTool({
       planOpening(state, input.url, url =>
         createSuccess({
           action: { type: 'navigateTab', tab, url },
-          isSensitive: !hasSameOrigin(url, tab.url),
-          run: openPage(url, { tabId: tab.id }),
+          isSensitive: !hasPermittedHost(url, tab.url) || selectPage(state, tab.id).hasTypedText,
+          run: openPage(url, { tabId: tab.id }, state),
         }),
       ),
     ),
@@ -42,10 +44,12 @@ export const reloadTabTool = defineTool({
       }
       return createSuccess({
         action: { type: 'reloadTab', tab },
+        isSensitive: selectPage(state, tab.id).hasTypedText,
         run(dispatch) {
+          dispatch(tabRestricted(tab.id));
           dispatch(reloadTab(tab.id));
           dispatch(announceChange(i18n.t('agent.changes.reloaded', { host: getDisplayHost(tab.url) })));
-          return dispatch(reportPageLoad(tab.id));
+          return dispatch(reportPageLoad(tab.id, state));
         },
       });
     }),

@@ -1,11 +1,11 @@
-import { PAGE_WAIT_TIMEOUT_MS } from '../../domain/agent/limits';
+import { PAGE_WAIT_TIMEOUT_MS, REDIRECT_WAIT_TIMEOUT_MS } from '../../domain/agent/limits';
 import type { ToolResult } from '../../domain/agent/toolResult';
 import { isRoutedExternally } from '../../domain/browser/routing';
 import { createFailure, createSuccess } from '../../domain/result';
 import { completeWebAddress, getDisplayHost, parseWebUrl } from '../../domain/url';
 import { i18n } from '../../i18n/i18n';
 import { runWithTimeout } from '../../services/timeout';
-import { selectPage } from '../pages/pageSelectors';
+import { selectPage, selectPageLoad } from '../pages/pageSelectors';
 import { waitForPageLoad } from '../pages/waitForPageLoad';
 import type { RootState } from '../rootReducer';
 import { selectRoutingRules } from '../routing/routingSlice';
@@ -13,17 +13,52 @@ import { openUrl, type OpenTarget } from '../tabs/openUrl';
 import { navigationRequested, selectActiveTab, selectTab, tabActivated } from '../tabs/tabsSlice';
 import { closeTab } from '../tabs/tabThunks';
 import type { AppThunk } from '../types';
-import type { ToolPlanResult } from './agentTool';
+import { waitForState } from '../waitForAction';
+import type { Continuation, ToolPlanResult } from './agentTool';
 import { announceChange } from './announceChange';
-import { findPermittedTab, formatTab } from './tabAccess';
+import { createTabSnapshot, findPermittedTab, formatTab } from './tabAccess';
 
-/** Waits up to `PAGE_WAIT_TIMEOUT_MS` for the tab's page. The output describes the tab only with the `tabs` scope. */
-export function reportPageLoad(tabId: string): AppThunk<Promise<ToolResult>> {
+type PageThunk = AppThunk<Promise<ToolResult | Continuation>>;
+
+function waitForFinalPage(tabId: string, signal: AbortSignal): AppThunk<Promise<void>> {
+  return async dispatch => {
+    const load = await dispatch(waitForPageLoad(tabId, signal));
+    const isRedirecting = (state: RootState) => selectPage(state, tabId).status !== 'loaded';
+    if (load.ok && (await dispatch(waitForState(isRedirecting, REDIRECT_WAIT_TIMEOUT_MS, signal)))) {
+      await dispatch(waitForFinalPage(tabId, signal));
+    }
+  };
+}
+
+/**
+ * Waits up to `PAGE_WAIT_TIMEOUT_MS` for the page of a restricted tab. The output describes the tab only with the `tabs`
+ * scope. `previousState` is the state before the call.
+ */
+export function reportPageLoad(tabId: string, previousState: RootState): PageThunk {
   return async (dispatch, getState) => {
-    await runWithTimeout(signal => dispatch(waitForPageLoad(tabId, signal)), PAGE_WAIT_TIMEOUT_MS);
+    await runWithTimeout(signal => dispatch(waitForFinalPage(tabId, signal)), PAGE_WAIT_TIMEOUT_MS);
+    if (selectPageLoad(getState(), tabId)?.redirectUrl) {
+      return { planNextAction: state => planRedirect(state, tabId, previousState) };
+    }
     const tab = findPermittedTab(getState(), tabId);
     return createSuccess({ status: selectPage(getState(), tabId).status, tab: tab && formatTab(getState(), tab) });
   };
+}
+
+/** The agent is not told the target before the user approves it, because a redirect can carry a credential. */
+function planRedirect(state: RootState, tabId: string, previousState: RootState): ToolPlanResult {
+  const tab = selectTab(state, tabId);
+  const redirectUrl = selectPageLoad(state, tabId)?.redirectUrl;
+  if (!tab || !redirectUrl) {
+    return createFailure('targetChanged');
+  }
+  return planOpening(state, redirectUrl, url =>
+    createSuccess({
+      action: { type: 'followRedirect', tab: createTabSnapshot(state, tab), url },
+      isSensitive: true,
+      run: openPage(url, { tabId }, previousState),
+    }),
+  );
 }
 
 /** Gives the tab the page that it had in `previousState`, or closes it if it did not exist then. */
@@ -39,10 +74,10 @@ function revertTab(tabId: string, previousState: RootState): AppThunk {
   };
 }
 
-export function openPage(url: string, target: OpenTarget): AppThunk<Promise<ToolResult>> {
-  return async (dispatch, getState) => {
-    const previousState = getState();
-    const result = await dispatch(openUrl(url, target));
+/** Undo returns the tab to `previousState`. */
+export function openPage(url: string, target: OpenTarget, previousState: RootState): PageThunk {
+  return async dispatch => {
+    const result = await dispatch(openUrl(url, target, { isRestricted: true }));
     if (!result.ok) {
       return createFailure(result.error === 'tabLimit' ? 'tooManyTabs' : result.error);
     }
@@ -52,7 +87,7 @@ export function openPage(url: string, target: OpenTarget): AppThunk<Promise<Tool
     }
     const message = i18n.t('agent.changes.opened', { host: getDisplayHost(url) });
     dispatch(announceChange(message, () => dispatch(revertTab(tabId, previousState))));
-    return dispatch(reportPageLoad(tabId));
+    return dispatch(reportPageLoad(tabId, previousState));
   };
 }
 
@@ -73,6 +108,6 @@ export function planOpening(
   return createSuccess({
     action: { type: 'openExternally', url: url.href },
     isSensitive: true,
-    run: openPage(url.href, 'backgroundTab'),
+    run: openPage(url.href, 'backgroundTab', state),
   });
 }

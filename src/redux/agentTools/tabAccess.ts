@@ -21,10 +21,11 @@ export function planTabCall(
   planCall: (tab: TabSnapshot) => ToolPlanResult,
 ): ToolPlanResult {
   const tab = tabId === undefined ? selectActiveTab(state) : findPermittedTab(state, tabId);
-  if (!tab) {
-    return createFailure('tabNotFound');
-  }
-  return planCall({ id: tab.id, url: selectPage(state, tab.id).url, isPinned: tab.pinned });
+  return tab ? planCall(createTabSnapshot(state, tab)) : createFailure('tabNotFound');
+}
+
+export function createTabSnapshot(state: RootState, { id, pinned }: Tab): TabSnapshot {
+  return { id, url: selectPage(state, id).url, isPinned: pinned };
 }
 
 export function formatTab(state: RootState, { id, pinned }: Tab): ToolOutput {

@@ -1,13 +1,13 @@
 import { z } from 'zod';
 import { MAX_AGENT_TAB_COUNT } from '../../domain/agent/limits';
 import { formatPage } from '../../domain/agent/toolOutput';
-import { hasSameOrigin } from '../../domain/page/navigationPolicy';
+import { hasPermittedHost } from '../../domain/page/navigationPolicy';
 import { createFailure, createSuccess } from '../../domain/result';
 import { i18n } from '../../i18n/i18n';
 import { getTabTitle } from '../../i18n/tabNames';
-import { closeTabWithUndo } from '../browser/browserThunks';
 import { selectPage } from '../pages/pageSelectors';
-import { selectActiveTab, selectTabs, tabActivated } from '../tabs/tabsSlice';
+import { closeTabsWithUndo } from '../tabs/closeTabsWithUndo';
+import { selectActiveTab, selectTabs, tabActivated, tabRestricted } from '../tabs/tabsSlice';
 import {
   defineTool,
   DESTRUCTIVE,
@@ -50,8 +50,8 @@ export const openTabTool = defineTool({
       }
       return createSuccess({
         action: { type: background ? 'openBackgroundTab' : 'openTab', url },
-        isSensitive: !tabs.some(tab => hasSameOrigin(url, tab.url)),
-        run: openPage(url, background ? 'backgroundTab' : 'childTab'),
+        isSensitive: !tabs.some(tab => hasPermittedHost(url, tab.url)),
+        run: openPage(url, background ? 'backgroundTab' : 'childTab', state),
       });
     }),
 });
@@ -66,8 +66,13 @@ export const activateTabTool = defineTool({
       createSuccess({
         action: { type: 'activateTab', tab },
         run(dispatch) {
-          const message = i18n.t('agent.changes.activated', { title: getTabTitle(selectPage(state, tabId)) });
+          const page = selectPage(state, tabId);
+          const message = i18n.t('agent.changes.activated', { title: getTabTitle(page) });
           const previousTabId = selectActiveTab(state).id;
+          if (page.status === 'idle') {
+            // Showing the tab loads its page.
+            dispatch(tabRestricted(tabId));
+          }
           dispatch(tabActivated(tabId));
           dispatch(announceChange(message, () => dispatch(tabActivated(previousTabId))));
           return createSuccess({ activeTabId: tabId });
@@ -87,7 +92,7 @@ export const closeTabTool = defineTool({
         action: { type: 'closeTab', tab },
         isSensitive: true,
         run(dispatch, getState) {
-          dispatch(closeTabWithUndo(tabId));
+          dispatch(closeTabsWithUndo([tabId]));
           return createSuccess({ activeTabId: selectActiveTab(getState()).id });
         },
       }),

@@ -1,7 +1,7 @@
 import { isBlankTab } from '../../domain/browser/tab';
 import { hasCoveredDocument } from '../../domain/page/pageLoad';
 import { createId } from '../../services/createId';
-import { selectActiveTab, selectTab } from '../tabs/tabsSlice';
+import { restrictionRemoved, selectActiveTab, selectTab } from '../tabs/tabsSlice';
 import type { AppThunk } from '../types';
 import type { LivePage } from './livePage';
 import { selectIsTabShown } from './pageSelectors';
@@ -54,6 +54,7 @@ export function stopLoading(tabId: string): AppThunk {
 export function goBack(tabId: string): AppThunk {
   return (dispatch, getState) => {
     const page = selectLivePage(getState(), tabId);
+    dispatch(restrictionRemoved(tabId));
     if (page && hasCoveredDocument(page.load)) {
       // The pending or failed URL has no history entry, so the previous page is the covered one.
       dispatch(stopLoading(tabId));
@@ -68,6 +69,7 @@ export function goForward(tabId: string): AppThunk {
   return (dispatch, getState) => {
     const page = selectLivePage(getState(), tabId);
     if (page?.load.canGoForward) {
+      dispatch(restrictionRemoved(tabId));
       dispatch(documentRestored({ tabId }));
       page.view?.goForward();
     }

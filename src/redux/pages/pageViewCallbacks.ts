@@ -1,10 +1,13 @@
 import { cleanTitle } from '../../domain/library/titles';
 import { canLoadInPage, parsePageUrl, type NavigationRequest } from '../../domain/page/navigationPolicy';
+import { isOnOtherHost, type LoadEvent } from '../../domain/page/pageLoad';
 import { parsePageMessage } from '../../domain/page/pageMessage';
 import type { PageViewEvent } from '../../services/browser/PageView';
 import { createId } from '../../services/createId';
 import { recordActivity } from '../privacy/privacySlice';
+import type { RootState } from '../rootReducer';
 import { selectRoutingRules } from '../routing/routingSlice';
+import { restrictionRemoved, selectIsTabRestricted } from '../tabs/tabsSlice';
 import type { AppThunk } from '../types';
 import type { OutgoingLink } from './outgoingLinks';
 import { selectIsTabShown, selectPageLoad } from './pageSelectors';
@@ -12,6 +15,8 @@ import {
   gestureChanged,
   loadEventReceived,
   pageDiscarded,
+  redirectDetected,
+  redirectRefused,
   selectLivePage,
   textReplyReceived,
   typedTextChanged,
@@ -25,9 +30,18 @@ interface PageViewContext {
   onOutgoingLink(link: OutgoingLink): void;
 }
 
+function violatesRestriction(state: RootState, tabId: string, url: string): boolean {
+  const load = selectPageLoad(state, tabId);
+  return selectIsTabRestricted(state, tabId) && load !== undefined && isOnOtherHost(load, url);
+}
+
 /** Returns whether the view may load `request`. */
 export function handleNavigationRequest(context: PageViewContext, request: NavigationRequest): AppThunk<boolean> {
-  return (_dispatch, getState) => {
+  return (dispatch, getState) => {
+    if (request.isTopFrame && violatesRestriction(getState(), context.tabId, request.url)) {
+      dispatch(redirectRefused({ tabId: context.tabId, url: request.url }));
+      return false;
+    }
     // iOS also asks about the app's own requests. A rule that was added later must not empty an open tab.
     const isOwnUrl = request.url === selectPageLoad(getState(), context.tabId)?.url;
     if (isOwnUrl || canLoadInPage(request, selectRoutingRules(getState()))) {
@@ -47,6 +61,7 @@ export function handlePageViewEvent(context: PageViewContext, event: PageViewEve
     switch (event.type) {
       case 'touched':
         dispatch(gestureChanged({ tabId, gesture: 'touch' }));
+        dispatch(restrictionRemoved(tabId));
         dispatch(recordActivity());
         break;
       case 'crashed':
@@ -62,7 +77,18 @@ export function handlePageViewEvent(context: PageViewContext, event: PageViewEve
         dispatch(handleMessage(context, event.data));
         break;
       default:
-        dispatch(loadEventReceived({ tabId, event }));
+        dispatch(handleLoadEvent(tabId, event));
+    }
+  };
+}
+
+/** A view does not ask about a history entry. Android does not ask about a POST, and waits only 250 ms for an answer. */
+function handleLoadEvent(tabId: string, event: LoadEvent): AppThunk {
+  return (dispatch, getState) => {
+    if ('url' in event && event.url && violatesRestriction(getState(), tabId, event.url)) {
+      dispatch(redirectDetected({ tabId, url: event.url, viewId: createId() }));
+    } else {
+      dispatch(loadEventReceived({ tabId, event }));
     }
   };
 }

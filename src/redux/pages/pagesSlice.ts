@@ -1,6 +1,7 @@
 import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import {
   applyLoadEvent,
+  blockRedirect,
   createPageLoad,
   restoreDocument,
   startAppRequest,
@@ -97,6 +98,13 @@ export const pagesSlice = createSlice({
       // Unlike a new object, this keeps the identity of a `load` that the event does not change.
       Object.assign(page.load, applyLoadEvent(page.load, event));
     }),
+    redirectRefused: createPageReducer((page, { url }: { url: string }) => {
+      page.load = blockRedirect(page.load, url);
+    }),
+    /** The view has already reached `url`. Removing the view unloads that document. */
+    redirectDetected: createPageReducer((page, { url, viewId }: { url: string; viewId: string }) => {
+      Object.assign(page, { viewId, view: null, load: blockRedirect(createPageLoad(page.load.url), url) });
+    }),
     reloadRequested: createPageReducer(page => requestLoad(page, page.load.url)),
     documentRestored: createPageReducer(page => {
       page.load = restoreDocument(page.load);
@@ -138,6 +146,8 @@ export const {
   viewReplaced,
   viewCrashed,
   loadEventReceived,
+  redirectRefused,
+  redirectDetected,
   reloadRequested,
   documentRestored,
   typedTextChanged,

@@ -6,7 +6,7 @@ import { selectPage, selectPageLoad } from './pageSelectors';
 import { ensureLivePage } from './pageThunks';
 
 /** `noPage`: the tab is blank or closed, or its page was discarded. */
-export type PageLoadFailure = 'noPage' | 'loadFailed' | 'timeout' | 'cancelled';
+export type PageLoadFailure = 'noPage' | 'loadFailed' | 'redirectBlocked' | 'timeout' | 'cancelled';
 
 export interface LoadedPage {
   readonly url: string;
@@ -37,7 +37,7 @@ export function waitForPageLoad(
     if (status === 'idle') {
       return createFailure('noPage');
     }
-    const isTimeout = status === 'loading' || selectPageLoad(getState(), tabId)?.failure === 'timeout';
-    return createFailure(isTimeout ? 'timeout' : 'loadFailed');
+    const failure = status === 'loading' ? 'timeout' : selectPageLoad(getState(), tabId)?.failure;
+    return createFailure(failure === 'timeout' || failure === 'redirectBlocked' ? failure : 'loadFailed');
   };
 }

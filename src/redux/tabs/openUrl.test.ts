@@ -20,7 +20,7 @@ test('a new tab reuses the active tab if that is blank', async () => {
 test('a background tab leaves the active tab as it is', async () => {
   const store = createTestStore();
 
-  await store.dispatch(openUrl('https://a.example/', 'backgroundTab', 'Link text'));
+  await store.dispatch(openUrl('https://a.example/', 'backgroundTab', { title: 'Link text' }));
 
   expect(selectActiveTab(store.getState()).url).toBe('');
   expect(selectTabs(store.getState())[1]).toMatchObject({ title: 'Link text', background: true });

@@ -6,7 +6,7 @@ import { openerRecorded } from '../browser/browserSlice';
 import { selectPage } from '../pages/pageSelectors';
 import { selectRoutingRules } from '../routing/routingSlice';
 import type { AppThunk } from '../types';
-import { navigationRequested, selectActiveTab, selectTab } from './tabsSlice';
+import { navigationRequested, selectActiveTab, selectTab, tabRestricted } from './tabsSlice';
 import { addTab } from './tabThunks';
 
 export type OpenTarget =
@@ -19,6 +19,13 @@ export type OpenTarget =
   | 'childTab'
   | 'backgroundTab'
   | { readonly tabId: string };
+
+interface OpenOptions {
+  /** Names the tab until its page has loaded. */
+  readonly title?: string;
+  /** The page may not leave the host of the URL until the user touches it or navigates the tab. */
+  readonly isRestricted?: boolean;
+}
 
 type TabFailure = 'tabLimit' | 'tabNotFound';
 
@@ -79,11 +86,12 @@ function openInTab(link: PageLink, target: OpenTarget, activeTab: Tab): TabThunk
   }
 }
 
-/**
- * Opens the absolute `url` under URL validation, the routing rules and the tab limit. `title` names the tab until its
- * page has loaded.
- */
-export function openUrl(url: string, target: OpenTarget, title = ''): AppThunk<Promise<OpenResult>> {
+/** Opens the absolute `url` under URL validation, the routing rules and the tab limit. */
+export function openUrl(
+  url: string,
+  target: OpenTarget,
+  { title = '', isRestricted }: OpenOptions = {},
+): AppThunk<Promise<OpenResult>> {
   return async (dispatch, getState, { links, crashReporter }) => {
     const webUrl = parsePageUrl(url);
     if (!webUrl) {
@@ -97,6 +105,9 @@ export function openUrl(url: string, target: OpenTarget, title = ''): AppThunk<P
       return isOpened ? createSuccess({ tabId: null }) : createFailure('noExternalBrowser');
     }
     const result = dispatch(openInTab({ url: webUrl.href, title }, target, selectActiveTab(getState())));
+    if (result.ok && isRestricted) {
+      dispatch(tabRestricted(result.value));
+    }
     return result.ok ? createSuccess({ tabId: result.value }) : result;
   };
 }

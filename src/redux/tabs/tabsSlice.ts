@@ -14,14 +14,25 @@ import { createId } from '../../services/createId';
 import { addTimestamp } from '../addTimestamp';
 
 export const tabsStateSchema = z
-  .object({ list: createListSchema(tabSchema), activeTabId: z.string() })
+  .object({
+    list: createListSchema(tabSchema),
+    activeTabId: z.string(),
+    /** The tabs whose page may not leave its host, because an agent or a workflow loaded it. */
+    restrictedTabIds: z.array(z.string()).default([]),
+  })
   .refine(({ list, activeTabId }) => findItem(list.items, activeTabId));
 
 type TabsState = z.infer<typeof tabsStateSchema>;
 
 function createInitialState(): TabsState {
   const tab = { ...createBlankTab(createId()), order: 0, updatedAt: 0 };
-  return { list: { items: [tab], tombstones: [] }, activeTabId: tab.id };
+  return { list: { items: [tab], tombstones: [] }, activeTabId: tab.id, restrictedTabIds: [] };
+}
+
+function removeRestriction(state: TabsState, tabId: string): void {
+  if (state.restrictedTabIds.includes(tabId)) {
+    state.restrictedTabIds = state.restrictedTabIds.filter(id => id !== tabId);
+  }
 }
 
 /** There is always an active tab. The thunks in tabThunks.ts enforce that, the routing rules and the tier limits. */
@@ -46,8 +57,15 @@ export const tabsSlice = createSlice({
       addTimestamp<{ tabId: string; url: string; title: string }>,
       (state, { payload: { tabId, ...fields }, meta }) => {
         state.list = updateItem(state.list, tabId, fields, meta.now);
+        removeRestriction(state, tabId);
       },
     ),
+    tabRestricted: create.reducer((state, { payload: tabId }: PayloadAction<string>) => {
+      state.restrictedTabIds = [...new Set([...state.restrictedTabIds, tabId])];
+    }),
+    restrictionRemoved: create.reducer((state, { payload: tabId }: PayloadAction<string>) => {
+      removeRestriction(state, tabId);
+    }),
     tabUpdated: create.preparedReducer(
       addTimestamp<{ tabId: string } & Partial<Pick<Tab, 'url' | 'title' | 'pinned' | 'emulationId'>>>,
       (state, { payload: { tabId, title, ...fields }, meta }) => {
@@ -63,6 +81,7 @@ export const tabsSlice = createSlice({
     }),
     tabRemoved: create.preparedReducer(addTimestamp<string>, (state, { payload: tabId, meta }) => {
       state.list = removeItem(state.list, tabId, meta.now);
+      removeRestriction(state, tabId);
     }),
   }),
   selectors: {
@@ -73,9 +92,19 @@ export const tabsSlice = createSlice({
     ),
     selectTab: (state, tabId: string) => findItem(state.list.items, tabId),
     selectActiveTab: state => findItem(state.list.items, state.activeTabId) ?? state.list.items[0],
+    selectIsTabRestricted: (state, tabId: string) => state.restrictedTabIds.includes(tabId),
   },
 });
 
-export const { tabsLoaded, tabAdded, tabActivated, navigationRequested, tabUpdated, tabMoved, tabRemoved } =
-  tabsSlice.actions;
-export const { selectTabs, selectTab, selectActiveTab } = tabsSlice.selectors;
+export const {
+  tabsLoaded,
+  tabAdded,
+  tabActivated,
+  navigationRequested,
+  tabRestricted,
+  restrictionRemoved,
+  tabUpdated,
+  tabMoved,
+  tabRemoved,
+} = tabsSlice.actions;
+export const { selectTabs, selectTab, selectActiveTab, selectIsTabRestricted } = tabsSlice.selectors;
