@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ColorName } from '../theme/palette';
 import { useTheme } from '../theme/ThemeContext';
@@ -12,8 +13,7 @@ interface IconProps {
   color?: ColorName;
 }
 
-/** A decorative icon. The control around it carries the accessibility label. */
-export function Icon({ icon: Glyph, size = 20, color = 'text' }: IconProps) {
+function IconView({ icon: Glyph, size = 20, color = 'text' }: IconProps) {
   const { colors, isRtl } = useTheme();
   const isMirrored = isRtl && DIRECTIONAL_NAME_PATTERN.test(Glyph.displayName ?? '');
   return (
@@ -22,6 +22,9 @@ export function Icon({ icon: Glyph, size = 20, color = 'text' }: IconProps) {
     </View>
   );
 }
+
+/** A decorative icon: the control around it carries the label. Memoized, because each SVG shape is a component. */
+export const Icon = memo(IconView);
 
 const styles = StyleSheet.create({
   mirrored: { transform: [{ scaleX: -1 }] },

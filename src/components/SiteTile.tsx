@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { getSiteColors } from '../theme/siteColors';
 import { RADIUS, SIZE } from '../theme/tokens';
@@ -10,7 +11,7 @@ interface SiteTileProps {
 }
 
 /** Shows the first letter of `host`, ignoring "www.", on a color derived from it. */
-export function SiteTile({ host, size = SIZE.tile }: SiteTileProps) {
+function SiteTileView({ host, size = SIZE.tile }: SiteTileProps) {
   const siteName = host.replace(/^www\./, '');
   const [firstLetter = '?'] = siteName;
   const { background, foreground } = getSiteColors(siteName);
@@ -29,6 +30,8 @@ export function SiteTile({ host, size = SIZE.tile }: SiteTileProps) {
     </View>
   );
 }
+
+export const SiteTile = memo(SiteTileView);
 
 const styles = StyleSheet.create({
   tile: { alignItems: 'center', justifyContent: 'center' },

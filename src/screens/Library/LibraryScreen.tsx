@@ -20,7 +20,7 @@ import { SearchResultList } from './components/SearchResultList';
 import { styles } from './LibraryScreen.styles';
 import { useItemCommands } from './useItemCommands';
 import { useLibrarySearch } from './useLibrarySearch';
-import { useSelection } from './useSelection';
+import { CheckedIdsContext, useSelection } from './useSelection';
 
 export function LibraryScreen() {
   const location = useAppSelector(selectCurrentLocation);
@@ -77,21 +77,30 @@ function LibraryContent({ location }: { location: FolderLocation }) {
           <SyncBanners />
           {!selection.isActive && <LibraryControls profileId={location.profileId} search={search} />}
         </View>
-        {search.isActive ? (
-          <SearchResultList search={search} checkedIds={checkedIds} handlers={rowHandlers} />
-        ) : (
-          <>
-            <Breadcrumbs location={location} onSelect={showLocation} />
-            <FolderList
-              key={getLocationId(location)}
-              location={location}
-              items={items}
-              checkedIds={checkedIds}
+        <CheckedIdsContext value={checkedIds}>
+          {search.isActive ? (
+            <SearchResultList
+              results={search.results}
+              words={search.words}
+              scope={search.scope}
+              isPreparing={search.isPreparing}
+              setScope={search.setScope}
               handlers={rowHandlers}
-              scrollOffsets={scrollOffsets}
             />
-          </>
-        )}
+          ) : (
+            <>
+              <Breadcrumbs location={location} onSelect={showLocation} />
+              <FolderList
+                key={getLocationId(location)}
+                location={location}
+                items={items}
+                isSelecting={selection.isActive}
+                handlers={rowHandlers}
+                scrollOffsets={scrollOffsets}
+              />
+            </>
+          )}
+        </CheckedIdsContext>
       </View>
       {menuItemId && (
         <ItemMenu

@@ -1,13 +1,13 @@
-import type { Item } from '../../domain/library/records';
 import { styles } from './LibraryScreen.styles';
 
-/** The visible viewport, and two on each side of it. */
-const RENDERED_VIEWPORT_COUNT = 5;
+/** The visible viewport, and one on each side of it. Multi-select and each search keystroke render every mounted row. */
+const RENDERED_VIEWPORT_COUNT = 3;
+const ROW_COUNT_PER_BATCH = 5;
 
 /** The props that the folder list and the search results share. */
 export const ITEM_LIST_PROPS = {
-  keyExtractor: (item: Item) => item.id,
   windowSize: RENDERED_VIEWPORT_COUNT,
+  maxToRenderPerBatch: ROW_COUNT_PER_BATCH,
   keyboardShouldPersistTaps: 'handled',
   keyboardDismissMode: 'on-drag',
   contentContainerStyle: styles.listContent,

@@ -1,7 +1,10 @@
-import { useCallback, useMemo, useState } from 'react';
+import { createContext, useCallback, useMemo, useState } from 'react';
 import type { Item } from '../../domain/library/records';
 
 export type Selection = ReturnType<typeof useSelection>;
+
+/** Passes `checkedIds` to the rows, so that a selection tap does not render the list and all of its cells. */
+export const CheckedIdsContext = createContext<Selection['checkedIds']>(undefined);
 
 /** Multi-select among the listed `items`. An item that leaves the list no longer counts as selected. */
 export function useSelection(items: readonly Item[]) {

@@ -1,4 +1,4 @@
-import { useCallback, useMemo } from 'react';
+import { memo, useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
@@ -18,13 +18,13 @@ import { ItemRow, type RowHandlers } from './ItemRow';
 interface FolderListProps {
   location: FolderLocation;
   items: readonly Item[];
-  checkedIds: ReadonlySet<string> | undefined;
+  isSelecting: boolean;
   handlers: RowHandlers;
   /** The last scroll offset of each location. It outlives this list, which is mounted once for each folder. */
   scrollOffsets: Map<string, number>;
 }
 
-export function FolderList({ location, items, checkedIds, handlers, scrollOffsets }: FolderListProps) {
+function FolderListView({ location, items, isSelecting, handlers, scrollOffsets }: FolderListProps) {
   // Subtitles are translated, so the list must render again when the language changes.
   useTranslation();
   const dispatch = useAppDispatch();
@@ -32,7 +32,6 @@ export function FolderList({ location, items, checkedIds, handlers, scrollOffset
   const { showResult } = useChangeFeedback();
   const { scrollProps, rowHeight, revealedItemId } = useFolderScroll(getLocationId(location), items, scrollOffsets);
   const data = useMemo(() => items.slice(), [items]);
-  const isSelecting = checkedIds !== undefined;
   // Outside multi-select, the drag gesture would compete with the swipe that goes back.
   const panGesture = useMemo(() => Gesture.Pan().enabled(isSelecting), [isSelecting]);
   const moveItemBy = useCallback(
@@ -48,13 +47,13 @@ export function FolderList({ location, items, checkedIds, handlers, scrollOffset
       {...ITEM_LIST_PROPS}
       {...scrollProps}
       data={data}
+      keyExtractor={item => item.id}
       renderItem={({ item, index }) => (
         <ItemRow
           item={item}
           subtitle={describeItem(library, item)}
           position={getRowPosition(index, items.length)}
           height={rowHeight}
-          isChecked={checkedIds?.has(item.id)}
           isHighlighted={item.id === revealedItemId}
           handlers={handlers}
           onMoveBy={moveItemBy}
@@ -67,3 +66,5 @@ export function FolderList({ location, items, checkedIds, handlers, scrollOffset
     />
   );
 }
+
+export const FolderList = memo(FolderListView);

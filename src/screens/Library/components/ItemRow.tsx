@@ -1,6 +1,6 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Folder from 'lucide-react-native/icons/folder';
-import { memo } from 'react';
+import { memo, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CheckMark } from '../../../components/CheckMark';
 import { HighlightedText } from '../../../components/HighlightedText';
@@ -12,6 +12,7 @@ import { SiteTile } from '../../../components/SiteTile';
 import { isBookmark, type Item } from '../../../domain/library/records';
 import { getDisplayHost } from '../../../domain/url';
 import { getItemTitle } from '../../../i18n/libraryNames';
+import { CheckedIdsContext } from '../useSelection';
 import { DragHandle } from './DragHandle';
 
 /** The object must keep its identity between renders, or every row renders again. */
@@ -26,8 +27,6 @@ interface ItemRowProps {
   subtitle: string;
   position: RowPosition;
   height?: number;
-  /** `undefined` outside multi-select. */
-  isChecked: boolean | undefined;
   isHighlighted?: boolean;
   /** The normalized search words to highlight. */
   words?: readonly string[];
@@ -36,13 +35,15 @@ interface ItemRowProps {
   onMoveBy?: (item: Item, rowOffset: number) => void;
 }
 
-export const ItemRow = memo(function ItemRowContent(props: ItemRowProps) {
+/** `isChecked` is `undefined` outside multi-select. */
+function ItemRowView(props: ItemRowProps & { isChecked: boolean | undefined }) {
   const { item, subtitle, position, height, isChecked, isHighlighted, words = [], handlers, onMoveBy } = props;
   const { t } = useTranslation();
   const title = getItemTitle(item);
   const isSelecting = isChecked !== undefined;
-  const dragHandle = onMoveBy && <DragHandle name={title} onMoveBy={rowOffset => onMoveBy(item, rowOffset)} />;
-  const menuButton = (
+  const trailingControl = isSelecting ? (
+    onMoveBy && <DragHandle item={item} onMoveBy={onMoveBy} />
+  ) : (
     <IconButton
       icon={EllipsisVertical}
       label={t('library.itemOptions', { name: title })}
@@ -63,7 +64,7 @@ export const ItemRow = memo(function ItemRowContent(props: ItemRowProps) {
       }
       title={<HighlightedText text={title} words={words} />}
       subtitle={<HighlightedText text={subtitle} words={words} />}
-      trailing={isSelecting ? dragHandle : menuButton}
+      trailing={trailingControl}
       isSingleLine
       position={position}
       height={height}
@@ -73,4 +74,10 @@ export const ItemRow = memo(function ItemRowContent(props: ItemRowProps) {
       onLongPress={() => handlers.onToggle(item)}
     />
   );
-});
+}
+
+const MemoizedItemRow = memo(ItemRowView);
+
+export function ItemRow(props: ItemRowProps) {
+  return <MemoizedItemRow {...props} isChecked={useContext(CheckedIdsContext)?.has(props.item.id)} />;
+}

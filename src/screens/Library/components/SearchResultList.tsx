@@ -1,6 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useMemo } from 'react';
+import { memo, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, SectionList, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
@@ -8,6 +8,7 @@ import { Button } from '../../../components/Button';
 import { getRowPosition } from '../../../components/rowPosition';
 import { SectionTitle } from '../../../components/SectionTitle';
 import { groupBy } from '../../../domain/groupBy';
+import type { Item } from '../../../domain/library/records';
 import type { SearchResults } from '../../../domain/library/search';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useLibraryNames } from '../../../hooks/useLibraryNames';
@@ -22,12 +23,9 @@ import { ItemRow, type RowHandlers } from './ItemRow';
 import { ListEmptyState } from './ListEmptyState';
 
 const MATCH_KINDS = ['titleMatches', 'urlMatches'] as const;
-/** Fewer than in a folder, because each keystroke mounts the list again. */
-const SEARCH_VIEWPORT_COUNT = 3;
 
-interface SearchResultListProps {
-  search: LibrarySearch;
-  checkedIds: ReadonlySet<string> | undefined;
+interface SearchResultListProps
+  extends Pick<LibrarySearch, 'results' | 'words' | 'scope' | 'isPreparing' | 'setScope'> {
   handlers: RowHandlers;
 }
 
@@ -44,14 +42,19 @@ function createSections(results: SearchResults) {
   });
 }
 
-export function SearchResultList({ search, checkedIds, handlers }: SearchResultListProps) {
-  const { isPreparing, results, items, words, scope } = search;
+function SearchResultListView({ results, words, scope, isPreparing, setScope, handlers }: SearchResultListProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const library = useAppSelector(selectLibrary);
   const names = useLibraryNames();
   const sections = useMemo(() => createSections(results), [results]);
-  useAnnouncement(isPreparing ? undefined : t('library.search.resultCount', { count: items.length }));
+  const resultCount = results.titleMatches.length + results.urlMatches.length;
+  const listRef = useRef<SectionList<Item, (typeof sections)[number]>>(null);
+  useAnnouncement(isPreparing ? undefined : t('library.search.resultCount', { count: resultCount }));
+  // A new search starts at the top.
+  useEffect(() => {
+    listRef.current?.getScrollResponder()?.scrollTo({ y: 0, animated: false });
+  }, [scope, words]);
 
   if (isPreparing) {
     return (
@@ -60,15 +63,15 @@ export function SearchResultList({ search, checkedIds, handlers }: SearchResultL
       </ListEmptyState>
     );
   }
-  if (items.length === 0) {
-    return <NoResults search={search} />;
+  if (resultCount === 0) {
+    return <NoResults scope={scope} setScope={setScope} />;
   }
   return (
     <SectionList
-      // A new search starts at the top.
-      key={[scope, ...words].join(' ')}
       {...ITEM_LIST_PROPS}
-      windowSize={SEARCH_VIEWPORT_COUNT}
+      ref={listRef}
+      // With the index as key, a keystroke updates the mounted rows instead of mounting new ones.
+      keyExtractor={(_item, index) => String(index)}
       sections={sections}
       stickySectionHeadersEnabled={false}
       renderSectionHeader={({ section: { kind, profileId, data } }) => (
@@ -88,7 +91,6 @@ export function SearchResultList({ search, checkedIds, handlers }: SearchResultL
           item={item}
           subtitle={describeSearchResult(library, item, words)}
           position={getRowPosition(index, section.data.length)}
-          isChecked={checkedIds?.has(item.id)}
           words={words}
           handlers={handlers}
         />
@@ -98,17 +100,16 @@ export function SearchResultList({ search, checkedIds, handlers }: SearchResultL
   );
 }
 
-function NoResults({ search }: { search: LibrarySearch }) {
+/** Memoized, so that the search field shows a keystroke without rendering the previous results. */
+export const SearchResultList = memo(SearchResultListView);
+
+function NoResults({ scope, setScope }: Pick<LibrarySearch, 'scope' | 'setScope'>) {
   const { t } = useTranslation();
-  const canWidenScope = useAppSelector(selectProfiles).length > 1 && search.scope === 'thisProfile';
+  const canWidenScope = useAppSelector(selectProfiles).length > 1 && scope === 'thisProfile';
   return (
     <ListEmptyState icon={SearchX} title={t('library.search.emptyTitle')} message={t('library.search.emptyMessage')}>
       {canWidenScope && (
-        <Button
-          label={t('library.search.searchAllProfiles')}
-          variant="tonal"
-          onPress={() => search.setScope('allProfiles')}
-        />
+        <Button label={t('library.search.searchAllProfiles')} variant="tonal" onPress={() => setScope('allProfiles')} />
       )}
     </ListEmptyState>
   );
