@@ -1,8 +1,9 @@
-import { BUILT_IN_SOURCES } from '../domain/library/builtInSources';
 import { getFolderPath } from '../domain/library/folderTree';
 import type { Library } from '../domain/library/library';
-import { isBookmark, type FolderLocation, type Item } from '../domain/library/records';
+import { findProfile } from '../domain/library/profiles';
+import { isBookmark, type FolderLocation, type Item, type Profile } from '../domain/library/records';
 import { findRecord } from '../domain/library/recordTable';
+import { findSource } from '../domain/library/sources';
 import { getDisplayHost } from '../domain/url';
 import { joinDetails, joinPath } from './bidi';
 import { i18n } from './i18n';
@@ -29,13 +30,17 @@ export interface LibraryNames {
 }
 
 export function createLibraryNames(library: Library): LibraryNames {
+  function findShownOrDeletedProfile(profileId: string): Profile | undefined {
+    return findProfile(library, profileId) ?? findRecord(library.profiles, profileId);
+  }
+
   function getProfileName(profileId: string): string {
-    return findRecord(library.profiles, profileId)?.name || i18n.t('profiles.recoveredName');
+    return findShownOrDeletedProfile(profileId)?.name || i18n.t('profiles.recoveredName');
   }
 
   function getProfileSourceName(profileId: string): string {
-    const sourceId = findRecord(library.profiles, profileId)?.sourceId ?? '';
-    const source = BUILT_IN_SOURCES.find(({ id }) => id === sourceId) ?? findRecord(library.sources, sourceId);
+    const sourceId = findShownOrDeletedProfile(profileId)?.sourceId ?? '';
+    const source = findSource(library, sourceId) ?? findRecord(library.sources, sourceId);
     return source?.name || i18n.t('general.appName');
   }
 

@@ -1,8 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createTestStore } from '../../../tests/support/createTestStore';
-import { createStoreWithLibrary, seedProfile } from '../../../tests/support/libraryFixtures';
+import {
+  createProfileRecord,
+  createStoreWithLibrary,
+  createStoreWithRecords,
+  getLibraryTree,
+  seedProfile,
+} from '../../../tests/support/libraryFixtures';
 import { renderWithProviders } from '../../../tests/support/renderWithProviders';
-import { pressButton } from '../../../tests/support/screenActions';
+import { pressButton, pressButtons } from '../../../tests/support/screenActions';
 import { selectProfiles, selectSources } from '../../redux/library/librarySelectors';
 import { addSource } from '../../redux/library/profileThunks';
 import { selectCurrentLocation } from '../../redux/libraryLocation/libraryLocationSelectors';
@@ -91,6 +97,26 @@ test('deleting a custom source removes it with its profiles', async () => {
   await pressButton('Delete');
 
   expect(screen.getByText('No profiles yet')).toBeOnTheScreen();
+});
+
+test('same-named profiles from two phones are numbered, and the banner merges them', async () => {
+  const profiles = ['first', 'second'].map(id => createProfileRecord(id, { name: 'Personal' }));
+  renderPicker(createStoreWithRecords({ profiles }));
+  expect(screen.getByRole('radio', { name: 'Personal (2)' })).toBeOnTheScreen();
+
+  await pressButtons('Review', 'Merge');
+
+  expect(screen.getByRole('radio')).toHaveAccessibleName('Personal');
+});
+
+test("a profile's menu merges it into the chosen profile", async () => {
+  const store = createStoreWithLibrary(['Alpha']);
+  seedProfile(store, ['Beta'], 'Home', 'firefox');
+  renderPicker(store);
+
+  await pressButtons('Options for profile Work', 'Merge into another profile', 'Firefox · Home', 'Merge');
+
+  expect(getLibraryTree(store, 'Home')).toEqual(['Beta', 'Alpha']);
 });
 
 test('a built-in source has no options', () => {

@@ -13,13 +13,15 @@ import { Card } from '../Card';
 import { CheckMark } from '../CheckMark';
 import { ListRow } from '../ListRow';
 import { SectionTitle } from '../SectionTitle';
-import { RenameDeleteMenu } from './RenameDeleteMenu';
+import { RecordMenu } from './RecordMenu';
 
 interface SourceSectionProps {
   source: Source;
   profiles: readonly Profile[];
   selectedProfileId: string | undefined;
   onSelectProfile(profileId: string): void;
+  /** If given, each profile's menu offers a merge. */
+  onMergeProfile?: (profileId: string) => void;
   onAddProfile(): void;
 }
 
@@ -28,6 +30,7 @@ export function SourceSection({
   profiles,
   selectedProfileId,
   onSelectProfile,
+  onMergeProfile,
   onAddProfile,
 }: SourceSectionProps) {
   const { t } = useTranslation();
@@ -41,7 +44,7 @@ export function SourceSection({
           <SectionTitle title={source.name} />
         </View>
         {source.isCustom && (
-          <RenameDeleteMenu
+          <RecordMenu
             subject="source"
             name={source.name}
             profiles={profiles}
@@ -62,12 +65,13 @@ export function SourceSection({
             isChecked={profile.id === selectedProfileId}
             badge={profile.id === selectedProfileId && <CheckMark isChecked />}
             trailing={
-              <RenameDeleteMenu
+              <RecordMenu
                 subject="profile"
                 name={getProfileName(profile.id)}
                 profiles={[profile]}
                 saveName={name => dispatch(renameProfile({ profileId: profile.id, name }))}
                 deleteRecord={() => dispatch(deleteProfile(profile.id))}
+                onMerge={onMergeProfile && (() => onMergeProfile(profile.id))}
               />
             }
             onPress={() => onSelectProfile(profile.id)}

@@ -9,6 +9,7 @@ export const CHANGE_OPERATIONS = [
   'copy',
   'reorder',
   'import',
+  'merge',
   'restore',
   'erase',
   'undo',

@@ -1,3 +1,4 @@
+import { groupBy } from '../groupBy';
 import { memoizeByIdentity } from '../memoizeByIdentity';
 import { isBuiltInSourceId, PEEKMARK_SOURCE_ID } from './builtInSources';
 import { isErased } from './erasure';
@@ -5,6 +6,7 @@ import { listLiveFolders } from './folderTree';
 import { findFolder, type Library } from './library';
 import type { FolderLocation, Profile } from './records';
 import { findRecord, listRecords } from './recordTable';
+import { numberRepeatedNames } from './repeatedNames';
 
 /** A missing profile gets an empty name, and a profile whose source is missing or erased is listed under Peekmark. */
 function resolveProfile(library: Library, id: string): Profile {
@@ -17,15 +19,22 @@ function resolveProfile(library: Library, id: string): Profile {
   return hasSource ? profile : { ...profile, sourceId: PEEKMARK_SOURCE_ID };
 }
 
-/** Returns the profiles to show, oldest first: the live ones, and any other that still has a live item. */
+function compareProfiles(first: Profile, second: Profile): number {
+  return first.createdAt - second.createdAt || (first.id < second.id ? -1 : 1);
+}
+
+/**
+ * Returns the profiles to show, oldest first: the live ones, and any other that still has a live item. Their names are
+ * unique within each source.
+ */
 export const listProfiles = memoizeByIdentity((library: Library): readonly Profile[] => {
   const liveProfiles = listRecords(library.profiles).filter(profile => !profile.deleted);
   const profileIds = new Set(liveProfiles.map(profile => profile.id));
   listLiveFolders(library).forEach(folder => profileIds.add(folder.profileId));
   library.bookmarkGroups.forEach(group => profileIds.add(group[0].profileId));
-  return Array.from(profileIds, id => resolveProfile(library, id)).sort(
-    (first, second) => first.createdAt - second.createdAt || (first.id < second.id ? -1 : 1),
-  );
+  const profiles = Array.from(profileIds, id => resolveProfile(library, id)).sort(compareProfiles);
+  const profilesBySourceId = groupBy(profiles, profile => profile.sourceId);
+  return Array.from(profilesBySourceId.values()).flatMap(numberRepeatedNames).sort(compareProfiles);
 });
 
 export function findProfile(library: Library, id: string): Profile | undefined {

@@ -1,4 +1,4 @@
-import type { BookmarkFile } from '../bookmarkHtml/bookmarkFile';
+import type { FileEntry } from '../bookmarkHtml/bookmarkFile';
 import { memoizeByIdentity } from '../memoizeByIdentity';
 import { createSuccess, type Result } from '../result';
 import { getDuplicateKey, type WebAddressFailure } from '../url';
@@ -15,10 +15,10 @@ export interface DuplicateIndex {
 type KeyResult = Result<string, WebAddressFailure>;
 
 /** Parsing URLs is most of the cost of a plan, so all plans for one file share the results. */
-const getKeyCache = memoizeByIdentity((_file: BookmarkFile) => new Map<string, KeyResult>());
+const getKeyCache = memoizeByIdentity((_entries: readonly FileEntry[]) => new Map<string, KeyResult>());
 
-export function createDuplicateIndex(file: BookmarkFile): DuplicateIndex {
-  const keysByUrl = getKeyCache(file);
+export function createDuplicateIndex(entries: readonly FileEntry[]): DuplicateIndex {
+  const keysByUrl = getKeyCache(entries);
   const profileKeys = new Set<string>();
   const fileKeys = new Set<string>();
 

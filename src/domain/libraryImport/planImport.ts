@@ -41,10 +41,10 @@ function* planRemoval(
   return { deletedBookmarks, removed: notInFile.concat(inFile), notInFileCount: notInFile.length };
 }
 
-/** Plans the import of `file` as one change, which includes the target's source and profile if they are new. */
+/** Plans the import of `entries` as one change, which includes the target's source and profile if they are new. */
 export function* planImport(
   library: Library,
-  file: BookmarkFile,
+  { entries }: Pick<BookmarkFile, 'entries'>,
   options: ImportOptions,
   context: PlanContext,
 ): Task<Result<ImportPlan, 'targetUnavailable'>> {
@@ -57,7 +57,7 @@ export function* planImport(
   const kept = partitionItems(isReplacing ? [] : existingItems);
   const replaced = partitionItems(isReplacing ? existingItems : []);
 
-  const duplicateIndex = createDuplicateIndex(file);
+  const duplicateIndex = createDuplicateIndex(entries);
   const builder = createRecordBuilder(isReplacing ? EMPTY_LIBRARY : library, target.profile.id, context);
   const links: PlannedLink[] = [];
   function planEntry(entry: FileEntry): void {
@@ -72,11 +72,11 @@ export function* planImport(
     }
   }
 
-  const stepCount = kept.bookmarks.length + file.entries.length + replaced.bookmarks.length;
+  const stepCount = kept.bookmarks.length + entries.length + replaced.bookmarks.length;
   const fileStartProgress = kept.bookmarks.length / stepCount;
   const fileEndProgress = 1 - replaced.bookmarks.length / stepCount;
   yield* visitInBatches(kept.bookmarks, bookmark => duplicateIndex.addProfileUrl(bookmark.url), 0, fileStartProgress);
-  yield* visitInBatches(file.entries, planEntry, fileStartProgress, fileEndProgress);
+  yield* visitInBatches(entries, planEntry, fileStartProgress, fileEndProgress);
   const removal = yield* planRemoval(replaced.bookmarks, duplicateIndex, context.now, fileEndProgress);
 
   const summary = { operation: 'import', subject: 'bookmark', count: builder.bookmarks.length } as const;

@@ -22,6 +22,15 @@ export const profiles = {
     delete: 'Delete browser',
     nameTaken: 'This browser is already in the list.',
   },
+  merge: {
+    start: 'Merge into another profile',
+    suggestion: 'Two phones each made a profile with the same name. You can merge them.',
+    review: 'Review',
+    question: 'Merge these profiles?',
+    message:
+      '“{{kept, isolate}}” gets the bookmarks and folders of “{{removed, isolate}}”, which then moves to Recently deleted. Duplicates are skipped.',
+    confirm: 'Merge',
+  },
   deleteTitle: 'Delete “{{name, isolate}}”?',
   deleteMessage: 'Everything in it is deleted too. You can restore it from Recently deleted.',
   deleteEmptyMessage: 'There is nothing in it. You can restore it from Recently deleted.',

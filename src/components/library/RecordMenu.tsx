@@ -1,4 +1,5 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Merge from 'lucide-react-native/icons/merge';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
@@ -15,17 +16,18 @@ import { MenuSheet } from '../MenuSheet';
 import { DeleteWithContentDialog } from './DeleteWithContentDialog';
 import { NameDialog } from './NameDialog';
 
-interface RenameDeleteMenuProps {
+interface RecordMenuProps {
   subject: 'profile' | 'source';
   name: string;
   /** The profiles that `deleteRecord` deletes. */
   profiles: readonly Profile[];
   saveName(name: string): PlanResult;
   deleteRecord(): PlanResult;
+  onMerge?: () => void;
 }
 
 /** The options button of a profile or a custom source, with the menu and dialogs that it opens. */
-export function RenameDeleteMenu({ subject, name, profiles, saveName, deleteRecord }: RenameDeleteMenuProps) {
+export function RecordMenu({ subject, name, profiles, saveName, deleteRecord, onMerge }: RecordMenuProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const library = useAppSelector(selectLibrary);
@@ -55,6 +57,7 @@ export function RenameDeleteMenu({ subject, name, profiles, saveName, deleteReco
           title={name}
           items={[
             { icon: Pencil, label: t(`profiles.${subject}.rename`), onPress: () => setOverlay('rename') },
+            ...(onMerge ? [{ icon: Merge, label: t('profiles.merge.start'), onPress: onMerge }] : []),
             {
               icon: Trash,
               label: t(`profiles.${subject}.delete`),
