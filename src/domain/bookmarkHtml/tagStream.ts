@@ -18,7 +18,29 @@ export interface TagStream {
   end(): void;
 }
 
+/** A link or a folder heading as browsers write it, and the text up to the next tag. */
+const PLAIN_ENTRY_PATTERN =
+  /<DT><(A|H3)(?: HREF="([^"]*)")?(?: ADD_DATE="([^"]*)")?((?: \w+="[^"]*")*)>([^<]*)<\/\1>([^<]*)/g;
+
 function ignoreToken(): void {}
+
+/** Reports what follows the `<DT>` in a match of `PLAIN_ENTRY_PATTERN`. */
+function emitPlainEntry(handler: TagHandler, match: RegExpExecArray): void {
+  const { 1: uppercaseName, 2: href, 3: addDate, 4: otherAttributes, 5: title, 6: trailingText } = match;
+  const attributes: Partial<Record<string, string>> = { href, add_date: addDate };
+  if (otherAttributes !== '') {
+    // The parts alternate between ` NAME=` and the value.
+    const parts = otherAttributes.split('"');
+    for (let index = 1; index < parts.length; index += 2) {
+      attributes[parts[index - 1].slice(1, -1).toLowerCase()] ??= parts[index];
+    }
+  }
+  const name = uppercaseName === 'A' ? 'a' : 'h3';
+  handler.handleStartTag(name, attributes);
+  handler.handleText(title);
+  handler.handleEndTag(name);
+  handler.handleText(trailingText);
+}
 
 /**
  * Reports each tag as it is written. htmlparser2's `Parser` is not used, because it repairs nesting by the rules for
@@ -29,6 +51,7 @@ export function createTagStream(handler: TagHandler): TagStream {
   let buffer = '';
   let bufferStart = 0;
   let consumedEnd = 0;
+  let startTagEnd = 0;
   let tagName = '';
   let attributes: Record<string, string> = {};
   let attributeName = '';
@@ -39,7 +62,8 @@ export function createTagStream(handler: TagHandler): TagStream {
     return buffer.slice(start - bufferStart, end - bufferStart);
   }
 
-  function emitStartTag(): void {
+  function emitStartTag(lastIndex: number): void {
+    startTagEnd = lastIndex + 1;
     handler.handleStartTag(tagName, attributes);
   }
 
@@ -76,14 +100,39 @@ export function createTagStream(handler: TagHandler): TagStream {
     },
   );
 
+  function tokenizeText(text: string): void {
+    if (consumedEnd > bufferStart) {
+      buffer = buffer.slice(consumedEnd - bufferStart);
+      bufferStart = consumedEnd;
+    }
+    buffer += text;
+    tokenizer.write(text);
+  }
+
+  /** Returns whether the `<DT>` at the end of `text` is a tag, and not part of a comment, a script or an attribute. */
+  function tokenizeThroughDefinitionTerm(text: string): boolean {
+    tokenizeText(text);
+    return tagName === 'dt' && startTagEnd === bufferStart + buffer.length;
+  }
+
   return {
+    // Without a JIT, the tokenizer is many times slower than the pattern, so plain entries bypass it.
     write(chunk) {
-      if (consumedEnd > bufferStart) {
-        buffer = buffer.slice(consumedEnd - bufferStart);
-        bufferStart = consumedEnd;
+      let offset = 0;
+      let plainEntryEnd = -1;
+      for (const match of chunk.matchAll(PLAIN_ENTRY_PATTERN)) {
+        const anchorStart = match.index + '<DT>'.length;
+        if (match.index === plainEntryEnd) {
+          handler.handleStartTag('dt', {});
+        } else if (!tokenizeThroughDefinitionTerm(chunk.slice(offset, anchorStart))) {
+          offset = anchorStart;
+          continue;
+        }
+        emitPlainEntry(handler, match);
+        plainEntryEnd = match.index + match[0].length;
+        offset = plainEntryEnd;
       }
-      buffer += chunk;
-      tokenizer.write(chunk);
+      tokenizeText(chunk.slice(offset));
     },
     end: () => tokenizer.end(),
   };
