@@ -4,7 +4,7 @@ import { selectActiveToast } from '../toast/toastSlice';
 import { selectUpgradeRequest } from '../upgrade/upgradeSlice';
 import { closeTabsWithUndo } from './closeTabsWithUndo';
 import { openUrl } from './openUrl';
-import { selectActiveTab, selectTabs, tabActivated, tabUpdated } from './tabsSlice';
+import { selectActiveTab, selectIsTabRestricted, selectTabs, tabActivated, tabUpdated } from './tabsSlice';
 import { setTabPinned } from './tabThunks';
 
 let store;
@@ -85,6 +85,15 @@ test('Undo at the pin limit restores the tab unpinned', async () => {
   pressUndo();
 
   expect(selectTabs(store.getState())[2]).toMatchObject({ title: 'A', pinned: false });
+});
+
+test('Undo keeps a restricted tab restricted', async () => {
+  const { value } = await store.dispatch(openUrl('https://a.example/', 'newTab', { isRestricted: true }));
+  store.dispatch(closeTabsWithUndo([value.tabId]));
+
+  pressUndo();
+
+  expect(selectIsTabRestricted(store.getState(), value.tabId)).toBe(true);
 });
 
 test('closing a blank tab offers no Undo', () => {

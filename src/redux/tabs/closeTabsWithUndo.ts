@@ -2,17 +2,26 @@ import { isBlankTab, type Tab } from '../../domain/browser/tab';
 import { findItem } from '../../domain/versionedList';
 import { i18n } from '../../i18n/i18n';
 import { getTabTitle } from '../../i18n/tabNames';
+import type { RootState } from '../rootReducer';
 import { showToast } from '../toast/toastSlice';
 import type { AppThunk } from '../types';
-import { selectActiveTab, selectTabs, tabActivated, tabAdded, tabMoved } from './tabsSlice';
+import {
+  selectActiveTab,
+  selectIsTabRestricted,
+  selectTabs,
+  tabActivated,
+  tabAdded,
+  tabMoved,
+  tabRestricted,
+} from './tabsSlice';
 import { closeTab, requestAnotherTab, setTabPinned } from './tabThunks';
 
 /** Closes the tabs. A toast offers to restore those that are not blank. */
 export function closeTabsWithUndo(tabIds: readonly string[]): AppThunk {
   return (dispatch, getState) => {
-    const previousTabs = selectTabs(getState());
-    const closedTabs = previousTabs.filter(tab => tabIds.includes(tab.id));
-    const closedActiveTab = findItem(closedTabs, selectActiveTab(getState()).id);
+    const previousState = getState();
+    const closedTabs = selectTabs(previousState).filter(tab => tabIds.includes(tab.id));
+    const closedActiveTab = findItem(closedTabs, selectActiveTab(previousState).id);
     // The active tab goes last, so that no other tab is activated and loaded just before it closes.
     closedTabs.filter(tab => tab !== closedActiveTab).forEach(tab => dispatch(closeTab(tab.id)));
     if (closedActiveTab) {
@@ -21,7 +30,7 @@ export function closeTabsWithUndo(tabIds: readonly string[]): AppThunk {
 
     const restorableTabs = closedTabs.filter(tab => !isBlankTab(tab));
     function restoreTabs(): void {
-      restorableTabs.forEach(tab => dispatch(restoreTab(tab, previousTabs)));
+      restorableTabs.forEach(tab => dispatch(restoreTab(tab, previousState)));
       if (closedActiveTab) {
         dispatch(tabActivated(closedActiveTab.id));
       }
@@ -39,9 +48,10 @@ function describeClosedTabs(tabs: readonly Tab[]): string {
     : i18n.t('browser.tabs.closedCount', { count: tabs.length });
 }
 
-/** Adds `tab` again, before the first open tab that followed it in `previousTabs`. */
-function restoreTab(tab: Tab, previousTabs: readonly Tab[]): AppThunk {
+/** Adds `tab` again, before the first open tab that followed it in `previousState`. */
+function restoreTab(tab: Tab, previousState: RootState): AppThunk {
   return (dispatch, getState) => {
+    const previousTabs = selectTabs(previousState);
     const openTabs = selectTabs(getState());
     // Losing the paid tier keeps the tabs over the limit, so Undo may always return to the previous count.
     if (openTabs.length >= previousTabs.length && !dispatch(requestAnotherTab(tab.url))) {
@@ -49,6 +59,9 @@ function restoreTab(tab: Tab, previousTabs: readonly Tab[]): AppThunk {
     }
     dispatch(tabAdded({ ...tab, pinned: false }));
     dispatch(setTabPinned(tab.id, tab.pinned));
+    if (selectIsTabRestricted(previousState, tab.id)) {
+      dispatch(tabRestricted(tab.id));
+    }
     const siblingIds = new Set(openTabs.filter(({ pinned }) => pinned === tab.pinned).map(({ id }) => id));
     const nextTab = previousTabs.slice(previousTabs.indexOf(tab) + 1).find(({ id }) => siblingIds.has(id));
     if (nextTab) {
