@@ -1,6 +1,8 @@
 import type { EmulationFields } from '../../domain/browser/emulation';
 import { parseEmulationForm, type EmulationFieldName, type EmulationForm } from '../../domain/browser/emulationForm';
 import type { Result } from '../../domain/result';
+import { guardTypedText } from '../pages/guardTypedText';
+import { selectPage } from '../pages/pageSelectors';
 import { selectTabs, tabUpdated } from '../tabs/tabsSlice';
 import type { AppThunk } from '../types';
 import { emulationAdded, emulationRemoved, emulationUpdated, selectEmulation } from './emulationsSlice';
@@ -28,5 +30,15 @@ export function deleteEmulation(emulationId: string): AppThunk {
       dispatch(tabUpdated({ tabId: tab.id, emulationId: null }));
     }
     dispatch(emulationRemoved(emulationId));
+  };
+}
+
+/** A change to an emulation reloads the tabs that use it, so this asks first if one of them holds typed text. */
+export function guardEmulatingTabs(emulationId: string, changeThunk: AppThunk): AppThunk {
+  return (dispatch, getState) => {
+    const editedTab = selectTabs(getState()).find(
+      tab => tab.emulationId === emulationId && selectPage(getState(), tab.id).hasTypedText,
+    );
+    dispatch(editedTab ? guardTypedText(editedTab.id, changeThunk) : changeThunk);
   };
 }

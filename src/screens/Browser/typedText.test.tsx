@@ -2,16 +2,19 @@ import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { chooseMenuItem, listTabTitles, openAddress } from '../../../tests/support/browserFlows';
 import { renderBrowser } from '../../../tests/support/renderBrowser';
 import { pressButton, pressButtons } from '../../../tests/support/screenActions';
+import { emulationAdded } from '../../redux/emulations/emulationsSlice';
+import { selectActiveTab, tabUpdated } from '../../redux/tabs/tabsSlice';
 
 const FORM_URL = 'https://form.example/';
 const PROMPT_TITLE = 'Discard what you typed?';
 
 let services;
+let store;
 
 jest.useFakeTimers();
 
 beforeEach(async () => {
-  ({ services } = await renderBrowser());
+  ({ services, store } = await renderBrowser());
   services.pages.setSite(FORM_URL, { title: 'Form' });
   await openAddress(FORM_URL);
   act(() => services.pages.getView(FORM_URL).sendMessage({ type: 'typedTextChanged', hasTypedText: true }));
@@ -36,6 +39,18 @@ test('a change of emulation asks before it reloads the page', async () => {
 
   expect(screen.getByText(PROMPT_TITLE)).toBeOnTheScreen();
   expect(services.pages.loadedUrls).toEqual([FORM_URL]);
+});
+
+test.each(['Save', 'Delete device'])('%s in the editor of the emulated device asks first', async buttonName => {
+  await act(async () => {
+    store.dispatch(emulationAdded({ id: 'kiosk', name: 'Kiosk', width: 720, height: 1_280, userAgent: '' }));
+    store.dispatch(tabUpdated({ tabId: selectActiveTab(store.getState()).id, emulationId: 'kiosk' }));
+  });
+  await pressButtons('Menu', 'Settings', 'Device emulation', 'Kiosk');
+
+  await pressButton(buttonName);
+
+  expect(screen.getByText(PROMPT_TITLE)).toBeOnTheScreen();
 });
 
 test.each([

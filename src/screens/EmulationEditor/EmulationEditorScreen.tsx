@@ -13,7 +13,7 @@ import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/routes';
 import { requestTabEmulation } from '../../redux/browser/browserThunks';
 import { selectCustomEmulations } from '../../redux/emulations/emulationsSlice';
-import { deleteEmulation, saveEmulation } from '../../redux/emulations/emulationThunks';
+import { deleteEmulation, guardEmulatingTabs, saveEmulation } from '../../redux/emulations/emulationThunks';
 import { createId } from '../../services/createId';
 import { UserAgentField } from './components/UserAgentField';
 import { useEmulationForm } from './useEmulationForm';
@@ -54,7 +54,9 @@ export function EmulationEditorScreen({ navigation, route: { params } }: ScreenP
   return (
     <Screen
       title={t(isEditing ? 'emulations.editor.editTitle' : 'emulations.editor.addTitle')}
-      footer={<Button label={t('general.save')} onPress={submitForm} />}
+      footer={
+        <Button label={t('general.save')} onPress={() => dispatch(guardEmulatingTabs(emulationId, submitForm))} />
+      }
     >
       <TextField
         {...getFieldProps('name', 'width')}
@@ -77,7 +79,7 @@ export function EmulationEditorScreen({ navigation, route: { params } }: ScreenP
           icon={Trash}
           variant="text"
           color="error"
-          onPress={() => setIsConfirmingDelete(true)}
+          onPress={() => dispatch(guardEmulatingTabs(emulationId, () => setIsConfirmingDelete(true)))}
         />
       )}
       {isConfirmingDelete && savedEmulation && (
