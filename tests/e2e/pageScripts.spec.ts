@@ -144,3 +144,14 @@ test('a title change posts the document signal', async ({ page }) => {
 
   await expect.poll(() => page.evaluate('postedData')).toEqual([DOCUMENT_SIGNAL]);
 });
+
+test('the download of a generated file is reported, even from a detached link', async ({ page }) => {
+  await openSite(page, 'oven');
+
+  await page.evaluate(() => {
+    const href = URL.createObjectURL(new Blob(['Rye']));
+    Object.assign(document.createElement('a'), { href, download: 'recipe.txt' }).click();
+  });
+
+  await expect.poll(() => listMessages(page, 'fileGenerated')).toHaveLength(1);
+});

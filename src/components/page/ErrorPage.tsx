@@ -14,6 +14,7 @@ import { getDisplayHost } from '../../domain/url';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { isolateLeftToRight } from '../../i18n/bidi';
+import { retryInExternalBrowser } from '../../redux/pages/externalBrowser';
 import { selectPage, selectPageLoad } from '../../redux/pages/pageSelectors';
 import { goBack, reloadTab } from '../../redux/pages/pageThunks';
 import { SPACING } from '../../theme/tokens';
@@ -32,6 +33,9 @@ const FAILURE_TILES: Record<LoadFailure, { icon: LucideIcon; tone: Tone }> = {
   redirectBlocked: { icon: CornerUpRight, tone: 'warning' },
   crashed: { icon: TriangleAlert, tone: 'warning' },
 };
+
+/** Another browser may save the file, sign in or accept the certificate. Android reports an empty 401 as `network`. */
+const EXTERNAL_BROWSER_FAILURES: readonly LoadFailure[] = ['certificate', 'network', 'stopped', 'blocked', 'crashed'];
 
 export function ErrorPage({ tabId, failure }: { tabId: string; failure: LoadFailure }) {
   const { t } = useTranslation();
@@ -53,6 +57,13 @@ export function ErrorPage({ tabId, failure }: { tabId: string; failure: LoadFail
           <Button label={t('general.retry')} onPress={() => dispatch(reloadTab(tabId))} />
         )}
         {canGoBack && <Button label={t('page.goBack')} variant="outline" onPress={() => dispatch(goBack(tabId))} />}
+        {EXTERNAL_BROWSER_FAILURES.includes(failure) && (
+          <Button
+            label={t('page.openInExternalBrowser')}
+            variant="text"
+            onPress={() => dispatch(retryInExternalBrowser(url))}
+          />
+        )}
       </EmptyState>
     </ScrollView>
   );

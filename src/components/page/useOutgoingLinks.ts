@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { isExternalAppUrl } from '../../domain/page/navigationPolicy';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useAppDispatch } from '../../hooks/useStore';
+import { offerExternalBrowser } from '../../redux/pages/externalBrowser';
 import { authorizeLink, openExternalApp, type OutgoingLink } from '../../redux/pages/outgoingLinks';
 import { showToast } from '../../redux/toast/toastSlice';
 
@@ -28,9 +29,11 @@ export function useOutgoingLinks(tabId: string): (link: OutgoingLink) => void {
     const decision = dispatch(authorizeLink(tabId, link));
     if (decision === 'allowed') {
       openLink(link);
+    } else if (decision === 'unsupported') {
+      dispatch(offerExternalBrowser(tabId, 'link'));
     } else if (decision === 'blocked' && Date.now() >= nextToastAt.current) {
       nextToastAt.current = Date.now() + BLOCKED_TOAST_INTERVAL_MS;
-      const action = { label: t('page.openBlockedLink'), onPress: () => openLink(link) };
+      const action = { label: t('page.open'), onPress: () => openLink(link) };
       dispatch(showToast({ message: t('page.linkBlocked'), action }));
     }
   };

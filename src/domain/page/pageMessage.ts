@@ -11,6 +11,7 @@ export type TextQuery = { readonly source: 'main' | 'selection' } | { readonly s
 
 const messageSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('keyPressed') }),
+  z.object({ type: z.literal('fileGenerated') }),
   z.object({ type: z.literal('typedTextChanged'), hasTypedText: z.boolean() }),
   z.object({
     type: z.literal('backgroundLink'),

@@ -35,7 +35,15 @@ export const page = {
   followRedirect: 'Continue to that site',
   goBack: 'Go back',
   linkBlocked: 'This page tried to open a link by itself',
-  openBlockedLink: 'Open',
+  open: 'Open',
+  unsupported: {
+    download: 'Peekmark can’t save this file. Try another browser.',
+    authentication: 'This site needs a sign-in. If no form appears, try another browser.',
+    link: 'Peekmark can’t open this link. Try the page in another browser.',
+  },
+  openInExternalBrowser: 'Open in another browser',
+  noExternalBrowser: 'No other browser could be opened',
+  download: { started: 'Saving to Downloads', noPermission: 'To save files, allow Peekmark to use storage.' },
   noApp: 'No app on this phone can open that link',
   turnOffEmulation: 'Turn off emulation: {{name, isolate}}',
   typedText: {

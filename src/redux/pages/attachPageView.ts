@@ -1,4 +1,5 @@
 import { shallowEqual } from 'react-redux';
+import { createDialogBlockScript } from '../../domain/page/scripts/dialogScripts';
 import { PAUSE_MEDIA_SCRIPT, RELEASE_FOCUS_SCRIPT } from '../../domain/page/scripts/mediaScripts';
 import type { PageViewHandle } from '../../services/browser/PageView';
 import { createId } from '../../services/createId';
@@ -12,7 +13,14 @@ import { selectActiveTab, selectTab, tabUpdated } from '../tabs/tabsSlice';
 import type { AppThunk } from '../types';
 import { watchState, watchStateImmediately } from '../watchState';
 import { selectIsTabInForeground, selectPage, selectPageLoad } from './pageSelectors';
-import { loadEventReceived, pageDiscarded, selectLivePage, viewAttached, viewReplaced } from './pagesSlice';
+import {
+  loadEventReceived,
+  pageDiscarded,
+  selectIsPageAreaVisible,
+  selectLivePage,
+  viewAttached,
+  viewReplaced,
+} from './pagesSlice';
 
 type Watcher = AppThunk<() => void>;
 
@@ -32,6 +40,7 @@ export function attachPageView(tabId: string, view: PageViewHandle): Watcher {
       watchResponseTimeout(tabId, view),
       watchAddressAndTitle(tabId),
       watchLoadEnd(tabId, view),
+      watchDialogBlock(tabId, view),
       watchCondition(shouldPauseMedia, () => view.injectScript(PAUSE_MEDIA_SCRIPT)),
       watchCondition(shouldReleaseFocus, () => view.injectScript(RELEASE_FOCUS_SCRIPT)),
       watchCondition(isTabClosed, () => dispatch(pageDiscarded(tabId))),
@@ -76,6 +85,17 @@ function watchLoadEnd(tabId: string, view: PageViewHandle): Watcher {
     }
     return dispatch(watchCondition(state => selectPage(state, tabId).status === 'loaded', injectExtensions));
   };
+}
+
+/** A hidden app does not block dialogs, because a page may answer the system's file picker with one. */
+function watchDialogBlock(tabId: string, view: PageViewHandle): Watcher {
+  /** Changes with each event of a covered page, any of which can come from a new document. */
+  function selectCoveredLoad(state: RootState) {
+    const isCovered =
+      selectActiveTab(state).id !== tabId || !selectIsPageAreaVisible(state) || selectIsPrivacyCoverShown(state);
+    return isCovered ? selectPageLoad(state, tabId) : null;
+  }
+  return watchState(selectCoveredLoad, load => view.injectScript(createDialogBlockScript(load !== null)));
 }
 
 /** The time that the app is hidden does not count, because the system may suspend the request. */

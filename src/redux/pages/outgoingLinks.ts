@@ -13,17 +13,22 @@ export interface OutgoingLink {
   readonly source: 'navigation' | 'newWindow' | 'backgroundLink';
 }
 
+/** The user may still open a `blocked` link. An `unsupported` one was touched, but nothing may open its URL. */
+type LinkDecision = 'allowed' | 'blocked' | 'unsupported' | 'ignored';
+
 /**
  * Decides whether the page may open `link`. One touch allows one link, and a load that the app requested allows one
- * redirect, so a page cannot flood tabs, prompts or other apps. The user may still open a `blocked` link.
+ * redirect, so a page cannot flood tabs, prompts or other apps.
  */
-export function authorizeLink(tabId: string, link: OutgoingLink): AppThunk<'allowed' | 'blocked' | 'ignored'> {
+export function authorizeLink(tabId: string, link: OutgoingLink): AppThunk<LinkDecision> {
   return (dispatch, getState) => {
-    const isOpenable = parsePageUrl(link.url) !== undefined || isExternalAppUrl(link.url);
-    if (!isOpenable || !selectIsTabShown(getState(), tabId)) {
+    if (!selectIsTabShown(getState(), tabId)) {
       return 'ignored';
     }
     const gesture = selectLivePage(getState(), tabId)?.gesture;
+    if (parsePageUrl(link.url) === undefined && !isExternalAppUrl(link.url)) {
+      return gesture === 'touch' ? 'unsupported' : 'ignored';
+    }
     if (gesture === 'touch' || (gesture === 'loadRequest' && link.source === 'navigation')) {
       dispatch(gestureChanged({ tabId, gesture: null }));
       return 'allowed';

@@ -9,6 +9,7 @@ import type { RootState } from '../rootReducer';
 import { selectRoutingRules } from '../routing/routingSlice';
 import { restrictionRemoved, selectIsTabRestricted } from '../tabs/tabsSlice';
 import type { AppThunk } from '../types';
+import { offerExternalBrowser } from './externalBrowser';
 import type { OutgoingLink } from './outgoingLinks';
 import { selectIsTabShown, selectPageLoad } from './pageSelectors';
 import {
@@ -73,6 +74,9 @@ export function handlePageViewEvent(context: PageViewContext, event: PageViewEve
       case 'windowRequested':
         context.onOutgoingLink({ url: event.url, source: 'newWindow' });
         break;
+      case 'unsupported':
+        dispatch(offerExternalBrowser(tabId, event.feature, event.url));
+        break;
       case 'messageReceived':
         dispatch(handleMessage(context, event.data));
         break;
@@ -101,6 +105,9 @@ function handleMessage({ tabId, viewId, onOutgoingLink }: PageViewContext, data:
         if (selectIsTabShown(getState(), tabId)) {
           dispatch(recordActivity());
         }
+        break;
+      case 'fileGenerated':
+        dispatch(offerExternalBrowser(tabId, 'download'));
         break;
       case 'typedTextChanged':
         dispatch(typedTextChanged({ tabId, hasTypedText: message.hasTypedText }));

@@ -3,6 +3,7 @@ import { isBlankTab, type Tab } from '../../domain/browser/tab';
 import { parsePageUrl } from '../../domain/page/navigationPolicy';
 import { createFailure, createSuccess, type Result } from '../../domain/result';
 import { openerRecorded } from '../browser/browserSlice';
+import { openInExternalBrowser } from '../pages/externalBrowser';
 import { selectPage } from '../pages/pageSelectors';
 import { selectRoutingRules } from '../routing/routingSlice';
 import type { AppThunk } from '../types';
@@ -92,16 +93,13 @@ export function openUrl(
   target: OpenTarget,
   { title = '', isRestricted }: OpenOptions = {},
 ): AppThunk<Promise<OpenResult>> {
-  return async (dispatch, getState, { links, crashReporter }) => {
+  return async (dispatch, getState) => {
     const webUrl = parsePageUrl(url);
     if (!webUrl) {
       return createFailure('invalidUrl');
     }
     if (isRoutedExternally(selectRoutingRules(getState()), webUrl)) {
-      const isOpened = await links.openInExternalBrowser(webUrl.href).catch(error => {
-        crashReporter.reportError(error);
-        return false;
-      });
+      const isOpened = await dispatch(openInExternalBrowser(webUrl.href));
       return isOpened ? createSuccess({ tabId: null }) : createFailure('noExternalBrowser');
     }
     const result = dispatch(openInTab({ url: webUrl.href, title }, target, selectActiveTab(getState())));

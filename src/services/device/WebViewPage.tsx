@@ -1,4 +1,5 @@
 import { useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import { WebView, type WebViewMessageEvent } from 'react-native-webview';
 import { DOCUMENT_SIGNAL } from '../../domain/page/scripts/pageScript';
@@ -8,6 +9,8 @@ import type { PageViewProps } from '../browser/PageView';
 
 /** react-native-webview passes a URL outside this list to `Linking`, without asking the app. */
 const ALL_ORIGINS = ['*'];
+
+const HTTP_UNAUTHORIZED = 401;
 
 interface Source {
   readonly uri: string;
@@ -21,6 +24,7 @@ function getNextSource(previous: Source, uri: string): Source {
 
 export function WebViewPage(props: PageViewProps) {
   const { ref, initialUrl, userAgent, startScript, endScript, onNavigationRequest, onEvent } = props;
+  const { t } = useTranslation();
   const webViewRef = useRef<WebView>(null);
   const [source, setSource] = useState<Source>({ uri: initialUrl });
   const latest = useRef({ source, onNavigationRequest, onEvent });
@@ -71,6 +75,11 @@ export function WebViewPage(props: PageViewProps) {
       injectedJavaScript={endScript}
       injectedJavaScriptForMainFrameOnly={false}
       thirdPartyCookiesEnabled={false}
+      // The library would give every site the app's own permission without asking.
+      geolocationEnabled={false}
+      mediaCapturePermissionGrantType="prompt"
+      downloadingMessage={t('page.download.started')}
+      lackPermissionToDownloadMessage={t('page.download.noPermission')}
       allowsLinkPreview={false}
       allowsBackForwardNavigationGestures
       allowsInlineMediaPlayback
@@ -88,6 +97,16 @@ export function WebViewPage(props: PageViewProps) {
         translator.onError(event.nativeEvent);
       }}
       onLoadSubResourceError={event => translator.onSubResourceError?.(event.nativeEvent)}
+      onHttpError={({ nativeEvent: { statusCode, url } }) => {
+        // `basicAuthCredential` is unsafe: both platforms send it to every host that asks.
+        if (statusCode === HTTP_UNAUTHORIZED) {
+          onEvent({ type: 'unsupported', feature: 'authentication', url });
+        }
+      }}
+      onFileDownload={({ nativeEvent: { downloadUrl } }) => {
+        translator.onFileDownload?.(downloadUrl);
+        onEvent({ type: 'unsupported', feature: 'download', url: downloadUrl });
+      }}
       onMessage={handleMessage}
       onOpenWindow={event => onEvent({ type: 'windowRequested', url: event.nativeEvent.targetUrl })}
       onTouchStart={() => onEvent({ type: 'touched' })}

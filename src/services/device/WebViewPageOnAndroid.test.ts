@@ -175,8 +175,23 @@ test('a view whose renderer is gone is replaced', async () => {
   expect(getNativeView() === crashedView).toBe(false);
 });
 
-test('third-party cookies and file access are off', async () => {
+test.each([
+  [401, true],
+  [404, false],
+])('status %i offers another browser for the sign-in: %s', async (statusCode, expected) => {
   await renderWebViewPage();
 
-  expect(getNativeView().props).toMatchObject({ thirdPartyCookiesEnabled: false, allowFileAccess: false });
+  await emitNativeEvent('onHttpError', { statusCode });
+
+  expect(screen.queryByText(/needs a sign-in/) !== null).toBe(expected);
+});
+
+test('third-party cookies, file access and geolocation are off', async () => {
+  await renderWebViewPage();
+
+  expect(getNativeView().props).toMatchObject({
+    thirdPartyCookiesEnabled: false,
+    allowFileAccess: false,
+    geolocationEnabled: false,
+  });
 });

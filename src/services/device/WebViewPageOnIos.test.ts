@@ -149,3 +149,19 @@ test('a view whose content process ended is replaced', async () => {
 
   expect(getNativeView() === crashedView).toBe(false);
 });
+
+test('a download ends the load and offers another browser', async () => {
+  const { getActivePage } = await renderLoadedPage();
+  await emitProvisionalLoad(`${OVEN_URL}recipes.zip`, 'click');
+
+  await emitNativeEvent('onFileDownload', { downloadUrl: `${OVEN_URL}recipes.zip` });
+
+  expect(getActivePage()).toMatchObject({ url: RAIL_URL, status: 'loaded' });
+  expect(screen.getByText(/can’t save this file/)).toBeOnTheScreen();
+});
+
+test('the system asks before each site gets the camera or the microphone', async () => {
+  await renderWebViewPage();
+
+  expect(getNativeView().props.mediaCapturePermissionGrantType).toBe('prompt');
+});

@@ -2,25 +2,25 @@
 const FOCUS_POLL_INTERVAL_MS = 1_000;
 
 /**
- * Defines `addTypingListener(type, listener)`, which listens in this document and in each same-origin iframe from the
+ * Defines `addInputListener(type, listener)`, which listens in this document and in each same-origin iframe from the
  * time that it has the focus. Events do not cross frames, and Android injects scripts into the top frame only.
  */
 export const FRAME_SCRIPT = `
-  const typingListeners = [];
+  const inputListeners = [];
 
-  function addTypingListener(type, listener) {
-    typingListeners.push({ type, listener });
+  function addInputListener(type, listener) {
+    inputListeners.push({ type, listener });
     attachToFocusedFrames();
   }
 
   function attachToFocusedFrames() {
     for (let root = document; root; root = root.activeElement?.contentDocument ?? root.activeElement?.shadowRoot) {
       // Adding a listener again has no effect.
-      typingListeners.forEach(({ type, listener }) => root.defaultView?.addEventListener(type, listener, true));
+      inputListeners.forEach(({ type, listener }) => root.defaultView?.addEventListener(type, listener, true));
     }
   }
 
   // The next frame becomes the active element only after the blur event.
-  addTypingListener('blur', () => setTimeout(attachToFocusedFrames));
+  addInputListener('blur', () => setTimeout(attachToFocusedFrames));
   setInterval(attachToFocusedFrames, ${FOCUS_POLL_INTERVAL_MS});
 `;

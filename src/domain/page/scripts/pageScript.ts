@@ -1,4 +1,5 @@
 import { BACKGROUND_LINK_SCRIPT } from './backgroundLinkScript';
+import { DIALOG_SCRIPT } from './dialogScripts';
 import { FRAME_SCRIPT } from './frameScript';
 import { MEDIA_LISTENER_SCRIPT } from './mediaScripts';
 import { wrapInScope } from './scriptScope';
@@ -37,8 +38,15 @@ const KEY_ACTIVITY_SCRIPT = `
     sendMessage({ type: 'keyPressed' });
   }
 
-  addTypingListener('keydown', reportKey);
-  addTypingListener('input', reportKey);
+  addInputListener('keydown', reportKey);
+  addInputListener('input', reportKey);
+`;
+
+/** Android discards the download of a `blob:` or `data:` URL without an event. */
+const GENERATED_FILE_SCRIPT = `
+  window.navigation?.addEventListener?.('navigate', ({ downloadRequest, destination }) => {
+    if (downloadRequest !== null && /^(blob|data):/.test(destination.url)) sendMessage({ type: 'fileGenerated' });
+  });
 `;
 
 /** Returns the script that every document gets. A second run does nothing, and a subframe only listens for a pause. */
@@ -56,6 +64,8 @@ export function createPageScript(channelId: string): string {
     ${FRAME_SCRIPT}
     ${KEY_ACTIVITY_SCRIPT}
     ${TYPED_TEXT_SCRIPT}
+    ${DIALOG_SCRIPT}
+    ${GENERATED_FILE_SCRIPT}
     ${BACKGROUND_LINK_SCRIPT}
     ${SELECTION_SCRIPT}
     `,

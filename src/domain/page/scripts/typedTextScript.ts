@@ -27,7 +27,7 @@ export const TYPED_TEXT_SCRIPT = `
   reportTypedText();
   addEventListener('pageshow', event => event.persisted && reportTypedText());
   // A rich text editor cancels beforeinput and inserts the text itself, so no input event follows.
-  addTypingListener('beforeinput', recordField);
-  addTypingListener('input', checkFields);
+  addInputListener('beforeinput', recordField);
+  addInputListener('input', checkFields);
   setInterval(checkFields, ${FIELD_POLL_INTERVAL_MS});
 `;
