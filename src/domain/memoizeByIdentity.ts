@@ -1,8 +1,8 @@
 /** Caches `compute` for each immutable `input`, for as long as that `input` is reachable. */
 export function memoizeByIdentity<Input extends object, Output extends object>(
   compute: (input: Input) => Output,
+  cache = new WeakMap<Input, Output>(),
 ): (input: Input) => Output {
-  const cache = new WeakMap<Input, Output>();
   return input => {
     let output = cache.get(input);
     if (!output) {

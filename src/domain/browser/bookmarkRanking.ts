@@ -1,3 +1,4 @@
+import { listBookmarkGroups } from '../library/bookmarkGroups';
 import type { Library } from '../library/library';
 import type { Bookmark } from '../library/records';
 import { memoizeByIdentity } from '../memoizeByIdentity';
@@ -40,5 +41,5 @@ const listNewestOfGroup = memoizeByIdentity(listNewest);
 
 /** Returns the most recently added bookmarks of all profiles, newest first. */
 export const listRecentBookmarks = memoizeByIdentity((library: Library) =>
-  listNewest(Array.from(library.bookmarkGroups.values()).flatMap(listNewestOfGroup)),
+  listNewest(listBookmarkGroups(library.bookmarkGroups).flatMap(listNewestOfGroup)),
 );

@@ -1,9 +1,9 @@
 import { decodeUrl } from '../library/addressExcerpt';
+import { listBookmarkGroups } from '../library/bookmarkGroups';
 import type { Library } from '../library/library';
 import type { Bookmark } from '../library/records';
 import { searchGroups } from '../library/search';
 import { containsAllWords, normalizeSearchText, splitQuery } from '../library/searchText';
-import { memoizeByIdentity } from '../memoizeByIdentity';
 import { listTopBookmarks } from './bookmarkRanking';
 import type { Tab } from './tab';
 
@@ -17,11 +17,13 @@ export const MAX_RANKED_MATCH_COUNT = 200;
 const HOST_PREFIXES = ['://', '://www.'];
 const ASCII_WORD_PATTERN = /^[ -~]+$/;
 
-const listBookmarkGroups = memoizeByIdentity((library: Library) => Array.from(library.bookmarkGroups.values()));
-
 /** Returns bookmarks that have all `words`, title matches first, and stops once it has `MAX_RANKED_MATCH_COUNT`. */
 function listMatches(library: Library, words: readonly string[]): Bookmark[] {
-  const { titleMatches, urlMatches } = searchGroups(listBookmarkGroups(library), words, MAX_RANKED_MATCH_COUNT);
+  const { titleMatches, urlMatches } = searchGroups(
+    listBookmarkGroups(library.bookmarkGroups),
+    words,
+    MAX_RANKED_MATCH_COUNT,
+  );
   return titleMatches.concat(urlMatches);
 }
 

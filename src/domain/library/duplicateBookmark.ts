@@ -1,6 +1,7 @@
 import { memoizeByIdentity } from '../memoizeByIdentity';
 import { completeWebAddress, getDuplicateKey, parseWebUrl } from '../url';
 import { decodeUrl } from './addressExcerpt';
+import { listBookmarkGroups } from './bookmarkGroups';
 import type { Library } from './library';
 import type { Bookmark } from './records';
 
@@ -59,7 +60,7 @@ export function findDuplicateBookmark(library: Library, address: string, profile
     url.toLowerCase().includes(hostname) || (isPunycode && NON_ASCII_PATTERN.test(url));
   const isDuplicate = ({ url }: Bookmark) => mayHaveSamePath(url) && mayHaveSameHost(url) && hasSameKey(url, href);
 
-  return Array.from(library.bookmarkGroups.values())
+  return listBookmarkGroups(library.bookmarkGroups)
     .filter(group => profileId === undefined || group[0].profileId === profileId)
     .filter(group => isPunycode || joinLowercaseUrls(group).text.includes(hostname))
     .map(group => group.find(isDuplicate))

@@ -2,6 +2,7 @@ import { groupBy } from '../groupBy';
 import { memoizeByIdentity } from '../memoizeByIdentity';
 import { findCyclicFolderIds } from './folderCycles';
 import type { Library } from './library';
+import { memoizeByLocation } from './memoizeByLocation';
 import { compareItems } from './ordering';
 import { getLocationId, getStoredLocation, type Folder, type FolderLocation, type Item } from './records';
 import { listRecords, type RecordTable } from './recordTable';
@@ -32,6 +33,19 @@ const getChildFoldersByLocationId = memoizeByIdentity((liveFolders: LiveFolders)
   return children;
 });
 
+const groupFolderIdsByProfileId = memoizeByIdentity((table: RecordTable<Folder>) => {
+  const idsByProfileId = new Map<string, Set<string>>();
+  getLiveFolders(table).foldersById.forEach(({ id, profileId }) =>
+    idsByProfileId.set(profileId, (idsByProfileId.get(profileId) ?? new Set<string>()).add(id)),
+  );
+  return idsByProfileId;
+});
+
+/** Has an entry only for a profile with a live folder. */
+export function getLiveFolderIdsByProfileId(library: Library): ReadonlyMap<string, ReadonlySet<string>> {
+  return groupFolderIdsByProfileId(library.folders);
+}
+
 /** Returns where `item` is shown: in its parent folder, or else at the root of its profile. */
 export function getItemLocation(library: Library, item: Item): FolderLocation {
   return { profileId: item.profileId, folderId: findParentFolder(getLiveFolders(library.folders), item)?.id ?? null };
@@ -51,6 +65,19 @@ export function listCyclicFolders(library: Library): Folder[] {
 export function listChildFolders(library: Library, location: FolderLocation): readonly Folder[] {
   return getChildFoldersByLocationId(getLiveFolders(library.folders)).get(getLocationId(location)) ?? [];
 }
+
+function collectDescendantFolders(library: Library, location: FolderLocation): readonly Folder[] {
+  const folders: Folder[] = [];
+  function visitFolder(folder: Folder): void {
+    folders.push(folder);
+    listChildFolders(library, getContentLocation(folder)).forEach(visitFolder);
+  }
+  listChildFolders(library, location).forEach(visitFolder);
+  return folders;
+}
+
+/** Returns the folders under `location` at any depth, in display order, each folder before its subfolders. */
+export const listDescendantFolders = memoizeByLocation(collectDescendantFolders, library => library.folders);
 
 /** Returns the folders from the root down to `folderId`, inclusive. It is empty for `null` or a deleted folder. */
 export function getFolderPath(library: Library, folderId: string | null): Folder[] {

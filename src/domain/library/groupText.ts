@@ -40,9 +40,6 @@ function isLargeGroup(siblings: readonly Item[]): boolean {
   return siblings.length > MAX_SMALL_GROUP_SIZE;
 }
 
-/** An edit replaces only its own group of siblings, so all other normalized text stays cached. */
-const textsByGroup = new WeakMap<readonly Item[], GroupText>();
-
 function createGroupText(siblings: readonly Item[]): GroupText {
   const entries = siblings.map(isLargeGroup(siblings) ? getCachedSearchEntry : createSearchEntry);
   const endOffsets: number[] = [];
@@ -57,20 +54,18 @@ function createGroupText(siblings: readonly Item[]): GroupText {
   return { text: entries.map(entry => entry.titleAndUrl).join(' '), endOffsets, titleEndOffsets };
 }
 
-function getGroupText(siblings: readonly Item[]): GroupText {
-  let groupText = textsByGroup.get(siblings);
-  if (!groupText) {
-    groupText = createGroupText(siblings);
-    textsByGroup.set(siblings, groupText);
-  }
-  return groupText;
-}
+/** An edit replaces only its own group of siblings, so all other normalized text stays cached. */
+const textsByGroup = new WeakMap<readonly Item[], GroupText>();
+const getGroupText = memoizeByIdentity(createGroupText, textsByGroup);
 
-export const listGroupTexts = memoizeByIdentity((groups: SiblingGroups) => groups.map(getGroupText));
+const textsByGroupList = new WeakMap<SiblingGroups, GroupText[]>();
+export const listGroupTexts = memoizeByIdentity(groups => groups.map(getGroupText), textsByGroupList);
 
-/** Computes and caches the text of those `groups` that lack it. */
-export function* prepareGroupTexts(groups: SiblingGroups): Task<void> {
-  const uncachedGroups = groups.filter(siblings => !textsByGroup.has(siblings));
+/** Computes and caches the text of each group in `groupLists` that lacks it. */
+export function* prepareGroupTexts(groupLists: readonly SiblingGroups[]): Task<void> {
+  const uncachedGroups = groupLists
+    .filter(groups => !textsByGroupList.has(groups))
+    .flatMap(groups => groups.filter(siblings => !textsByGroup.has(siblings)));
   for (const [index, siblings] of uncachedGroups.entries()) {
     const progress = index / uncachedGroups.length;
     yield progress;

@@ -34,8 +34,10 @@ test('the same version with another key order changes nothing', () => {
 test('the result of merging does not depend on order or batching', () => {
   const version = fc
     .record({
-      id: fc.constantFrom('a', 'b', 'c'),
+      id: fc.constantFrom(...'abcde'),
       title: fc.constantFrom('Alpha', 'Beta'),
+      order: fc.nat(3),
+      profileId: fc.constantFrom('Work', 'Home'),
       folderId: fc.constantFrom(null, 'News'),
       updatedAt: fc.nat(2),
       deleted: fc.boolean(),
@@ -43,7 +45,7 @@ test('the result of merging does not depend on order or batching', () => {
     .map(fields => createBookmarkRecord(fields.id, fields));
 
   fc.assert(
-    fc.property(fc.array(version), bookmarks => {
+    fc.property(fc.array(version, { size: 'medium' }), bookmarks => {
       const mergedAtOnce = createLibrary({ bookmarks });
       const mergedInReverse = bookmarks.reduceRight(mergeBookmark, createLibrary({}));
 

@@ -2,7 +2,7 @@ import { groupBy } from '../groupBy';
 import { memoizeByIdentity } from '../memoizeByIdentity';
 import { isBuiltInSourceId, PEEKMARK_SOURCE_ID } from './builtInSources';
 import { isErased } from './erasure';
-import { listLiveFolders } from './folderTree';
+import { getLiveFolderIdsByProfileId } from './folderTree';
 import { findFolder, type Library } from './library';
 import type { FolderLocation, Profile } from './records';
 import { findRecord, listRecords } from './recordTable';
@@ -30,8 +30,8 @@ function compareProfiles(first: Profile, second: Profile): number {
 export const listProfiles = memoizeByIdentity((library: Library): readonly Profile[] => {
   const liveProfiles = listRecords(library.profiles).filter(profile => !profile.deleted);
   const profileIds = new Set(liveProfiles.map(profile => profile.id));
-  listLiveFolders(library).forEach(folder => profileIds.add(folder.profileId));
-  library.bookmarkGroups.forEach(group => profileIds.add(group[0].profileId));
+  getLiveFolderIdsByProfileId(library).forEach((_folderIds, profileId) => profileIds.add(profileId));
+  library.bookmarkGroups.forEach((_groups, profileId) => profileIds.add(profileId));
   const profiles = Array.from(profileIds, id => resolveProfile(library, id)).sort(compareProfiles);
   const profilesBySourceId = groupBy(profiles, profile => profile.sourceId);
   return Array.from(profilesBySourceId.values()).flatMap(numberRepeatedNames).sort(compareProfiles);

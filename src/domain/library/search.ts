@@ -1,10 +1,10 @@
-import { memoizeByIdentity } from '../memoizeByIdentity';
 import type { Task } from '../task';
-import { getContentLocation, listChildFolders } from './folderTree';
+import { getContentLocation, listChildFolders, listDescendantFolders } from './folderTree';
 import { listGroupTexts, prepareGroupTexts, type SiblingGroups } from './groupText';
 import type { Library } from './library';
+import { memoizeByLocation } from './memoizeByLocation';
 import { getRootLocation } from './profiles';
-import type { FolderLocation, Item } from './records';
+import type { Item } from './records';
 import { splitQuery } from './searchText';
 import { listChildBookmarks } from './tree';
 
@@ -16,30 +16,18 @@ export interface SearchResults<Value = Item> {
   readonly urlMatches: Value[];
 }
 
-function listSiblingGroups(library: Library, profileIds: readonly string[]): SiblingGroups {
+const listSiblingGroups = memoizeByLocation((library, root): SiblingGroups => {
+  const locations = [root].concat(listDescendantFolders(library, root).map(getContentLocation));
   const groups: (readonly Item[])[] = [];
-  function visitLocation(location: FolderLocation): void {
-    const folders = listChildFolders(library, location);
-    groups.push(folders, listChildBookmarks(library, location));
-    folders.forEach(folder => visitLocation(getContentLocation(folder)));
-  }
-  profileIds.map(getRootLocation).forEach(visitLocation);
+  locations.forEach(location =>
+    groups.push(listChildFolders(library, location), listChildBookmarks(library, location)),
+  );
   return groups.filter(group => group.length > 0);
-}
-
-const getSiblingGroupCache = memoizeByIdentity((_library: Library) => new Map<string, SiblingGroups>());
-
-function listCachedSiblingGroups(library: Library, profileIds: readonly string[]): SiblingGroups {
-  const cache = getSiblingGroupCache(library);
-  const key = JSON.stringify(profileIds);
-  const groups = cache.get(key) ?? listSiblingGroups(library, profileIds);
-  cache.set(key, groups);
-  return groups;
-}
+});
 
 /** Normalizes the text of the profiles ahead of the first keystroke. */
 export function prepareSearch(library: Library, profileIds: readonly string[]): Task<void> {
-  return prepareGroupTexts(profileIds.flatMap(profileId => listCachedSiblingGroups(library, [profileId])));
+  return prepareGroupTexts(profileIds.map(id => listSiblingGroups(library, getRootLocation(id))));
 }
 
 /**
@@ -110,5 +98,11 @@ export function searchGroups<Value extends Item>(
 /** Returns all items of the profiles that have every word of `query` somewhere in their title or URL. */
 export function searchLibrary(library: Library, query: string, profileIds: readonly string[]): SearchResults {
   const words = splitQuery(query);
-  return searchGroups(words.length > 0 ? listCachedSiblingGroups(library, profileIds) : [], words);
+  const resultsByProfile =
+    words.length > 0 ? profileIds.map(id => searchGroups(listSiblingGroups(library, getRootLocation(id)), words)) : [];
+  // `concat` copies long arrays much faster than `flatMap`.
+  return {
+    titleMatches: new Array<Item>().concat(...resultsByProfile.map(results => results.titleMatches)),
+    urlMatches: new Array<Item>().concat(...resultsByProfile.map(results => results.urlMatches)),
+  };
 }

@@ -67,6 +67,17 @@ test('a folder does not show a bookmark of another profile', () => {
   expect(getTreeLiteral(library, getRootLocation('Home'))).toEqual([{ Parent: [] }]);
 });
 
+test('counting a folder under its former profile does not change its cached count', () => {
+  const library = createLibrary({
+    folders: [createFolderRecord('Moved')],
+    bookmarks: [createBookmarkRecord('Alpha', { folderId: 'Moved' })],
+  });
+
+  countBookmarks(library, { profileId: 'Home', folderId: 'Moved' });
+
+  expect(countBookmarks(library, { profileId: 'Work', folderId: 'Moved' })).toBe(1);
+});
+
 test('the folders of a cycle appear at the root and keep their other content', () => {
   const library = createLibrary({
     folders: [

@@ -1,22 +1,28 @@
-import { memoizeByIdentity } from '../memoizeByIdentity';
-import { getContentLocation, getItemLocation, listChildFolders } from './folderTree';
+import { getContentLocation, getLiveFolderIdsByProfileId, listChildFolders, listDescendantFolders } from './folderTree';
 import type { Library } from './library';
+import { memoizeByLocation } from './memoizeByLocation';
 import { compareItems } from './ordering';
-import { getLocationId, isFolder, type Bookmark, type FolderLocation, type Item } from './records';
+import { isFolder, type Bookmark, type FolderLocation, type Item } from './records';
 
-const getBookmarksByLocationId = memoizeByIdentity((library: Library) => {
-  const bookmarksByLocationId = new Map<string, readonly Bookmark[]>();
-  library.bookmarkGroups.forEach(group => {
-    const locationId = getLocationId(getItemLocation(library, group[0]));
-    // A root receives several groups when bookmarks have lost their folder.
-    const otherBookmarks = bookmarksByLocationId.get(locationId);
-    bookmarksByLocationId.set(locationId, otherBookmarks ? otherBookmarks.concat(group).sort(compareItems) : group);
+/** A root also shows the bookmarks whose folder is missing, deleted or in another profile. */
+const listRootBookmarks = memoizeByLocation((library, { profileId }) => {
+  const liveFolderIds = getLiveFolderIdsByProfileId(library).get(profileId);
+  const groups: (readonly Bookmark[])[] = [];
+  library.bookmarkGroups.get(profileId)?.forEach((group, folderId) => {
+    if (folderId === null || !liveFolderIds?.has(folderId)) {
+      groups.push(group);
+    }
   });
-  return bookmarksByLocationId;
+  return groups.length === 1 ? groups[0] : groups.flat().sort(compareItems);
 });
 
 export function listChildBookmarks(library: Library, location: FolderLocation): readonly Bookmark[] {
-  return getBookmarksByLocationId(library).get(getLocationId(location)) ?? [];
+  const { profileId, folderId } = location;
+  if (folderId === null) {
+    return listRootBookmarks(library, location);
+  }
+  const group = library.bookmarkGroups.get(profileId)?.get(folderId);
+  return group && getLiveFolderIdsByProfileId(library).get(profileId)?.has(folderId) ? group : [];
 }
 
 /** Returns the folders and bookmarks directly in `location`, in display order. */
@@ -39,17 +45,11 @@ export function listDescendants(library: Library, location: FolderLocation): Ite
   return descendants;
 }
 
-const getBookmarkCountCache = memoizeByIdentity((_library: Library) => new Map<string, number>());
-
 /** Returns the number of bookmarks under `location` at any depth. */
-export function countBookmarks(library: Library, location: FolderLocation): number {
-  const cache = getBookmarkCountCache(library);
-  const count =
-    cache.get(getLocationId(location)) ??
-    listChildFolders(library, location).reduce(
-      (sum, folder) => sum + countBookmarks(library, getContentLocation(folder)),
-      listChildBookmarks(library, location).length,
-    );
-  cache.set(getLocationId(location), count);
-  return count;
-}
+export const countBookmarks = memoizeByLocation((library, location) => {
+  const groupsByFolderId = library.bookmarkGroups.get(location.profileId);
+  return listDescendantFolders(library, location).reduce(
+    (count, folder) => count + (groupsByFolderId?.get(folder.id)?.length ?? 0),
+    listChildBookmarks(library, location).length,
+  );
+});
