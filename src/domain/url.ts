@@ -29,8 +29,8 @@ const INTRANET_AUTHORITY_PATTERN = /^(?!(?:javascript|sms|tel):)[a-z][\w-]*:\d{1
 const DOMAIN_AUTHORITY_PATTERN = /^(?:[^\s.:@\\]+\.)+[^\s.:@\\\d][^\s.:@\\]*\.?(?::\d+)?$/;
 /** A scheme and its slashes, then more than `MAX_AUTHORITY_LENGTH` characters before the path. */
 const OVERLONG_AUTHORITY_PATTERN = new RegExp(String.raw`^[^:]*:[/\\\s]*[^/\\?#]{${MAX_AUTHORITY_LENGTH + 1}}`);
-/** An origin and its slash, then only characters that the URL Standard never rewrites in a path, query or fragment. */
-const PLAIN_URL_PATTERN = /^(https?:\/\/[\w.:-]+\/)([\w~/.?=&#+,-]*)$/i;
+/** A lowercase ASCII domain, then only characters that the URL Standard never escapes in a path, query or fragment. */
+const PLAIN_URL_PATTERN = /^https?:\/\/(?:(?!xn--)[a-z\d-]+\.)+[a-z]+\/[\w~/.?=&#+,%:-]*$/;
 
 /** Rejects an overlong authority without parsing it, because converting a host to Punycode takes quadratic time. */
 function parseUrl(text: string): WhatwgUrl | null {
@@ -85,18 +85,12 @@ function addMissingScheme(text: string): string {
   return DOMAIN_AUTHORITY_PATTERN.test(authority) ? `https://${address}` : text;
 }
 
-const parseCachedOrigin = memoizeByText(parseStorableUrl);
-
-/** Returns the `href` of `address`. Parsing dominates an import's time, so of a plain URL only the origin is parsed. */
+/** Returns the `href` of `address`. Parsing dominates an import's time, so it is skipped where it changes nothing. */
 function serializeStorableUrl(address: string): Result<string, WebAddressFailure> {
-  // The parser resolves the path segments `.` and `..`.
-  const needsFullParse = address.length > MAX_URL_LENGTH || address.includes('/.');
-  const match = needsFullParse ? null : PLAIN_URL_PATTERN.exec(address);
-  if (!match) {
-    return parseStorableUrl(address);
-  }
-  const origin = parseCachedOrigin(match[1]);
-  return origin.ok ? createSuccess(origin.value + match[2]) : origin;
+  // The parser resolves the path segments `.` and `..`, in which a dot may be written as `%2e`.
+  const mayHaveDotSegment = address.includes('/.') || address.includes('/%2');
+  const isSerialized = address.length <= MAX_AUTHORITY_LENGTH && !mayHaveDotSegment && PLAIN_URL_PATTERN.test(address);
+  return isSerialized ? createSuccess(address) : parseStorableUrl(address);
 }
 
 /**
