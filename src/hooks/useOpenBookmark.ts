@@ -2,7 +2,8 @@ import { useCallback } from 'react';
 import type { Bookmark } from '../domain/library/records';
 import { useOpenUrl } from './useOpenUrl';
 
+/** The tab does not get the bookmark's title, because an agent may be permitted to list tabs but not bookmarks. */
 export function useOpenBookmark(): (bookmark: Bookmark) => void {
   const openUrl = useOpenUrl();
-  return useCallback(({ url, title }) => openUrl(url, 'currentTabIfReplaceable', title), [openUrl]);
+  return useCallback(({ url }) => openUrl(url, 'currentTabIfReplaceable'), [openUrl]);
 }

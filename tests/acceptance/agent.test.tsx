@@ -1,10 +1,10 @@
-import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { connectClient } from '../support/agentClient';
 import { chooseMenuItem } from '../support/browserFlows';
 import { createProPhone } from '../support/createSignedInPhone';
 import { renderApp } from '../support/renderApp';
-import { pressButton, pressButtons } from '../support/screenActions';
+import { pressButton, pressButtons, pressDelayedButton } from '../support/screenActions';
 
 /** Loading the MCP SDK takes seconds on a slow machine. */
 const NETWORK_WAIT = { timeout: 30_000 };
@@ -42,8 +42,7 @@ describe('acceptance check 9: agent token', () => {
     const prompt = within(await screen.findByLabelText('Delete 1 bookmark?', {}, NETWORK_WAIT));
 
     async function answerPrompt(name) {
-      await waitFor(() => expect(prompt.getByRole('button', { name })).toBeEnabled(), NETWORK_WAIT);
-      await pressButton(name, prompt);
+      await pressDelayedButton(name);
       await act(() => deletion);
     }
     return { client, prompt, answerPrompt };
@@ -96,6 +95,18 @@ test('agent access turns off when the server revokes Pro', async () => {
 
   expect(await screen.findByText('Part of Peekmark Pro')).toBeOnTheScreen();
   expect(getSwitch()).not.toBeChecked();
+});
+
+test('a tab does not reveal the title of the bookmark that opened it', async () => {
+  const { config, services } = await enableAgentAccess();
+  const client = await act(() => connectClient(config));
+  const url = 'https://clinic.example/';
+  services.pages.setSite(url, { response: 'fail' });
+  await callTool(client, 'add_bookmark', { url, title: 'Private note' });
+
+  await pressButtons('Back', 'Back', /^Private note/);
+
+  expect(await callTool(client, 'list_tabs', {})).toMatchObject({ items: [{ url, title: '' }] });
 });
 
 test('changes made in the background are reported when the user returns', async () => {

@@ -50,9 +50,9 @@ export function ItemMenu({ itemId, commands, onShowInFolder, onClose }: ItemMenu
     return null;
   }
 
-  function listBookmarkActions({ id, url, title }: Bookmark): MenuItem[] {
+  function listBookmarkActions({ id, url }: Bookmark): MenuItem[] {
     return [
-      { icon: SquarePlus, label: t('library.actions.openInNewTab'), onPress: () => openUrl(url, 'newTab', title) },
+      { icon: SquarePlus, label: t('library.actions.openInNewTab'), onPress: () => openUrl(url, 'newTab') },
       { icon: Pencil, label: t('library.actions.edit'), onPress: () => navigate('BookmarkEditor', { bookmarkId: id }) },
       { icon: Link, label: t('library.actions.copyLink'), onPress: () => copyLink(url) },
       { icon: Share2, label: t('library.actions.share'), onPress: () => shareLink(url) },
