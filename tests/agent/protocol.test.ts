@@ -1,5 +1,6 @@
 import { TOOL_NAMES } from '../../src/domain/agent/requestLog';
 import { selectAgentLog } from '../../src/redux/agent/agentLogSlice';
+import { READ_LOG_DELAY_MS } from '../../src/redux/agent/createRequestLogger';
 import { AGENT_TOOLS } from '../../src/redux/agentTools/callTool';
 import { launchPhoneWithAgent } from './agentPhone';
 
@@ -31,6 +32,26 @@ test('connecting and each call are logged once, newest first', async () => {
     { method: 'list_tabs', result: 'allowed' },
     { method: 'initialize', result: 'allowed' },
   ]);
+});
+
+test('allowed reads are logged together after a delay', async () => {
+  jest.useFakeTimers();
+  const phone = await launchPhoneWithAgent();
+  await phone.callTool('list_tabs');
+  await phone.callTool('list_profiles');
+
+  jest.advanceTimersByTime(READ_LOG_DELAY_MS);
+
+  const methods = selectAgentLog(phone.store.getState()).map(request => request.method);
+  expect(methods).toEqual(['list_profiles', 'list_tabs', 'initialize']);
+});
+
+test('a change is logged before its response', async () => {
+  const phone = await launchPhoneWithAgent();
+
+  await phone.callTool('create_folder', { title: 'Travel' });
+
+  expect(phone.getLastRequest()).toMatchObject({ method: 'create_folder', result: 'allowed' });
 });
 
 test.each([

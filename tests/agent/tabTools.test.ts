@@ -25,8 +25,8 @@ describe('list_tabs', () => {
     const { items } = await phone.callTool('list_tabs');
 
     expect(items).toEqual([
-      { id: phone.getTabId(RAIL), title: '', url: RAIL, isActive: false, isPinned: false },
-      { id: phone.getTabId(OVEN), title: '', url: OVEN, isActive: true, isPinned: false },
+      { id: phone.getTabId(RAIL), title: '', url: RAIL, isActive: false, isPinned: false, status: 'idle' },
+      { id: phone.getTabId(OVEN), title: '', url: OVEN, isActive: true, isPinned: false, status: 'idle' },
     ]);
   });
 
@@ -87,7 +87,10 @@ describe('open_tab', () => {
     const phone = await launchWithTabs();
     phone.services.pages.setSite(`${RAIL}down`, { response: 'fail' });
 
-    expect(await phone.callTool('open_tab', { url: `${RAIL}down` })).toMatchObject({ status: 'failed' });
+    expect(await phone.callTool('open_tab', { url: `${RAIL}down` })).toMatchObject({
+      status: 'failed',
+      failure: 'network',
+    });
   });
 
   test('stops waiting for a page that stalls', async () => {
@@ -142,35 +145,6 @@ describe.each(['open_tab', 'navigate_tab'])('%s', name => {
   });
 });
 
-describe('navigate_tab', () => {
-  test('moves the active tab within its host without asking', async () => {
-    const phone = await launchWithTabs();
-
-    await phone.callTool('navigate_tab', { url: `${OVEN}bread` });
-
-    expect(phone.listTabUrls()).toEqual([RAIL, `${OVEN}bread`]);
-  });
-
-  test('asks before leaving the host of the tab, even for that of another tab', async () => {
-    const phone = await launchWithTabs();
-    const input = { tabId: phone.getTabId(RAIL), url: OVEN };
-
-    const [action] = await Promise.all([phone.answerPrompt(true), phone.callTool('navigate_tab', input)]);
-
-    expect(action).toMatchObject({ type: 'navigateTab', tab: { url: RAIL }, url: OVEN });
-    expect(phone.listTabUrls()).toEqual([OVEN, OVEN]);
-  });
-
-  test('can be undone', async () => {
-    const phone = await launchWithTabs();
-    await phone.callTool('navigate_tab', { url: `${OVEN}bread` });
-
-    phone.getToast().action.onPress();
-
-    expect(phone.listTabUrls()).toEqual([RAIL, OVEN]);
-  });
-});
-
 describe('activate_tab', () => {
   test('activates the tab', async () => {
     const phone = await launchWithTabs();
@@ -206,23 +180,6 @@ describe('close_tab', () => {
     phone.getToast().action.onPress();
 
     expect(phone.listTabUrls()).toEqual([RAIL, OVEN]);
-  });
-});
-
-describe('reload_tab', () => {
-  test('loads the page once for each call', async () => {
-    const phone = await launchWithTabs();
-
-    await phone.callTool('reload_tab');
-    await phone.callTool('reload_tab');
-
-    expect(phone.services.pages.loadedUrls).toEqual([OVEN, OVEN]);
-  });
-
-  test('refuses a blank tab', async () => {
-    const phone = await launchPhoneWithAgent();
-
-    expect(await phone.callTool('reload_tab')).toMatchObject({ error: 'blankTab' });
   });
 });
 

@@ -5,7 +5,7 @@ const WRONG_TOKEN = { method: null, result: 'wrongToken' };
 
 /** The time of each report is its index. */
 function createLog(reports) {
-  return reports.reduce((log, report, index) => prependRequest(log, report, index), []);
+  return reports.reduce((log, report, index) => prependRequest(log, { ...report, at: index }), []);
 }
 
 test('the log keeps the last 200 requests, newest first', () => {

@@ -53,6 +53,7 @@ export const requestLogSchema = z.array(agentRequestSchema);
 export type AgentRequest = z.infer<typeof agentRequestSchema>;
 export type RequestResult = AgentRequest['result'];
 export type RequestReport = Pick<AgentRequest, 'method' | 'result'>;
+export type TimedRequestReport = RequestReport & Pick<AgentRequest, 'at'>;
 export type RequestOutcome = 'allowed' | 'denied' | 'rejected';
 
 export function getOutcome(result: RequestResult): RequestOutcome {
@@ -63,10 +64,10 @@ export function getOutcome(result: RequestResult): RequestOutcome {
 }
 
 /** Returns `log` with `report` first. A repeated rejection is counted, so a client that retries evicts no history. */
-export function prependRequest(log: readonly AgentRequest[], report: RequestReport, now: number): AgentRequest[] {
+export function prependRequest(log: readonly AgentRequest[], report: TimedRequestReport): AgentRequest[] {
   const latest = log.at(0);
   if (latest?.method === report.method && latest.result === report.result && getOutcome(report.result) === 'rejected') {
-    return [{ ...latest, at: now, count: latest.count + 1 }, ...log.slice(1)];
+    return [{ ...latest, at: report.at, count: latest.count + 1 }, ...log.slice(1)];
   }
-  return [{ ...report, id: (latest?.id ?? 0) + 1, at: now, count: 1 }, ...log.slice(0, MAX_LOGGED_REQUEST_COUNT - 1)];
+  return [{ ...report, id: (latest?.id ?? 0) + 1, count: 1 }, ...log.slice(0, MAX_LOGGED_REQUEST_COUNT - 1)];
 }

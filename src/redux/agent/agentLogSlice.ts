@@ -1,6 +1,5 @@
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
-import { prependRequest, type AgentRequest, type RequestReport } from '../../domain/agent/requestLog';
-import { addTimestamp } from '../addTimestamp';
+import { prependRequest, type AgentRequest, type TimedRequestReport } from '../../domain/agent/requestLog';
 
 const initialState: AgentRequest[] = [];
 
@@ -8,17 +7,16 @@ const initialState: AgentRequest[] = [];
 export const agentLogSlice = createSlice({
   name: 'agentLog',
   initialState,
-  reducers: create => ({
-    agentLogLoaded: create.reducer((_state, action: PayloadAction<AgentRequest[]>) => action.payload),
-    requestLogged: create.preparedReducer(addTimestamp<RequestReport>, (state, { payload, meta }) =>
-      // Reading the draft would create a proxy for each entry, on each request.
-      prependRequest(original(state) ?? state, payload, meta.now),
-    ),
-  }),
+  reducers: {
+    agentLogLoaded: (_state, action: PayloadAction<AgentRequest[]>) => action.payload,
+    requestsLogged: (state, { payload: reports }: PayloadAction<TimedRequestReport[]>) =>
+      // Reading the draft would create a proxy for each entry.
+      reports.reduce(prependRequest, original(state) ?? state),
+  },
   selectors: {
     selectAgentLog: state => state,
   },
 });
 
-export const { agentLogLoaded, requestLogged } = agentLogSlice.actions;
+export const { agentLogLoaded, requestsLogged } = agentLogSlice.actions;
 export const { selectAgentLog } = agentLogSlice.selectors;

@@ -1,4 +1,3 @@
-import type { RequestReport } from '../../domain/agent/requestLog';
 import { checkRequestHead } from '../../services/agent/checkRequestHead';
 import { createHttpServer, type HttpServer, type RequestHandler } from '../../services/agent/httpServer';
 import { REFUSALS } from '../../services/agent/refusals';
@@ -8,7 +7,6 @@ import { selectIsNotificationBlocked } from '../quickAccess/quickAccessSlice';
 import type { RootState } from '../rootReducer';
 import type { AppThunk } from '../types';
 import { watchState, watchStateImmediately } from '../watchState';
-import { requestLogged } from './agentLogSlice';
 import { watchApprovalNotification, watchServiceNotification } from './agentNotifications';
 import { selectIsAgentAccessOn, selectShouldDisableAccess, selectShouldServe } from './agentSelectors';
 import {
@@ -20,29 +18,31 @@ import {
   serverFailed,
 } from './agentSlice';
 import { loadToken, setAgentAccessEnabled } from './agentThunks';
+import { createRequestLogger } from './createRequestLogger';
 
 /** The socket library gives no error code, but both platforms use the C library's message. */
 const PORT_IN_USE_PATTERN = /address already in use/i;
 
 function createServer(): AppThunk<HttpServer> {
   return (dispatch, getState, { crashReporter }) => {
-    const logRequest = (report: RequestReport) => dispatch(requestLogged(report));
+    const logRequest = dispatch(createRequestLogger());
     let endpoint: Promise<RequestHandler> | undefined;
 
     /** The MCP SDK is large, so it is not evaluated until the first request with a valid token. */
     async function loadEndpoint(): Promise<RequestHandler> {
       const { createMcpEndpoint } = await import('../../services/agent/mcpEndpoint');
-      return createMcpEndpoint(
-        { tools: AGENT_TOOLS, callTool: (name, input, signal) => dispatch(callTool(name, input, signal)) },
+      return createMcpEndpoint({
+        tools: AGENT_TOOLS,
+        callTool: (name, input, signal) => dispatch(callTool(name, input, signal)),
         logRequest,
-      );
+      });
     }
 
     return createHttpServer({
       checkHead: head => checkRequestHead(head, selectTokenHash(getState())),
-      async handleRequest(request, signal) {
+      async handleRequest(request, controller) {
         endpoint ??= loadEndpoint();
-        return (await endpoint)(request, signal);
+        return (await endpoint)(request, controller);
       },
       onRefusal: refusal => logRequest({ method: null, result: REFUSALS[refusal].logResult }),
       onError: error => crashReporter.reportError(error),

@@ -11,8 +11,8 @@ import type { AppThunk } from '../types';
 const DEFAULT_PAGE_SIZE = 25;
 
 interface ToolPlan {
-  /** What `run` changes. It is absent if `run` only reads. */
-  readonly action?: AgentAction;
+  /** Describes what `run` changes, and is absent if `run` only reads. It is slow for a large folder. */
+  readonly createAction?: () => AgentAction;
   /** The action needs approval even if the user does not confirm every change. */
   readonly isSensitive?: boolean;
   /** Valid only for the state that it was planned on. */

@@ -1,8 +1,10 @@
+import { createSelector } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import { MAX_AGENT_TITLE_LENGTH } from '../../domain/agent/limits';
 import { formatItem, formatPage, formatTexts } from '../../domain/agent/toolOutput';
 import { getFolderPath } from '../../domain/library/folderTree';
 import { getRootLocation } from '../../domain/library/profiles';
+import type { FolderLocation } from '../../domain/library/records';
 import { prepareSearch, searchLibrary } from '../../domain/library/search';
 import { countBookmarks, listChildren, listDescendants } from '../../domain/library/tree';
 import { createFailure, createSuccess } from '../../domain/result';
@@ -10,10 +12,21 @@ import { runTaskInSlices } from '../../domain/task';
 import { truncateText } from '../../domain/unicode';
 import { createLibraryNames } from '../../i18n/libraryNames';
 import { selectLibrary } from '../library/librarySelectors';
+import type { RootState } from '../rootReducer';
 import { defineTool, idSchema, pagingFields, planOutput, READ_ONLY } from './agentTool';
 import { listPermittedProfileIds, locationFields, resolveLocation } from './libraryAccess';
 
 const MAX_QUERY_LENGTH = 200;
+
+/** Memoized, so that only the first page of a recursive listing walks the tree. */
+const selectDescendants = createSelector(
+  [
+    selectLibrary,
+    (_state: RootState, { profileId }: FolderLocation) => profileId,
+    (_state: RootState, { folderId }: FolderLocation) => folderId,
+  ],
+  (library, profileId, folderId) => listDescendants(library, { profileId, folderId }),
+);
 
 export const listProfilesTool = defineTool({
   scope: 'bookmarks',
@@ -49,7 +62,7 @@ export const listBookmarksTool = defineTool({
       return location;
     }
     const library = selectLibrary(state);
-    const items = input.recursive ? listDescendants(library, location.value) : listChildren(library, location.value);
+    const items = input.recursive ? selectDescendants(state, location.value) : listChildren(library, location.value);
     const path = getFolderPath(library, location.value.folderId).map(folder => ({
       id: folder.id,
       ...formatTexts(folder),

@@ -1,10 +1,9 @@
 import { isSameAction } from '../../domain/agent/agentAction';
 import type { AgentScope } from '../../domain/agent/agentSettings';
 import type { ToolName } from '../../domain/agent/requestLog';
-import { TOOL_FAILURES, type ToolResult } from '../../domain/agent/toolResult';
+import type { ToolResult } from '../../domain/agent/toolResult';
 import { createFailure } from '../../domain/result';
 import { i18n } from '../../i18n/i18n';
-import { requestLogged } from '../agent/agentLogSlice';
 import { selectIsAgentAccessOn, selectIsUserAway } from '../agent/agentSelectors';
 import { selectAgentSettings, unseenChangeMade } from '../agent/agentSlice';
 import type { RootState } from '../rootReducer';
@@ -58,20 +57,21 @@ function executeCall(scope: AgentScope, planCall: CallPlanner, signal: AbortSign
     if (!plan.ok) {
       return plan;
     }
-    const { action, isSensitive } = plan.value;
-    if (action && (isSensitive || selectAgentSettings(getState()).confirmsEveryChange)) {
+    const { createAction, isSensitive } = plan.value;
+    if (createAction && (isSensitive || selectAgentSettings(getState()).confirmsEveryChange)) {
+      const action = createAction();
       const answer = await dispatch(requestApproval(action, signal));
       if (answer !== 'allowed') {
         return createFailure(answer);
       }
       // The permissions and the target may have changed while the prompt waited.
       plan = planPermittedCall(getState(), scope, planCall, signal);
-      if (!plan.ok || !isSameAction(action, plan.value.action)) {
+      if (!plan.ok || !isSameAction(action, plan.value.createAction?.())) {
         dispatch(showToast({ message: i18n.t('agent.changes.outdated') }));
         return plan.ok ? createFailure('targetChanged') : plan;
       }
     }
-    if (action && selectIsUserAway(getState())) {
+    if (createAction && selectIsUserAway(getState())) {
       dispatch(unseenChangeMade());
     }
     const result = await dispatch(plan.value.run);
@@ -79,17 +79,13 @@ function executeCall(scope: AgentScope, planCall: CallPlanner, signal: AbortSign
   };
 }
 
-/** The one path of every call: check the scope, plan, ask the user if needed, check and plan again, run, log. */
+/** The one path of every call: check the scope, plan, ask the user if needed, check and plan again, run. */
 export function callTool(name: ToolName, input: unknown, signal: AbortSignal): AppThunk<Promise<ToolResult>> {
-  return async (dispatch, _getState, { crashReporter }) => {
+  return (dispatch, _getState, { crashReporter }) => {
     const tool = AGENT_TOOLS[name];
-    const result = await dispatch(executeCall(tool.scope, state => tool.planCall(state, input), signal)).catch(
-      error => {
-        crashReporter.reportError(error);
-        return createFailure('internalError');
-      },
-    );
-    dispatch(requestLogged({ method: name, result: result.ok ? 'allowed' : TOOL_FAILURES[result.error].logResult }));
-    return result;
+    return dispatch(executeCall(tool.scope, state => tool.planCall(state, input), signal)).catch(error => {
+      crashReporter.reportError(error);
+      return createFailure('internalError');
+    });
   };
 }

@@ -8,7 +8,7 @@ import { reloadTab } from '../pages/pageThunks';
 import { tabRestricted } from '../tabs/tabsSlice';
 import { defineTool, DESTRUCTIVE, idSchema, NON_DESTRUCTIVE, urlSchema } from './agentTool';
 import { announceChange } from './announceChange';
-import { openPage, planOpening, reportPageLoad } from './pageOpening';
+import { openPage, PAGE_STATUS_DESCRIPTION, planOpening, reportPageLoad } from './pageOpening';
 import { planTabCall } from './tabAccess';
 
 const tabIdSchema = idSchema.optional().describe('An id from list_tabs. Omit it for the active tab.');
@@ -18,13 +18,14 @@ export const navigateTabTool = defineTool({
   annotations: DESTRUCTIVE,
   description:
     'Loads url in a tab in place of its page, and returns the status of the new page. ' +
-    'The user must approve a host other than the one that the tab shows.',
+    'The user must approve a host other than the one that the tab shows. ' +
+    PAGE_STATUS_DESCRIPTION,
   inputSchema: z.strictObject({ url: urlSchema, tabId: tabIdSchema }),
   planCall: (state, input) =>
     planTabCall(state, input.tabId, tab =>
       planOpening(state, input.url, url =>
         createSuccess({
-          action: { type: 'navigateTab', tab, url },
+          createAction: () => ({ type: 'navigateTab', tab, url }),
           isSensitive: !hasPermittedHost(url, tab.url) || selectPage(state, tab.id).hasTypedText,
           run: openPage(url, { tabId: tab.id }, state),
         }),
@@ -35,7 +36,7 @@ export const navigateTabTool = defineTool({
 export const reloadTabTool = defineTool({
   scope: 'navigation',
   annotations: NON_DESTRUCTIVE,
-  description: 'Reloads the page of a tab, and returns its status.',
+  description: `Reloads the page of a tab, and returns its status. ${PAGE_STATUS_DESCRIPTION}`,
   inputSchema: z.strictObject({ tabId: tabIdSchema }),
   planCall: (state, { tabId }) =>
     planTabCall(state, tabId, tab => {
@@ -43,7 +44,7 @@ export const reloadTabTool = defineTool({
         return createFailure('blankTab');
       }
       return createSuccess({
-        action: { type: 'reloadTab', tab },
+        createAction: () => ({ type: 'reloadTab', tab }),
         isSensitive: selectPage(state, tab.id).hasTypedText,
         run(dispatch) {
           dispatch(tabRestricted(tab.id));

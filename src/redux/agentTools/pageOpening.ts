@@ -18,6 +18,10 @@ import type { Continuation, ToolPlanResult } from './agentTool';
 import { announceChange } from './announceChange';
 import { createTabSnapshot, findPermittedTab, formatTab } from './tabAccess';
 
+export const PAGE_STATUS_DESCRIPTION =
+  `status is loaded, loading (still, after ${PAGE_WAIT_TIMEOUT_MS} ms), failed (see failure) or openedInAnotherBrowser. ` +
+  'The user must approve a redirect to another host.';
+
 type PageThunk = AppThunk<Promise<ToolResult | Continuation>>;
 
 function waitForFinalPage(tabId: string, signal: AbortSignal): AppThunk<Promise<void>> {
@@ -37,11 +41,16 @@ function waitForFinalPage(tabId: string, signal: AbortSignal): AppThunk<Promise<
 export function reportPageLoad(tabId: string, previousState: RootState): PageThunk {
   return async (dispatch, getState) => {
     await runWithTimeout(signal => dispatch(waitForFinalPage(tabId, signal)), PAGE_WAIT_TIMEOUT_MS);
-    if (selectPageLoad(getState(), tabId)?.redirectUrl) {
+    const load = selectPageLoad(getState(), tabId);
+    if (load?.redirectUrl) {
       return { planNextAction: state => planRedirect(state, tabId, previousState) };
     }
     const tab = findPermittedTab(getState(), tabId);
-    return createSuccess({ status: selectPage(getState(), tabId).status, tab: tab && formatTab(getState(), tab) });
+    return createSuccess({
+      status: selectPage(getState(), tabId).status,
+      failure: load?.failure ?? undefined,
+      tab: tab && formatTab(getState(), tab),
+    });
   };
 }
 
@@ -54,7 +63,7 @@ function planRedirect(state: RootState, tabId: string, previousState: RootState)
   }
   return planOpening(state, redirectUrl, url =>
     createSuccess({
-      action: { type: 'followRedirect', tab: createTabSnapshot(state, tab), url },
+      createAction: () => ({ type: 'followRedirect', tab: createTabSnapshot(state, tab), url }),
       isSensitive: true,
       run: openPage(url, { tabId }, previousState),
     }),
@@ -106,7 +115,7 @@ export function planOpening(
     return planInApp(url.href);
   }
   return createSuccess({
-    action: { type: 'openExternally', url: url.href },
+    createAction: () => ({ type: 'openExternally', url: url.href }),
     isSensitive: true,
     run: openPage(url.href, 'backgroundTab', state),
   });

@@ -19,7 +19,7 @@ import {
   urlSchema,
 } from './agentTool';
 import { announceChange } from './announceChange';
-import { openPage, planOpening } from './pageOpening';
+import { openPage, PAGE_STATUS_DESCRIPTION, planOpening } from './pageOpening';
 import { formatTab, planTabCall } from './tabAccess';
 
 const tabInputSchema = z.strictObject({ tabId: idSchema.describe('An id from list_tabs.') });
@@ -27,9 +27,17 @@ const tabInputSchema = z.strictObject({ tabId: idSchema.describe('An id from lis
 export const listTabsTool = defineTool({
   scope: 'tabs',
   annotations: READ_ONLY,
-  description: 'Lists the open tabs in display order. A blank tab has an empty url.',
+  description:
+    'Lists the open tabs in display order. A blank tab has an empty url. ' +
+    'status is loaded, loading, failed, or idle until the page is shown or reloaded.',
   inputSchema: z.strictObject(pagingFields),
-  planCall: (state, paging) => planOutput(formatPage(selectTabs(state), paging, tab => formatTab(state, tab))),
+  planCall: (state, paging) =>
+    planOutput(
+      formatPage(selectTabs(state), paging, tab => ({
+        ...formatTab(state, tab),
+        status: selectPage(state, tab.id).status,
+      })),
+    ),
 });
 
 export const openTabTool = defineTool({
@@ -37,7 +45,8 @@ export const openTabTool = defineTool({
   annotations: NON_DESTRUCTIVE,
   description:
     'Opens url in a new tab, and returns the tab and the status of its page. ' +
-    'The user must approve a host that no tab shows yet.',
+    'The user must approve a host that no tab shows yet. ' +
+    PAGE_STATUS_DESCRIPTION,
   inputSchema: z.strictObject({
     url: urlSchema,
     background: z.boolean().default(false).describe('Whether the current tab stays active.'),
@@ -49,7 +58,7 @@ export const openTabTool = defineTool({
         return createFailure('tooManyTabs');
       }
       return createSuccess({
-        action: { type: background ? 'openBackgroundTab' : 'openTab', url },
+        createAction: () => ({ type: background ? 'openBackgroundTab' : 'openTab', url }),
         isSensitive: !tabs.some(tab => hasPermittedHost(url, tab.url)),
         run: openPage(url, background ? 'backgroundTab' : 'childTab', state),
       });
@@ -64,7 +73,7 @@ export const activateTabTool = defineTool({
   planCall: (state, { tabId }) =>
     planTabCall(state, tabId, tab =>
       createSuccess({
-        action: { type: 'activateTab', tab },
+        createAction: () => ({ type: 'activateTab', tab }),
         run(dispatch) {
           const page = selectPage(state, tabId);
           const message = i18n.t('agent.changes.activated', { title: getTabTitle(page) });
@@ -89,7 +98,7 @@ export const closeTabTool = defineTool({
   planCall: (state, { tabId }) =>
     planTabCall(state, tabId, tab =>
       createSuccess({
-        action: { type: 'closeTab', tab },
+        createAction: () => ({ type: 'closeTab', tab }),
         isSensitive: true,
         run(dispatch, getState) {
           dispatch(closeTabsWithUndo([tabId]));

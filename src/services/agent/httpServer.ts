@@ -14,8 +14,11 @@ import { createRequestReader } from './requestReader';
 /** How long a connection that was refused in mid-request stays open. */
 const LINGER_TIMEOUT_MS = 1_000;
 
-/** `signal` aborts as soon as the response is no longer expected. */
-export type RequestHandler = (request: HttpRequest, signal: AbortSignal) => Promise<Result<HttpResponse, Refusal>>;
+/** `controller` is aborted if the response is no longer expected. The handler may abort it too, and still respond. */
+export type RequestHandler = (
+  request: HttpRequest,
+  controller: AbortController,
+) => Promise<Result<HttpResponse, Refusal>>;
 
 interface HttpHandlers {
   checkHead(head: RequestHead): Refusal | undefined;
@@ -47,7 +50,15 @@ class Exchange implements ConnectionHandlers {
   }
 
   onClose(): void {
+    if (this.phase === 'handling') {
+      this.controller.abort();
+    }
     this.finishExchange();
+  }
+
+  abortRequest(refusal: Refusal): void {
+    this.sendResponse(createRefusalResponse(refusal));
+    this.controller.abort();
   }
 
   refuseRequest(refusal: Refusal): void {
@@ -55,7 +66,7 @@ class Exchange implements ConnectionHandlers {
     this.handlers.onRefusal(refusal);
   }
 
-  sendResponse(response: HttpResponse): void {
+  private sendResponse(response: HttpResponse): void {
     const { phase, connection } = this;
     if (phase === 'finished') {
       return;
@@ -75,7 +86,7 @@ class Exchange implements ConnectionHandlers {
     this.phase = 'handling';
     clearTimeout(this.timer);
     try {
-      const response = await this.handlers.handleRequest(request, this.controller.signal);
+      const response = await this.handlers.handleRequest(request, this.controller);
       if (response.ok) {
         this.sendResponse(response.value);
       } else {
@@ -90,7 +101,6 @@ class Exchange implements ConnectionHandlers {
   private finishExchange(): void {
     this.phase = 'finished';
     clearTimeout(this.timer);
-    this.controller.abort();
     this.onFinish();
   }
 }
@@ -113,7 +123,7 @@ export function createHttpServer(handlers: HttpHandlers): HttpServer {
       return exchange;
     },
     abortRequests(refusal) {
-      openExchanges.forEach(exchange => exchange.sendResponse(createRefusalResponse(refusal)));
+      openExchanges.forEach(exchange => exchange.abortRequest(refusal));
     },
   };
 }

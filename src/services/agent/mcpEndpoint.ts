@@ -1,6 +1,5 @@
 // MCP's Streamable HTTP transport, with JSON responses. The SDK's own needs Node or web streams, which Hermes lacks.
 import {
-  isJSONRPCRequest,
   JSONRPCMessageSchema,
   SUPPORTED_PROTOCOL_VERSIONS,
   type JSONRPCMessage,
@@ -52,30 +51,26 @@ function describeRequest({ method, params }: JSONRPCRequest, response: JSONRPCRe
   return undefined;
 }
 
-export async function createMcpEndpoint(
-  host: ToolHost,
-  logRequest: (report: RequestReport) => void,
-): Promise<RequestHandler> {
+export async function createMcpEndpoint(host: ToolHost): Promise<RequestHandler> {
   const sendRequest = await startMcpServer(host);
   const pendingRequests = new Set<PendingRequest>();
 
   async function answerRequest(
     request: JSONRPCRequest,
     sessionId: string | undefined,
-    signal: AbortSignal,
+    controller: AbortController,
   ): Promise<HttpResponse> {
-    const pending = { sessionId, requestId: request.id, controller: new AbortController() };
-    signal.addEventListener('abort', () => pending.controller.abort());
+    const pending = { sessionId, requestId: request.id, controller };
     pendingRequests.add(pending);
-    const response = await sendRequest(request, pending.controller.signal);
+    const response = await sendRequest(request, controller.signal);
     pendingRequests.delete(pending);
-    if (pending.controller.signal.aborted) {
+    if (controller.signal.aborted) {
       // MCP sends no response to a cancelled request, but its connection must end.
       return ACCEPTED;
     }
     const report = describeRequest(request, response);
     if (report) {
-      logRequest(report);
+      host.logRequest(report);
     }
     const headers = request.method === 'initialize' ? { 'Mcp-Session-Id': createId() } : undefined;
     return { status: 200, headers, json: response };
@@ -87,7 +82,7 @@ export async function createMcpEndpoint(
       ?.controller.abort();
   }
 
-  return async (request, signal) => {
+  return async (request, controller) => {
     if (request.method !== 'POST') {
       return createSuccess(METHOD_NOT_ALLOWED);
     }
@@ -98,8 +93,8 @@ export async function createMcpEndpoint(
     const message = parsed.value;
     const sessionId = request.headers.get('mcp-session-id');
     // The request can have been aborted while this module loaded.
-    if (isJSONRPCRequest(message) && !signal.aborted) {
-      return createSuccess(await answerRequest(message, sessionId, signal));
+    if ('method' in message && 'id' in message && !controller.signal.aborted) {
+      return createSuccess(await answerRequest(message, sessionId, controller));
     }
     if ('method' in message && message.method === 'notifications/cancelled') {
       cancelRequest(message.params?.requestId, sessionId);
