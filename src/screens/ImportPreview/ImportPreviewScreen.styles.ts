@@ -9,7 +9,7 @@ export const styles = StyleSheet.create({
   // A tile grows with a long number or large text, and the row wraps, so that no digit is cut off.
   tile: {
     flexGrow: 1,
-    minWidth: '28%',
+    minWidth: '31%',
     paddingStart: 12,
     paddingEnd: 6,
     paddingVertical: 11,

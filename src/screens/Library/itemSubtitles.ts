@@ -8,10 +8,10 @@ import { isolateLeftToRight, joinDetails } from '../../i18n/bidi';
 import { i18n } from '../../i18n/i18n';
 import { createLibraryNames } from '../../i18n/libraryNames';
 
-/** Returns the host of a bookmark, or "42 bookmarks" for a folder. */
+/** Returns the host of a bookmark, the URL of one whose title shows as its host, or "42 bookmarks" for a folder. */
 export function describeItem(library: Library, item: Item): string {
   return isBookmark(item)
-    ? isolateLeftToRight(getDisplayHost(item.url))
+    ? isolateLeftToRight(item.title ? getDisplayHost(item.url) : item.url)
     : i18n.t('general.bookmarkCount', { count: countBookmarks(library, getContentLocation(item)) });
 }
 

@@ -52,7 +52,6 @@ export function FileCard() {
             t('general.bookmarkCount', { count: linkCount }),
             folderCount > 0 ? t('general.folderCount', { count: folderCount }) : '',
           ])}
-          isSingleLine
           trailing={
             <Button
               label={t('importExport.import.change')}
