@@ -84,6 +84,17 @@ test('the foreground service has the type specialUse and its permission', () => 
   expect(listAttributes(manifest, 'uses-permission')).toContain('android.permission.FOREGROUND_SERVICE_SPECIAL_USE');
 });
 
+test.each(['CAMERA', 'RECORD_AUDIO', 'ACCESS_COARSE_LOCATION', 'ACCESS_FINE_LOCATION'])(
+  'the manifest removes the permission %s, which every page would receive',
+  permissionName => {
+    const permission = [...manifest.getElementsByTagName('uses-permission')].find(
+      element => element.getAttribute('android:name') === `android.permission.${permissionName}`,
+    );
+
+    expect(permission.getAttribute('tools:node')).toBe('remove');
+  },
+);
+
 test('pages may use http', () => {
   expect(listAttributes(manifest, 'application', 'android:usesCleartextTraffic')).toEqual(['true']);
 });
