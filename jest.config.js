@@ -3,6 +3,7 @@ const ES_MODULE_PACKAGES = [
   '@react-navigation',
   '@?firebase',
   '@exodus',
+  '@formatjs',
   '@noble',
   '@sentry',
   'dom[a-z-]+',
