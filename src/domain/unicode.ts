@@ -12,3 +12,8 @@ export function truncateText(text: string, maxLength: number): string {
   const splitsPair = (text.codePointAt(maxLength - 1) ?? 0) > 0xffff;
   return text.slice(0, splitsPair ? maxLength - 1 : maxLength);
 }
+
+/** Truncates `text` to `maxLength`, and marks the cut with an ellipsis. */
+export function shortenText(text: string, maxLength: number): string {
+  return text.length > maxLength ? `${truncateText(text, maxLength)}…` : text;
+}

@@ -4,7 +4,8 @@ import Globe from 'lucide-react-native/icons/globe';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ItemSnapshot, TabSnapshot } from '../../domain/agent/agentAction';
-import { MAX_AGENT_URL_LENGTH } from '../../domain/agent/limits';
+import { MAX_AGENT_TITLE_LENGTH, MAX_AGENT_URL_LENGTH } from '../../domain/agent/limits';
+import { shortenText } from '../../domain/unicode';
 import { getDisplayHost } from '../../domain/url';
 import { useAppSelector } from '../../hooks/useStore';
 import { isolateLeftToRight, joinDetails } from '../../i18n/bidi';
@@ -14,7 +15,7 @@ import { Chip } from '../Chip';
 import { IconTile } from '../IconTile';
 import { ListRow } from '../ListRow';
 import { SiteTile } from '../SiteTile';
-import { describeFolderContent, shortenText } from './actionTexts';
+import { describeFolderContent } from './actionTexts';
 
 /** The title is the real host, because credentials in `url` can pose as one. */
 export function AddressRow({ url }: { url: string }) {
@@ -31,7 +32,7 @@ export function TabRow({ tab }: { tab: TabSnapshot }) {
   return (
     <ListRow
       leading={host ? <SiteTile host={host} /> : <IconTile icon={Globe} tone="neutral" />}
-      title={shortenText(getTabTitle({ title, url: tab.url }))}
+      title={shortenText(getTabTitle({ title, url: tab.url }), MAX_AGENT_TITLE_LENGTH)}
       subtitle={joinDetails([host, tab.isPinned ? t('agent.promptDetails.pinned') : ''])}
     />
   );
@@ -52,7 +53,7 @@ export function SnapshotRow({ item, showsFullUrl, showsPath }: SnapshotRowProps)
   return (
     <ListRow
       leading={'url' in item ? <SiteTile host={getDisplayHost(item.url)} /> : <IconTile icon={Folder} />}
-      title={shortenText(item.title)}
+      title={shortenText(item.title, MAX_AGENT_TITLE_LENGTH)}
       subtitle={showsPath ? `${details}\n${t('agent.promptDetails.path', { path: item.path })}` : details}
     />
   );

@@ -1,15 +1,10 @@
 import type { AgentAction, FolderSnapshot, ItemSnapshot } from '../../domain/agent/agentAction';
-import { MAX_AGENT_TITLE_LENGTH } from '../../domain/agent/limits';
-import { truncateText } from '../../domain/unicode';
+import { shortenText } from '../../domain/unicode';
 import { getDisplayHost } from '../../domain/url';
 import { isolateLeftToRight, isolateText } from '../../i18n/bidi';
 import { i18n } from '../../i18n/i18n';
 
 const MAX_CONTENT_TITLE_LENGTH = 40;
-
-export function shortenText(text: string, maxLength = MAX_AGENT_TITLE_LENGTH): string {
-  return text.length > maxLength ? `${truncateText(text, maxLength)}…` : text;
-}
 
 /** Returns "2 folders and 12 bookmarks". A count of 0 is omitted. */
 function describeCounts(folderCount: number, bookmarkCount: number): string {

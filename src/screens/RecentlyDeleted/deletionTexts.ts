@@ -2,7 +2,7 @@ import { sumBookmarkCounts, type DeletedEntry } from '../../domain/library/delet
 import type { Library } from '../../domain/library/library';
 import { getOwnerId, getStoredLocation, type AnyRecord, type Item } from '../../domain/library/records';
 import { findRecord } from '../../domain/library/recordTable';
-import { truncateText } from '../../domain/unicode';
+import { shortenText } from '../../domain/unicode';
 import { getDisplayHost } from '../../domain/url';
 import { isolateLeftToRight, joinDetails } from '../../i18n/bidi';
 import { i18n } from '../../i18n/i18n';
@@ -65,8 +65,7 @@ export function describeOrigin(library: Library, entries: readonly DeletedEntry[
 
 /** Names a single entry, and counts several. Also counts the bookmarks if some are nested. */
 export function describeErasure(library: Library, entries: readonly DeletedEntry[]): string {
-  const title = getRecordTitle(library, entries[0].record);
-  const name = title.length > MAX_QUOTED_TITLE_LENGTH ? `${truncateText(title, MAX_QUOTED_TITLE_LENGTH)}…` : title;
+  const name = shortenText(getRecordTitle(library, entries[0].record), MAX_QUOTED_TITLE_LENGTH);
   const message = i18n.t('recentlyDeleted.erase.message', { count: entries.length, name });
   const bookmarkCount = sumBookmarkCounts(entries);
   if (bookmarkCount === 0 || entries.every(({ record }) => 'url' in record)) {

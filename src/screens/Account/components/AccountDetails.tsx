@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import LogOut from 'lucide-react-native/icons/log-out';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccountRow } from '../../../components/account/AccountRow';
@@ -34,7 +34,7 @@ export function AccountDetails({ account }: { account: Account }) {
       </Card>
       <Card>
         <ListRow
-          icon={Trash2}
+          icon={Trash}
           title={t('account.deleteAccount.title')}
           isDestructive
           hasChevron
