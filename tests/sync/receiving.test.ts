@@ -37,6 +37,20 @@ test('a relaunch reads only the last merged entry and the new one', async () => 
   expect(server.usage.entryReadCount).toBe(2);
 });
 
+test('a new phone stores a log of many entries in one batch', async () => {
+  const { server, otherPhone } = await createSyncedPhones([]);
+  for (let index = 0; index < 20; index++) {
+    await otherPhone.addBookmark(`Bookmark ${index}`);
+  }
+  const phone = await createPhone(server);
+  const setMany = jest.spyOn(phone.storage, 'setMany');
+
+  await phone.signIn();
+
+  expect(phone.getTree()).toHaveLength(20);
+  expect(setMany).toHaveBeenCalledTimes(1);
+});
+
 test('an entry that was merged but not stored is read again at the next launch', async () => {
   const { phone, otherPhone } = await createSyncedPhones([]);
   jest.spyOn(phone.storage, 'setMany').mockRejectedValue(new Error('The disk is full'));
@@ -108,6 +122,20 @@ describe('an unreliable listener', () => {
     await jest.runAllTimersAsync();
 
     expect(phone.getTree()).toEqual(['Alpha', 'Beta']);
+  });
+
+  test('a slow download of 1,000 entries is not started over', async () => {
+    const { server, phone } = await createSyncedPhones([]);
+    await phone.setOnline(false);
+    await Promise.all(Array.from({ length: 1_000 }, () => appendEntry(server, {})));
+    const watchLog = interceptEntries(phone, (entries, onEntries) =>
+      setTimeout(() => onEntries(entries), 2 * NETWORK_TIMEOUT_MS),
+    );
+
+    await phone.setOnline(true);
+    await jest.runAllTimersAsync();
+
+    expect(watchLog).toHaveBeenCalledTimes(1);
   });
 
   test('a log that takes longer than the network timeout to download still arrives', async () => {

@@ -32,6 +32,9 @@ import { watchState } from '../watchState';
 import { selectReplica } from './syncSelectors';
 import { connectionChanged, logCaughtUp, transferProgressed } from './syncSlice';
 
+/** A listener delivers nothing until it has every entry, and one that times out downloads all of them again. */
+const TIMEOUT_PER_ENTRY_MS = 20;
+
 /** A change is sent only once it is stored, so that a restarted app resumes it under the same id. */
 function selectSendableChange(state: RootState): Change | undefined {
   const { isSaving, hasSaveFailed } = state.persistence;
@@ -117,7 +120,7 @@ export class SyncConnection {
   /** Returns the entries after the cursor, once they reach at least `sequence`. */
   private async receiveBatch(listener: LogListener, sequence: number): Promise<LogBatch> {
     const arrival = this.waiter.waitUntil(this.session, () => listener.hasReached(sequence));
-    await applyTimeout(arrival, this.listenerTimeoutMs);
+    await applyTimeout(arrival, this.listenerTimeoutMs + (sequence - this.replica.sync.cursor) * TIMEOUT_PER_ENTRY_MS);
     const handleProgress = (progress: number) => this.dispatch(transferProgressed(progress));
     return readLogBatch(this.session, this.replica, listener.takeEntries(), handleProgress);
   }
