@@ -42,6 +42,8 @@ const DOCUMENTS = [
   { path: 'users/{uid}/library/change-1/unknown/0', data: PART, ownerOperations: [] },
   { path: 'receipts/{uid}', data: { store: 'googlePlay', subscriptionId: 'token' }, ownerOperations: [] },
   { path: 'deletedAccounts/{uid}', data: { expiresAt: 0 }, ownerOperations: [] },
+  { path: 'users/{uid}/aiUsage/2026-01-01', data: { requestCount: 0 }, ownerOperations: [] },
+  { path: 'aiUsage/{uid}', data: { requestCount: 0 }, ownerOperations: [] },
   { path: 'unknown/{uid}', data: CHANGE, ownerOperations: [] },
 ];
 
@@ -155,6 +157,7 @@ test.each([
   ['sequence 0', { ...CHANGE, sequence: 0 }],
   ['a fractional sequence', { ...CHANGE, sequence: 1.5 }],
   ['a string as schemaVersion', { ...CHANGE, schemaVersion: '1' }],
+  ['schemaVersion 0', { ...CHANGE, schemaVersion: 0 }],
   ['a negative partCount', { ...CHANGE, partCount: -1 }],
   ['null as sources', { ...CHANGE, sources: null }],
   ['a number as profiles', { ...CHANGE, profiles: 1 }],
@@ -178,12 +181,20 @@ test.each(['first', '-1', '01', '1x'])('refuses the part id %s', async partId =>
 
 test.each([
   ['a lower sequence', { sequence: 4 }],
+  ['the same sequence', { sequence: 5 }],
   ['a fractional sequence', { sequence: 5.5 }],
   ['no sequence', {}],
   ['an unknown field', { sequence: 6, unknownField: true }],
 ])('refuses a head update with %s', async (_description, data) => {
   await seedDocument('users/{uid}/heads/library', { sequence: 5 });
 
+  expect(await canOwnerWrite('users/{uid}/heads/library', data)).toBe(false);
+});
+
+test.each([
+  ['sequence 0', { sequence: 0 }],
+  ['an unknown field', { sequence: 1, unknownField: true }],
+])('refuses a new head with %s', async (_description, data) => {
   expect(await canOwnerWrite('users/{uid}/heads/library', data)).toBe(false);
 });
 
@@ -206,10 +217,15 @@ describe('configuration', () => {
   test.each([
     ['a free', { ...PRO_ENTITLEMENT, tier: 'free' }],
     ['an expired', { ...PRO_ENTITLEMENT, expiresAt: new Date('2020-01-01') }],
+    ['an undated', { tier: 'pro' }],
   ])('is read-only with %s entitlement', async (_description, entitlement) => {
     await seedDocument('users/{uid}/entitlement/current', entitlement);
 
     expect(await listAllowedOperations(owner, document)).toEqual(['get', 'list']);
+  });
+
+  test.each(['settings', 'routing', 'emulations', `extension-${'0a'.repeat(16)}`])('allows the name %s', async name => {
+    expect(await canOwnerWrite(`users/{uid}/config/${name}`, CONFIG)).toBe(true);
   });
 
   test('of a Pro account allows another user nothing', async () => {
@@ -233,6 +249,10 @@ describe('configuration', () => {
   test.each([
     ['an unknown name', 'tabs-2', CONFIG],
     ['an unknown field', 'tabs', { ...CONFIG, unknownField: true }],
+    ['a malformed extension id', 'extension-0a', CONFIG],
+    ['a missing field', 'tabs', { schemaVersion: 1, entries: [] }],
+    ['schemaVersion 0', 'tabs', { ...CONFIG, schemaVersion: 0 }],
+    ['a string as prunedAt', 'tabs', { ...CONFIG, prunedAt: '0' }],
     ['a map as entries', 'tabs', { ...CONFIG, entries: {} }],
   ])('refuses a document with %s', async (_description, name, data) => {
     expect(await canOwnerWrite(`users/{uid}/config/${name}`, data)).toBe(false);
