@@ -23,6 +23,8 @@ interface RowContentProps {
   isDestructive?: boolean;
   /** Truncates `title` and `subtitle`, which otherwise wrap. */
   isSingleLine?: boolean;
+  /** Overrides `isSingleLine` for `title`. */
+  maxTitleLineCount?: number;
 }
 
 export interface ListRowProps extends RowContentProps, AccessibilityProps {
@@ -93,6 +95,7 @@ function RowContent({
   hasChevron,
   isDestructive,
   isSingleLine,
+  maxTitleLineCount,
 }: RowContentProps) {
   const styles = useStyles(createStyles);
   const numberOfLines = isSingleLine ? 1 : undefined;
@@ -101,7 +104,11 @@ function RowContent({
       {leading}
       {icon && <IconTile icon={icon} tone={isDestructive ? 'error' : 'accent'} />}
       <View style={styles.texts}>
-        <AppText variant="label" color={isDestructive ? 'error' : 'text'} numberOfLines={numberOfLines}>
+        <AppText
+          variant="label"
+          color={isDestructive ? 'error' : 'text'}
+          numberOfLines={maxTitleLineCount ?? numberOfLines}
+        >
           {title}
         </AppText>
         {subtitle ? (

@@ -15,7 +15,7 @@ interface Destination {
   nextOrder: number;
 }
 
-export interface RecordBuilder {
+interface RecordBuilder {
   readonly folders: readonly Folder[];
   readonly bookmarks: readonly Bookmark[];
   addFolder(fileFolder: FileFolder): void;

@@ -7,7 +7,7 @@ jest.mock('@dr.pogodin/react-native-fs', () => require('../../../tests/support/m
 jest.mock('@react-native-documents/picker', () => ({
   pick: jest.fn(),
   keepLocalCopy: jest.fn(),
-  errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
+  errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED', IN_PROGRESS: 'ASYNC_OP_IN_PROGRESS' },
   isErrorWithCode: error => 'code' in error,
 }));
 
@@ -31,8 +31,11 @@ beforeEach(() => {
   contentsByPath.clear();
 });
 
-test('resolves to null when the user cancels', async () => {
-  pick.mockRejectedValue({ code: 'OPERATION_CANCELED' });
+test.each([
+  ['the user cancels', 'OPERATION_CANCELED'],
+  ['a picker is already open', 'ASYNC_OP_IN_PROGRESS'],
+])('resolves to null when %s', async (_name, code) => {
+  pick.mockRejectedValue({ code });
 
   expect(await pickFile()).toBeNull();
 });

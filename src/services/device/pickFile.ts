@@ -15,7 +15,11 @@ export async function pickFile(): Promise<PickedFile | null> {
     const [document] = await pick();
     return await createPickedFile(document);
   } catch (error) {
-    if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {
+    // The second tap of a double tap fails with IN_PROGRESS, while the first one's picker opens.
+    if (
+      isErrorWithCode(error) &&
+      (error.code === errorCodes.OPERATION_CANCELED || error.code === errorCodes.IN_PROGRESS)
+    ) {
       return null;
     }
     throw error;

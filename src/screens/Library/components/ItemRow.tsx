@@ -66,6 +66,8 @@ function ItemRowView(props: ItemRowProps & { isChecked: boolean | undefined }) {
       subtitle={<HighlightedText text={subtitle} words={words} />}
       trailing={trailingControl}
       isSingleLine
+      // A matching word is often beyond the first line.
+      maxTitleLineCount={words.length > 0 ? 2 : 1}
       position={position}
       height={height}
       isChecked={isChecked}

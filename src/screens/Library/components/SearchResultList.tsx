@@ -9,6 +9,7 @@ import { getRowPosition } from '../../../components/rowPosition';
 import { SectionTitle } from '../../../components/SectionTitle';
 import { groupBy } from '../../../domain/groupBy';
 import type { Item } from '../../../domain/library/records';
+import type { Item } from '../../../domain/library/records';
 import type { SearchResults } from '../../../domain/library/search';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useLibraryNames } from '../../../hooks/useLibraryNames';
@@ -29,10 +30,16 @@ interface SearchResultListProps
   handlers: RowHandlers;
 }
 
+/** The items of a profile are adjacent, so the usual case of one profile needs no pass over `items`. */
+function groupByProfileId(items: Item[]): Map<string, Item[]> {
+  const hasOneProfile = items.length > 0 && items[0].profileId === items[items.length - 1].profileId;
+  return hasOneProfile ? new Map([[items[0].profileId, items]]) : groupBy(items, item => item.profileId);
+}
+
 /** Returns one section for the title matches of each profile, followed by one for the URL matches of each. */
 function createSections(results: SearchResults) {
   return MATCH_KINDS.flatMap(kind => {
-    const itemsByProfileId = groupBy(results[kind], item => item.profileId);
+    const itemsByProfileId = groupByProfileId(results[kind]);
     return Array.from(itemsByProfileId, ([profileId, data]) => ({
       key: `${kind}/${profileId}`,
       kind,
