@@ -4,11 +4,12 @@ import ScanText from 'lucide-react-native/icons/scan-text';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useServices } from '../../hooks/useServices';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectBriefOptions, selectBriefStatus, type BriefFailure } from '../../redux/pageBrief/pageBriefSlice';
+import { AnswerCard } from '../ai/AnswerCard';
 import { TruncationNotice } from '../ai/TruncationNotice';
-import { ResultCard } from './ResultCard';
 import { StatusCard } from './StatusCard';
 
 export function BriefContent() {
@@ -16,6 +17,7 @@ export function BriefContent() {
   const { cloud } = useServices();
   const { mode, backend } = useAppSelector(selectBriefOptions);
   const status = useAppSelector(selectBriefStatus);
+  useAnnouncement(status.state === 'done' ? t('pageBrief.ready') : null);
   switch (status.state) {
     case 'idle':
       return (
@@ -54,7 +56,7 @@ export function BriefContent() {
       return (
         <>
           {status.isTruncated && <TruncationNotice />}
-          <ResultCard result={status.result} />
+          <AnswerCard answer={status.result} />
         </>
       );
   }

@@ -25,6 +25,10 @@ export const ai = {
   },
   truncated: 'النص طويل، لذا اقتُصر على أول {{limit, number}} حرف منه.',
   deviceRequirements: 'يتطلب ذلك هاتف iPhone مع تفعيل Apple Intelligence.',
+  copy: 'نسخ',
+  copied: 'تم نسخ النص',
+  share: 'مشاركة',
+  shareFailed: 'تعذّرت مشاركة النص',
   failures: {
     cancelled: 'أُلغي الطلب، ولم يُحفظ شيء.',
     consentDenied: 'اخترت عدم إرسال النص إلى السحابة.',

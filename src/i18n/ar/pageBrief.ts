@@ -60,8 +60,4 @@ export const pageBrief = {
   useWholePage: 'استخدام الصفحة كلها',
   checkAgain: 'التحقق مجددًا',
   ready: 'الموجز جاهز',
-  copy: 'نسخ',
-  copied: 'تم نسخ الموجز',
-  share: 'مشاركة',
-  shareFailed: 'تعذّرت مشاركة الموجز',
 };

@@ -86,8 +86,6 @@ export const workflowRuns = {
     summary: 'الملخص',
     loading: 'جارٍ تحميل النص',
     missing: 'لم يعد هذا النص محفوظًا على هذا الهاتف. شغّل سير العمل مجددًا للحصول عليه.',
-    copied: 'تم نسخ النص',
-    shareFailed: 'تعذّرت مشاركة النص',
   },
   history: {
     emptyTitle: 'لم يُشغَّل بعد',

@@ -21,6 +21,10 @@ export const ai = {
   },
   truncated: 'The text is long, so it was cut to its first {{limit, number}} characters.',
   deviceRequirements: 'It needs an iPhone with Apple Intelligence turned on.',
+  copy: 'Copy',
+  copied: 'Text copied',
+  share: 'Share',
+  shareFailed: 'The text could not be shared',
   failures: {
     cancelled: 'The request was cancelled, and nothing was kept.',
     consentDenied: 'You chose not to send the text to the cloud.',

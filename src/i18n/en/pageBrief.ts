@@ -60,8 +60,4 @@ export const pageBrief = {
   useWholePage: 'Use the whole page',
   checkAgain: 'Check again',
   ready: 'The brief is ready',
-  copy: 'Copy',
-  copied: 'Brief copied',
-  share: 'Share',
-  shareFailed: 'The brief could not be shared',
 };

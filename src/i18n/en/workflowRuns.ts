@@ -83,8 +83,6 @@ export const workflowRuns = {
     summary: 'Summary',
     loading: 'Loading the text',
     missing: 'This text is no longer on this phone. Run the workflow again to get it.',
-    copied: 'Text copied',
-    shareFailed: 'The text could not be shared',
   },
   history: {
     emptyTitle: 'No runs yet',

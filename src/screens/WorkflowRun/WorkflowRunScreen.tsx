@@ -1,19 +1,21 @@
 import Clock from 'lucide-react-native/icons/clock';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
+import { SectionTitle } from '../../components/SectionTitle';
 import { NoModelBanner } from '../../components/workflows/NoModelBanner';
 import type { Run } from '../../domain/workflows/run';
 import { findPreviousStepIndex } from '../../domain/workflows/stepOrder';
 import { useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectRun } from '../../redux/workflowRuns/workflowRunsSlice';
+import { OutputCard } from './components/OutputCard';
 import { ProgressCard } from './components/ProgressCard';
 import { RunActions } from './components/RunActions';
 import { StepLogRow } from './components/StepLogRow';
-import { SummarySection } from './components/SummarySection';
 import { describeStopReason } from './runTexts';
 
 /** Shows an active run live, and an ended one from the history. */
@@ -37,7 +39,12 @@ export function WorkflowRunScreen({ route }: ScreenProps<'WorkflowRun'>) {
           <StepLogRow key={step.id} run={run} index={index} />
         ))}
       </Card>
-      {summaryIndex !== -1 && <SummarySection key={summaryIndex} runId={run.id} stepIndex={summaryIndex} />}
+      {summaryIndex !== -1 && (
+        <View key={summaryIndex}>
+          <SectionTitle title={t('workflowRuns.output.summary')} />
+          <OutputCard run={run} stepIndex={summaryIndex} />
+        </View>
+      )}
     </Screen>
   );
 }

@@ -3,12 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { TruncationNotice } from '../../../components/ai/TruncationNotice';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
 import type { Run } from '../../../domain/workflows/run';
 import { describeOutcome } from '../runTexts';
-import { useOutput } from '../useOutput';
-import { OutputActions } from './OutputActions';
-import { OutputText } from './OutputText';
+import { OutputCard } from './OutputCard';
 
 interface OutputButtonProps {
   run: Run;
@@ -34,19 +31,15 @@ export function OutputButton(props: OutputButtonProps) {
 
 function OutputSheet({ run, stepIndex, isTruncated, onClose }: OutputButtonProps & { onClose(): void }) {
   const { t } = useTranslation();
-  const text = useOutput(run.id, stepIndex);
   const isSummary = run.steps[stepIndex].type === 'summarize';
   return (
     <BottomSheet
       title={t(isSummary ? 'workflowRuns.output.summary' : 'workflowRuns.output.extractedText')}
       subtitle={describeOutcome(run.log[stepIndex].outcome)}
-      footer={text && <OutputActions text={text} />}
       onClose={onClose}
     >
       {isTruncated && <TruncationNotice />}
-      <Card isPadded>
-        <OutputText text={text} />
-      </Card>
+      <OutputCard run={run} stepIndex={stepIndex} />
     </BottomSheet>
   );
 }
