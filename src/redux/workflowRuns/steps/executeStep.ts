@@ -39,8 +39,10 @@ function createStepThunk(step: Step, context: StepContext): StepThunk {
   }
 }
 
-function executeWait({ seconds }: Step<'wait'>, { signal }: StepContext): StepThunk {
+function executeWait({ seconds }: Step<'wait'>, { signal, stopTimeout }: StepContext): StepThunk {
   return async () => {
+    // After the app was suspended, the timeout would be due together with the delay, and could fire first.
+    stopTimeout();
     await waitForDelay(seconds * 1_000, signal);
     return signal.aborted ? createFailure('cancelled') : createSuccess({ outcome: { kind: 'waited', seconds } });
   };
