@@ -9,7 +9,6 @@ import { getRowPosition } from '../../../components/rowPosition';
 import { SectionTitle } from '../../../components/SectionTitle';
 import { groupBy } from '../../../domain/groupBy';
 import type { Item } from '../../../domain/library/records';
-import type { Item } from '../../../domain/library/records';
 import type { SearchResults } from '../../../domain/library/search';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useLibraryNames } from '../../../hooks/useLibraryNames';
