@@ -11,6 +11,7 @@ test.each([
   ['en', 1284, '1,284 bookmarks'],
   ['ar', 2, 'إشارتان'],
   ['ar', 3, '3 إشارات'],
+  ['ar', 1004, '1,004 إشارات'],
   ['ar', 1284, '1,284 إشارة'],
 ])('%s writes the count %d as "%s"', async (language, count, expected) => {
   await i18n.changeLanguage(language);

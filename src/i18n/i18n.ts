@@ -1,5 +1,7 @@
 // Hermes has no Intl.PluralRules, which i18next needs to choose a plural form.
-import 'intl-pluralrules';
+import '@formatjs/intl-pluralrules/polyfill-force.js';
+import '@formatjs/intl-pluralrules/locale-data/ar.js';
+import '@formatjs/intl-pluralrules/locale-data/en.js';
 import { createInstance } from 'i18next';
 import { isolateInDirection } from './isolation';
 import { RESOURCES } from './resources';
