@@ -1,7 +1,9 @@
 /** `Map.groupBy`, which Hermes lacks. */
 export function groupBy<Value, Key>(values: readonly Value[], getKey: (value: Value) => Key): Map<Key, Value[]> {
   const groups = new Map<Key, Value[]>();
-  values.forEach(value => {
+  // Without a JIT, an indexed loop is faster than `forEach`.
+  for (let index = 0; index < values.length; index++) {
+    const value = values[index];
     const key = getKey(value);
     const group = groups.get(key);
     if (group) {
@@ -9,6 +11,6 @@ export function groupBy<Value, Key>(values: readonly Value[], getKey: (value: Va
     } else {
       groups.set(key, [value]);
     }
-  });
+  }
   return groups;
 }

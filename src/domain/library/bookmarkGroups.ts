@@ -1,6 +1,6 @@
 import { groupBy } from '../groupBy';
 import { memoizeByIdentity } from '../memoizeByIdentity';
-import { compareItems } from './ordering';
+import { compareItems, sortItems } from './ordering';
 import type { Bookmark } from './records';
 
 type GroupsByFolderId = ReadonlyMap<string | null, readonly Bookmark[]>;
@@ -32,23 +32,24 @@ function findInsertionIndex(group: readonly Bookmark[], bookmark: Bookmark): num
   return startIndex;
 }
 
+/** Returns `undefined` if no bookmark is left. */
 function updateGroup(
   previousGroup: readonly Bookmark[] = [],
   added: readonly Bookmark[],
   replaced: readonly Bookmark[],
 ): Bookmark[] | undefined {
-  let group: Bookmark[];
+  if (previousGroup.length + added.length === replaced.length) {
+    return undefined;
+  }
   if (added.length + replaced.length <= MAX_SPLICE_COUNT) {
-    group = previousGroup.slice();
+    const group = previousGroup.slice();
     added.forEach(bookmark => group.splice(findInsertionIndex(group, bookmark), 0, bookmark));
     replaced.forEach(bookmark => group.splice(group.indexOf(bookmark), 1));
-  } else {
-    const replacedSet = new Set(replaced);
-    const versions = previousGroup.concat(added);
-    group = replaced.length === 0 ? versions : versions.filter(bookmark => !replacedSet.has(bookmark));
-    group.sort(compareItems);
+    return group;
   }
-  return group.length > 0 ? group : undefined;
+  const replacedSet = new Set(replaced);
+  const versions = previousGroup.concat(added);
+  return sortItems(replaced.length === 0 ? versions : versions.filter(bookmark => !replacedSet.has(bookmark)));
 }
 
 /** Returns a copy of `previousMap` in which `updateValue` has replaced or removed the value of each affected key. */

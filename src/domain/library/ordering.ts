@@ -8,6 +8,25 @@ export function compareItems(first: Item, second: Item): number {
   return first.order - second.order || (first.id < second.id ? -1 : 1);
 }
 
+/** Sorts `items` in place. They are often in order already, which the sort of Hermes does not exploit. */
+export function sortItems<Value extends Item>(items: Value[]): Value[] {
+  const isSorted = items.every((item, index) => index === 0 || items[index - 1].order < item.order);
+  return isSorted ? items : items.sort(compareItems);
+}
+
+/** Returns the items of the sorted lists `first` and `second` as one sorted list. */
+export function mergeSortedItems(first: readonly Item[], second: readonly Item[]): Item[] {
+  const items: Item[] = [];
+  let secondIndex = 0;
+  for (const item of first) {
+    while (secondIndex < second.length && compareItems(second[secondIndex], item) < 0) {
+      items.push(second[secondIndex++]);
+    }
+    items.push(item);
+  }
+  return items.concat(second.slice(secondIndex));
+}
+
 /** Returns the `order` that puts an item after all of the sorted `siblings`. */
 export function getNextOrder(siblings: readonly Item[]): number {
   return (siblings.at(-1)?.order ?? 0) + ORDER_GAP;

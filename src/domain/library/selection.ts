@@ -2,7 +2,7 @@ import type { ChangeSummary } from './change';
 import { getContentLocation, getFolderPath, getItemLocation } from './folderTree';
 import { groupBy } from '../groupBy';
 import { findItem, type Library } from './library';
-import { compareItems } from './ordering';
+import { sortItems } from './ordering';
 import { getLocationId, isBookmark, isFolder, type Item } from './records';
 import { listDescendants } from './tree';
 
@@ -19,7 +19,7 @@ export function resolveSelection(library: Library, itemIds: readonly string[]): 
       const ancestors = getFolderPath(library, getItemLocation(library, siblings[0]).folderId);
       return !ancestors.some(folder => selectedIds.has(folder.id));
     })
-    .flatMap(siblings => siblings.sort(compareItems));
+    .flatMap(sortItems);
 }
 
 /** Returns everything inside the folders among `items`, each folder before its content. */

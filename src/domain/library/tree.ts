@@ -1,7 +1,7 @@
 import { getContentLocation, getLiveFolderIdsByProfileId, listChildFolders, listDescendantFolders } from './folderTree';
 import type { Library } from './library';
 import { memoizeByLocation } from './memoizeByLocation';
-import { compareItems } from './ordering';
+import { compareItems, mergeSortedItems } from './ordering';
 import { isFolder, type Bookmark, type FolderLocation, type Item } from './records';
 
 /** A root also shows the bookmarks whose folder is missing, deleted or in another profile. */
@@ -27,9 +27,9 @@ export function listChildBookmarks(library: Library, location: FolderLocation): 
 
 /** Returns the folders and bookmarks directly in `location`, in display order. */
 export function listChildren(library: Library, location: FolderLocation): readonly Item[] {
-  const folders: readonly Item[] = listChildFolders(library, location);
+  const folders = listChildFolders(library, location);
   const bookmarks = listChildBookmarks(library, location);
-  return folders.length === 0 ? bookmarks : folders.concat(bookmarks).sort(compareItems);
+  return folders.length === 0 ? bookmarks : mergeSortedItems(folders, bookmarks);
 }
 
 /** Returns the items under `location` at any depth, in display order, each folder before its content. */

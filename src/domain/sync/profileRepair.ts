@@ -12,13 +12,16 @@ import { listChildren } from '../library/tree';
  * back into its folder; every phone computes the same ones.
  */
 export function planProfileRepair(library: Library): RecordSet {
+  const cyclicFolders = new Set<Item>(listCyclicFolders(library));
   function repairItem(item: Item): Item[] {
     const { folderId } = getStoredLocation(item);
     const parent = folderId === null ? undefined : findFolder(library, folderId);
-    if (!parent || parent.profileId === item.profileId || listCyclicFolders(library).some(folder => folder === item)) {
+    if (!parent || parent.profileId === item.profileId || cyclicFolders.has(item)) {
       return [];
     }
-    return [item, ...listNestedItems(library, [item])].map(each => adjustRecord(each, { profileId: parent.profileId }));
+    return [item, ...listNestedItems(library, [item])].map(record =>
+      adjustRecord(record, { profileId: parent.profileId }),
+    );
   }
   const rootItems = listProfiles(library).flatMap(profile => listChildren(library, getRootLocation(profile.id)));
   return { ...EMPTY_RECORD_SET, ...partitionItems(rootItems.flatMap(repairItem)) };
