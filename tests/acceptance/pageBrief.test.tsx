@@ -1,4 +1,4 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { createMemoryCloud } from '../../dev/standIns/memoryCloud';
 import { createMemoryNetwork } from '../../dev/standIns/memoryNetwork';
 import { createMemoryServer } from '../../dev/standIns/memoryServer';
@@ -93,6 +93,17 @@ describe('cloud consent', () => {
     ]);
   });
 
+  test('sends the shown text after the page has navigated', async () => {
+    services.pages.setSite('https://bank.example/', { text: 'The balance is 12.' });
+    await startCloudBrief();
+    await screen.findByLabelText('Send this to the cloud?');
+    await act(async () => services.pages.getView(PAGE_URL).navigateTo('https://bank.example/'));
+
+    await pressDelayedButton('Send');
+
+    expect(cloudModel.requests).toMatchObject([{ text: PAGE_TEXT }]);
+  });
+
   test.each([
     ['cloudRefused', /declined this text/],
     ['quotaExceeded', /cloud requests are used up/],
@@ -129,7 +140,7 @@ describe('on the phone', () => {
     await pressButton('Summarize this page');
     await screen.findByText('Writing…');
 
-    await pressButton('Cancel');
+    await pressDelayedButton('Cancel');
 
     expect(services.systemModel.requests[0].signal.aborted).toBe(true);
     expect(screen.getByText('Cancelled')).toBeOnTheScreen();

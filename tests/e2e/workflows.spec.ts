@@ -68,6 +68,19 @@ test('all five step types run, and the endpoint receives the consented text and 
   expect(JSON.stringify(requests)).not.toMatch(/Vienna|earplugs|The Sleeper|rail\.localhost|Digest/);
 });
 
+test('a page that redirects to another site is bookmarked only after approval', async ({ page }) => {
+  await createWorkflow(page, 'Digest');
+  await addStep(page, 'Open a page', () => fillField(page, 'Address', getSiteUrl(page.url(), 'rail', '/dining-car')));
+  await addStep(page, 'Add a bookmark');
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Run Digest').click();
+  await getButton(page, 'Allow').click();
+
+  await page.getByLabel('Continue to another site?').getByRole('button', { name: 'Allow' }).click();
+
+  await expect(page.getByText(/^Saved oven\.localhost:\d+ to My bookmarks$/)).toBeVisible();
+});
+
 test('dragging an extraction above a summary resolves the order problem', async ({ page }) => {
   await createWorkflow(page, 'Digest');
   await addStep(page, 'Summarize');

@@ -12,6 +12,7 @@ import {
   selectBriefStatus,
 } from '../../redux/pageBrief/pageBriefSlice';
 import { openPageBrief } from '../../redux/pageBrief/pageBriefThunks';
+import { CancelButton } from '../ai/CancelButton';
 import { Button } from '../Button';
 
 /** The next step for the current status. */
@@ -51,7 +52,7 @@ export function BriefActions() {
       );
     case 'reading':
     case 'generating':
-      return <Button label={t('general.cancel')} variant="outline" onPress={() => dispatch(cancelBrief())} />;
+      return <CancelButton label={t('general.cancel')} onPress={() => dispatch(cancelBrief())} />;
     case 'done':
       return <Button label={t(`pageBrief.modes.${mode}.again`)} icon={Sparkles} variant="tonal" onPress={startBrief} />;
     case 'noPage':

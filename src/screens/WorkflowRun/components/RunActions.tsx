@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Play from 'lucide-react-native/icons/play';
 import { useTranslation } from 'react-i18next';
+import { CancelButton } from '../../../components/ai/CancelButton';
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { useIsInputDelayed } from '../../../components/prompts/useIsInputDelayed';
@@ -13,22 +14,13 @@ import { selectWorkflow } from '../../../redux/workflows/workflowsSlice';
 
 /** Cancel and Run again replace each other, so each ignores a tap that was meant for the other. */
 export function RunActions({ run }: { run: Run }) {
-  const workflow = useAppSelector(state => selectWorkflow(state, run.workflowId));
-  return isActiveRun(run) ? <CancelButton runId={run.id} /> : workflow && <EndedRunActions workflow={workflow} />;
-}
-
-function CancelButton({ runId }: { runId: string }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const isInputDelayed = useIsInputDelayed();
-  return (
-    <Button
-      label={t('workflowRuns.cancel')}
-      variant="outline"
-      isDisabled={isInputDelayed}
-      onPress={() => dispatch(cancelRun(runId))}
-    />
-  );
+  const workflow = useAppSelector(state => selectWorkflow(state, run.workflowId));
+  if (isActiveRun(run)) {
+    return <CancelButton label={t('workflowRuns.cancel')} onPress={() => dispatch(cancelRun(run.id))} />;
+  }
+  return workflow && <EndedRunActions workflow={workflow} />;
 }
 
 function EndedRunActions({ workflow }: { workflow: Workflow }) {

@@ -35,7 +35,7 @@ test('Cancel aborts the request', async () => {
   services.systemModel.queueAnswer('stall');
   await requestDraft(services);
 
-  await pressButton('Cancel');
+  await pressDelayedButton('Cancel');
 
   expect(services.systemModel.requests[0].signal.aborted).toBe(true);
   expect(screen.getByRole('button', { name: 'Write draft' })).toBeEnabled();

@@ -2,6 +2,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
+import { CancelButton } from '../../../components/ai/CancelButton';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
@@ -46,7 +47,7 @@ export function DraftSheet({ initialDescription, onDraft, onClose }: DraftSheetP
       onClose={onClose}
       footer={
         <ButtonRow>
-          {isPending && <Button label={t('general.cancel')} variant="outline" onPress={cancelRequest} />}
+          {isPending && <CancelButton label={t('general.cancel')} onPress={cancelRequest} />}
           <Button
             label={t(isPending ? 'workflows.draft.writing' : 'workflows.draft.submit')}
             icon={Sparkles}
