@@ -76,7 +76,7 @@ export const searchBookmarksTool = defineTool({
   annotations: READ_ONLY,
   description:
     'Finds the bookmarks and folders that have every word of query in their title or URL, ignoring case and accents. ' +
-    'Matches in the title come first.',
+    'Matches in the title come first. For the folder path of a match, pass its folderId to list_bookmarks.',
   inputSchema: z.strictObject({
     query: z.string().trim().min(1).max(MAX_QUERY_LENGTH).describe('Words or parts of words, in any order.'),
     profileId: idSchema.optional().describe('An id from list_profiles. Omit it to search all of them.'),
