@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { getChangeName } from '../../i18n/describeChange';
-import { selectRejection } from '../../redux/sync/syncSelectors';
+import { selectRejection, type Rejection } from '../../redux/sync/syncSelectors';
 import { discardRejectedChange, retryRejectedChange } from '../../redux/sync/syncThunks';
 import { showToast } from '../../redux/toast/toastSlice';
 import { Banner } from '../Banner';
@@ -10,15 +10,15 @@ import { ConfirmDialog } from '../ConfirmDialog';
 import { STATUS_APPEARANCES } from './describeSyncStatus';
 
 export function RejectionBanner() {
+  const rejection = useAppSelector(selectRejection);
+  return rejection && <OpenRejectionBanner {...rejection} />;
+}
+
+/** Unmounts with its rejection, so that an open Discard dialog cannot return for the next one. */
+function OpenRejectionBanner({ summary, canDiscard, otherHeldCount }: Rejection) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const rejection = useAppSelector(selectRejection);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  if (!rejection) {
-    return null;
-  }
-
-  const { summary, canDiscard, otherHeldCount } = rejection;
   const name = getChangeName(summary);
   const outcome = t(canDiscard ? 'sync.rejection.rolledBack' : 'sync.rejection.uploadKept');
   const retryAction = { label: t('general.retry'), onPress: () => dispatch(retryRejectedChange()) };

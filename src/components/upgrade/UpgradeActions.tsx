@@ -7,6 +7,7 @@ import { guardTypedText } from '../../redux/pages/guardTypedText';
 import { selectActiveTab } from '../../redux/tabs/tabsSlice';
 import { hideUpgrade, selectUpgradeFailure, type UpgradeFailure } from '../../redux/upgrade/upgradeSlice';
 import type { Tone } from '../../theme/tones';
+import { AppText } from '../AppText';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { useBillingOperation } from './useBillingOperation';
@@ -38,7 +39,12 @@ export function UpgradeActions({ blockedUrl }: { blockedUrl?: string }) {
     <>
       {failure && <FailureBanner failure={failure} />}
       {canPurchase ? (
-        <PurchaseButton />
+        <>
+          <AppText variant="secondary" color="textMuted">
+            {t('pro.terms')}
+          </AppText>
+          <PurchaseButton />
+        </>
       ) : (
         <Banner tone="neutral" title={t('pro.unavailable.title')} message={t('pro.unavailable.message')} />
       )}

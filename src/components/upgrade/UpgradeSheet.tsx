@@ -12,13 +12,11 @@ import { ListRow } from '../ListRow';
 import { Logo } from '../Logo';
 import { Section } from '../Section';
 import { UpgradeActions } from './UpgradeActions';
-import { useCanPurchase } from './useCanPurchase';
 
 export function UpgradeSheet({ request }: { request: UpgradeRequest }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { supportEmail } = useServices();
-  const canPurchase = useCanPurchase();
   return (
     <BottomSheet
       title={t('pro.title')}
@@ -27,7 +25,7 @@ export function UpgradeSheet({ request }: { request: UpgradeRequest }) {
       footer={<UpgradeActions blockedUrl={request.url} />}
       onClose={() => dispatch(hideUpgrade())}
     >
-      <Section footnote={canPurchase ? t('pro.terms') : undefined}>
+      <Section>
         <ListRow icon={InfinityIcon} title={t('pro.benefits.tabs.title')} subtitle={t('pro.benefits.tabs.message')} />
         <ListRow icon={RefreshCw} title={t('pro.benefits.sync.title')} subtitle={t('pro.benefits.sync.message')} />
         <ListRow icon={Bot} title={t('pro.benefits.agent.title')} subtitle={t('pro.benefits.agent.message')} />

@@ -1,6 +1,6 @@
 export const recentlyDeleted = {
   title: 'المحذوفة مؤخرًا',
-  search: 'ابحث في العناصر المحذوفة',
+  search: 'ابحث في المحذوفات',
   origin: 'من {{name, isolate}}',
   severalOrigins: 'من عدة ملفات شخصية',
   profile: 'ملف شخصي',

@@ -18,7 +18,7 @@ export const workflows = {
   history: 'السجل',
   historyNamed: 'سجل {{name, isolate}}',
   options: 'خيارات {{name, isolate}}',
-  edit: 'تعديل الخطوات',
+  edit: 'تعديل',
   renameTitle: 'إعادة تسمية سير العمل',
   deletion: {
     title: 'حذف «{{name, isolate}}»؟',

@@ -27,7 +27,7 @@ export const pageBrief = {
       page: 'Find facts on this page',
       selection: 'Find facts in the selection',
       again: 'Find facts again',
-      inCloud: 'Find facts with the cloud',
+      inCloud: 'Find facts in the cloud',
     },
   },
   availability: {

@@ -51,7 +51,10 @@ export function RecentlyDeletedScreen() {
               <View style={styles.searchField}>
                 <SearchField label={t('recentlyDeleted.search')} value={query} onChangeText={setQuery} />
               </View>
-              <Button label={t('recentlyDeleted.erase.all')} variant="text" color="error" onPress={askToEraseAll} />
+              {/* Beside a query, the button would seem to clear it. */}
+              {query === '' && (
+                <Button label={t('recentlyDeleted.erase.all')} variant="text" color="error" onPress={askToEraseAll} />
+              )}
             </View>
             {/* A new key scrolls each query's results to the top. */}
             <DeletionList

@@ -1,4 +1,4 @@
-import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import CornerLeftUp from 'lucide-react-native/icons/corner-left-up';
 import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -61,7 +61,7 @@ export function DeletedContentSheet({ entry, onRestore, onErase, onClose }: Dele
       }
       footer={
         <>
-          <Button label={t('recentlyDeleted.restoreAll')} icon={ArchiveRestore} onPress={() => onRestore([current])} />
+          <Button label={t('recentlyDeleted.restoreAll')} icon={RotateCcw} onPress={() => onRestore([current])} />
           <Button
             label={t('recentlyDeleted.erase.label')}
             variant="text"

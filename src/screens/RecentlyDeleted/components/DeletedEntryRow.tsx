@@ -1,5 +1,5 @@
 import AppWindow from 'lucide-react-native/icons/app-window';
-import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Folder from 'lucide-react-native/icons/folder';
 import Globe from 'lucide-react-native/icons/globe';
 import { useTranslation } from 'react-i18next';
@@ -41,7 +41,7 @@ export function DeletedEntryRow({ entry, position, words = [], showsParent, onOp
       position={position}
       trailing={
         <IconButton
-          icon={ArchiveRestore}
+          icon={RotateCcw}
           label={t('recentlyDeleted.restoreNamed', { name: title })}
           variant="plain"
           color="accent"

@@ -108,8 +108,8 @@ function DeletionHeader({ section, isSearching, onRestore, onErase }: DeletionHe
   const hasSeveralRows = data.length > 1;
   const showsCount = hasSeveralRows && !isSearching;
   const details = joinDetails([
-    origin,
     showsCount ? t('general.bookmarkCount', { count: deletion.bookmarkCount }) : '',
+    origin,
   ]);
   const restoreLabel = t(isSearching ? 'recentlyDeleted.restoreMatches' : 'recentlyDeleted.restoreAll');
   return (

@@ -1,4 +1,4 @@
-import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -33,7 +33,7 @@ export function EarlierVersionBanner({ deletion }: { deletion: Deletion }) {
       />
       {isConfirming && (
         <ConfirmDialog
-          icon={ArchiveRestore}
+          icon={RotateCcw}
           title={t('recentlyDeleted.earlierVersion.question')}
           message={t('recentlyDeleted.earlierVersion.message')}
           confirmLabel={revertLabel}
