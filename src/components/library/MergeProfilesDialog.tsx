@@ -1,8 +1,8 @@
 import Merge from 'lucide-react-native/icons/merge';
 import { useTranslation } from 'react-i18next';
+import type { ProfileMerge } from '../../domain/library/planners/planMergeProfiles';
 import { getRootLocation } from '../../domain/library/profiles';
 import { countBookmarks } from '../../domain/library/tree';
-import type { ProfileMerge } from '../../domain/libraryImport/planMergeProfiles';
 import { useChangeFeedback } from '../../hooks/useChangeFeedback';
 import { useLibraryNames } from '../../hooks/useLibraryNames';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';

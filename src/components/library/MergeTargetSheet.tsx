@@ -1,6 +1,6 @@
 import Globe from 'lucide-react-native/icons/globe';
 import { useTranslation } from 'react-i18next';
-import type { ProfileMerge } from '../../domain/libraryImport/planMergeProfiles';
+import type { ProfileMerge } from '../../domain/library/planners/planMergeProfiles';
 import { useLibraryNames } from '../../hooks/useLibraryNames';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectProfiles } from '../../redux/library/librarySelectors';

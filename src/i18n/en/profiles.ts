@@ -28,7 +28,7 @@ export const profiles = {
     review: 'Review',
     question: 'Merge these profiles?',
     message:
-      '“{{kept, isolate}}” gets the bookmarks and folders of “{{removed, isolate}}”, which then moves to Recently deleted. Duplicates are skipped.',
+      '“{{kept, isolate}}” gets the bookmarks and folders of “{{removed, isolate}}”, which then moves to Recently deleted. A bookmark that both have in the same folder is kept once.',
     confirm: 'Merge',
   },
   deleteTitle: 'Delete “{{name, isolate}}”?',

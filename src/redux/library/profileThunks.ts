@@ -1,7 +1,7 @@
 import { planDeleteProfile, planDeleteSource } from '../../domain/library/planners/planDelete';
+import { planMergeProfiles } from '../../domain/library/planners/planMergeProfiles';
 import { planAddProfile, planRenameProfile } from '../../domain/library/planners/planProfiles';
 import { planAddSource, planRenameSource } from '../../domain/library/planners/planSources';
-import { planMergeProfiles } from '../../domain/libraryImport/planMergeProfiles';
 import { createLibraryThunk } from './changeThunks';
 
 export const addProfile = createLibraryThunk(planAddProfile);
