@@ -23,15 +23,15 @@ export interface CloudConsent extends ModelInput {
 // eslint-disable-next-line no-control-regex
 const CONTROL_CHARACTERS = /[\0-\x08\x0B-\x1F\x7F-\x9F]/g;
 const INVISIBLE_SEQUENCE = /\p{Default_Ignorable_Code_Point}+/gu;
-/** The joiners and the variation selector that Persian, Indic scripts and emoji need. */
-const SHAPING_SEQUENCES = ['\u200C', '\u200D', '\uFE0F', '\uFE0F\u200D'];
+/** ZWNJ, ZWJ or the emoji variation selector. Persian, Indic scripts and emoji need the first match in a sequence. */
+const SHAPING_CHARACTERS = /\u200C|\u200D|\uFE0F\u200D?/;
 const BLANK_LINES = /\n\s*\n/g;
 
 /** Removes whatever could hide part of `rawText` from the consent sheet, and applies the length limit. */
 export function prepareModelInput(rawText: string): ModelInput {
   const text = replaceLoneSurrogates(rawText)
     .replace(CONTROL_CHARACTERS, '')
-    .replace(INVISIBLE_SEQUENCE, sequence => (SHAPING_SEQUENCES.includes(sequence) ? sequence : ''))
+    .replace(INVISIBLE_SEQUENCE, sequence => SHAPING_CHARACTERS.exec(sequence)?.[0] ?? '')
     .replace(BLANK_LINES, '\n\n')
     .trim();
   return { text: truncateText(text, MAX_INPUT_LENGTH), isTruncated: text.length > MAX_INPUT_LENGTH };
