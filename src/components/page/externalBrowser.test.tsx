@@ -5,12 +5,12 @@ import { openUrl } from '../../redux/tabs/openUrl';
 import { addTab } from '../../redux/tabs/tabThunks';
 import { selectActiveToast, showToast } from '../../redux/toast/toastSlice';
 
-const DOWNLOAD_EVENT = { type: 'unsupported', feature: 'download', url: `${OVEN_URL}recipes.zip` };
+const AUTHENTICATION_EVENT = { type: 'authenticationRequired', url: `${OVEN_URL}members` };
 
 jest.useFakeTimers();
 
 test.each([
-  ['a download', DOWNLOAD_EVENT.url, view => view.emit(DOWNLOAD_EVENT)],
+  ['a 401 response', AUTHENTICATION_EVENT.url, view => view.emit(AUTHENTICATION_EVENT)],
   ['a generated file', RAIL_URL, view => view.sendMessage({ type: 'fileGenerated' })],
   ['a refused link', RAIL_URL, view => view.tapLink('intent://scan')],
   ['an empty window', RAIL_URL, view => view.openWindow('about:blank')],
@@ -31,20 +31,20 @@ test('a refused link without a touch shows no toast', async () => {
   expect(selectActiveToast(store.getState())).toBeNull();
 });
 
-test('a download in an inactive tab shows no toast', async () => {
+test('a 401 response in an inactive tab shows no toast', async () => {
   const { pages, store, dispatch } = await renderPageStack();
   await dispatch(addTab());
 
-  await act(async () => pages.getView(RAIL_URL).emit(DOWNLOAD_EVENT));
+  await act(async () => pages.getView(RAIL_URL).emit(AUTHENTICATION_EVENT));
 
   expect(selectActiveToast(store.getState())).toBeNull();
 });
 
-test('a download without a touch does not replace another toast', async () => {
+test('a 401 response without a touch does not replace another toast', async () => {
   const { pages, dispatch } = await renderPageStack();
   await dispatch(showToast({ message: 'Bookmark deleted' }));
 
-  await act(async () => pages.getView(RAIL_URL).emit(DOWNLOAD_EVENT));
+  await act(async () => pages.getView(RAIL_URL).emit(AUTHENTICATION_EVENT));
 
   expect(screen.getByText('Bookmark deleted')).toBeOnTheScreen();
 });
@@ -62,7 +62,7 @@ test('an error page opens its address in another browser', async () => {
 test('a toast says when there is no other browser', async () => {
   const { pages, links } = await renderPageStack();
   links.openInExternalBrowser.mockResolvedValue(false);
-  await act(async () => pages.getView(RAIL_URL).emit(DOWNLOAD_EVENT));
+  await act(async () => pages.getView(RAIL_URL).emit(AUTHENTICATION_EVENT));
 
   await pressButton('Open');
 

@@ -74,8 +74,8 @@ export function handlePageViewEvent(context: PageViewContext, event: PageViewEve
       case 'windowRequested':
         context.onOutgoingLink({ url: event.url, source: 'newWindow' });
         break;
-      case 'unsupported':
-        dispatch(offerExternalBrowser(tabId, event.feature, event.url));
+      case 'authenticationRequired':
+        dispatch(offerExternalBrowser(tabId, 'authentication', event.url));
         break;
       case 'messageReceived':
         dispatch(handleMessage(context, event.data));

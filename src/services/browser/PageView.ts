@@ -10,8 +10,8 @@ export type PageViewEvent =
   | { type: 'touched' }
   /** `target="_blank"` or `window.open`. */
   | { type: 'windowRequested'; url: string }
-  /** The view cannot save the file at `url`, or `url` answered with status 401. */
-  | { type: 'unsupported'; feature: 'download' | 'authentication'; url: string }
+  /** `url` answered with status 401. The view still displays the response. */
+  | { type: 'authenticationRequired'; url: string }
   /** Any frame can send any `data`. */
   | { type: 'messageReceived'; data: string };
 

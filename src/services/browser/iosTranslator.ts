@@ -74,13 +74,6 @@ export function createIosTranslator({ canLoad, emitEvent }: TranslatorHost): Eve
       emitEvent({ type: 'failed', failure: FAILURES_BY_CODE.get(code) ?? 'network', url: pendingUrl });
       pendingUrl = undefined;
     },
-    onFileDownload(url) {
-      // The library cancels the load and suppresses its error. Another URL is an iframe's.
-      if (url === pendingUrl) {
-        pendingUrl = undefined;
-        emitEvent({ type: 'progressed', progress: 1 });
-      }
-    },
     onDocumentSignal(event) {
       // The URL of a message is that of the frame that sent it.
       const isPreviousDocument = event.url === committedUrl && event.url !== pendingUrl;

@@ -33,7 +33,6 @@ export interface EventTranslator {
   onLoad?(event: NativeState): void;
   onError(event: NativeError): void;
   onSubResourceError?(event: NativeError): void;
-  onFileDownload?(url: string): void;
   /** Receives the message event of `DOCUMENT_SIGNAL`. */
   onDocumentSignal(event: NativeState): void;
 }

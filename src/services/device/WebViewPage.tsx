@@ -65,6 +65,7 @@ export function WebViewPage(props: PageViewProps) {
     }
   }
 
+  // `onFileDownload` is omitted: with it, iOS cancels every attachment, also a PDF or an image that it can display.
   return (
     <WebView
       ref={webViewRef}
@@ -100,12 +101,8 @@ export function WebViewPage(props: PageViewProps) {
       onHttpError={({ nativeEvent: { statusCode, url } }) => {
         // `basicAuthCredential` is unsafe: both platforms send it to every host that asks.
         if (statusCode === HTTP_UNAUTHORIZED) {
-          onEvent({ type: 'unsupported', feature: 'authentication', url });
+          onEvent({ type: 'authenticationRequired', url });
         }
-      }}
-      onFileDownload={({ nativeEvent: { downloadUrl } }) => {
-        translator.onFileDownload?.(downloadUrl);
-        onEvent({ type: 'unsupported', feature: 'download', url: downloadUrl });
       }}
       onMessage={handleMessage}
       onOpenWindow={event => onEvent({ type: 'windowRequested', url: event.nativeEvent.targetUrl })}

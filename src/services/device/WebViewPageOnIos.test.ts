@@ -150,14 +150,30 @@ test('a view whose content process ended is replaced', async () => {
   expect(getNativeView() === crashedView).toBe(false);
 });
 
-test('a download ends the load and offers another browser', async () => {
+test('the library is not asked to cancel attachments', async () => {
+  await renderWebViewPage();
+
+  expect(getNativeView().props.hasOnFileDownload).toBe(false);
+});
+
+test('a PDF, which runs no script, is displayed when its load ends', async () => {
   const { getActivePage } = await renderLoadedPage();
-  await emitProvisionalLoad(`${OVEN_URL}recipes.zip`, 'click');
+  const url = `${OVEN_URL}recipes.pdf`;
+  await emitProvisionalLoad(url, 'click');
 
-  await emitNativeEvent('onFileDownload', { downloadUrl: `${OVEN_URL}recipes.zip` });
+  await emitNativeEvent('onLoadingFinish', { url, loading: false });
 
-  expect(getActivePage()).toMatchObject({ url: RAIL_URL, status: 'loaded' });
-  expect(screen.getByText(/can’t save this file/)).toBeOnTheScreen();
+  expect(getActivePage()).toMatchObject({ url, status: 'loaded', isCommitted: true });
+});
+
+test.each([401, 403])('a sign-in page with status %i is displayed', async statusCode => {
+  const { getActivePage } = await renderLoadedPage();
+  await emitProvisionalLoad(OVEN_URL, 'click');
+
+  await emitNativeEvent('onHttpError', { url: OVEN_URL, statusCode });
+  await emitNativeEvent('onLoadingFinish', { url: OVEN_URL, loading: false });
+
+  expect(getActivePage()).toMatchObject({ url: OVEN_URL, status: 'loaded', isCommitted: true });
 });
 
 test('the system asks before each site gets the camera or the microphone', async () => {
