@@ -1,11 +1,12 @@
 import { groupBy } from '../groupBy';
 import { memoizeByIdentity } from '../memoizeByIdentity';
-import { isRestorable } from './erasure';
+import { isErased, isRestorable } from './erasure';
 import { findCyclicFolderIds } from './folderCycles';
 import { listAllRecords, type Library } from './library';
 import { compareItems } from './ordering';
 import { listProfiles } from './profiles';
-import { getOwnerId, type AnyRecord } from './records';
+import { getOwnerId, getStoredLocation, type AnyRecord, type Folder, type Item } from './records';
+import { findRecord } from './recordTable';
 import { listSources } from './sources';
 
 /** A soft-deleted record, with the records under it that the same change deleted. */
@@ -24,6 +25,23 @@ export interface Deletion {
 
 export function sumBookmarkCounts(entries: readonly DeletedEntry[]): number {
   return entries.reduce((sum, entry) => sum + entry.bookmarkCount, 0);
+}
+
+function getDeletedAt(record: AnyRecord): number {
+  return record.deletedAt ?? record.updatedAt;
+}
+
+/**
+ * Returns the live or deleted folder that the deleted `item` is restored into, or `undefined` for the root. An item that
+ * was deleted after its folder was last shown at the root.
+ */
+export function findRestoreParent(library: Library, item: Item): Folder | undefined {
+  const { folderId } = getStoredLocation(item);
+  const parent = folderId === null ? undefined : findRecord(library.folders, folderId);
+  if (parent?.deleted && (isErased(parent) || getDeletedAt(parent) < getDeletedAt(item))) {
+    return undefined;
+  }
+  return parent;
 }
 
 function buildDeletion(deletedAt: number, records: readonly AnyRecord[], shownIds: ReadonlySet<string>): Deletion {
@@ -58,7 +76,7 @@ export const listDeletions = memoizeByIdentity((library: Library): readonly Dele
   const { sources, profiles, folders, bookmarks } = listAllRecords(library);
   const deletedOwners = [...sources, ...profiles].filter(isRestorable);
   const deletedItems = [...folders, ...bookmarks].filter(isRestorable).sort(compareItems);
-  const groups = groupBy([...deletedOwners, ...deletedItems], record => record.deletedAt ?? record.updatedAt);
+  const groups = groupBy([...deletedOwners, ...deletedItems], getDeletedAt);
   const shownIds = getShownOwnerIds(library);
   return Array.from(groups, ([deletedAt, records]) => buildDeletion(deletedAt, records, shownIds))
     .filter(deletion => deletion.entries.length > 0)

@@ -1,7 +1,6 @@
-import { sumBookmarkCounts, type DeletedEntry } from '../../domain/library/deletions';
+import { findRestoreParent, sumBookmarkCounts, type DeletedEntry } from '../../domain/library/deletions';
 import type { Library } from '../../domain/library/library';
 import { getOwnerId, getStoredLocation, type AnyRecord, type Item } from '../../domain/library/records';
-import { findRecord } from '../../domain/library/recordTable';
 import { shortenText } from '../../domain/unicode';
 import { getDisplayHost } from '../../domain/url';
 import { isolateLeftToRight, joinDetails } from '../../i18n/bidi';
@@ -17,10 +16,9 @@ export function getRecordTitle(library: Library, record: AnyRecord): string {
   return 'sourceId' in record ? createLibraryNames(library).getProfileName(record.id) : record.name;
 }
 
-/** Returns the title of the live or deleted folder that held `item`, or '' for the root of a profile. */
+/** Returns the title of the folder that `item` is restored into, or '' for the root of a profile. */
 function getParentTitle(library: Library, item: Item): string {
-  const { folderId } = getStoredLocation(item);
-  const parent = folderId === null ? undefined : findRecord(library.folders, folderId);
+  const parent = findRestoreParent(library, item);
   return parent ? getItemTitle(parent) : '';
 }
 

@@ -1,7 +1,8 @@
 import { createFailure, createSuccess } from '../../result';
 import { createChange, type PlanContext } from '../change';
+import { findRestoreParent } from '../deletions';
 import { resolveDeletedSelection } from '../deletionSelection';
-import { isErased, isRestorable } from '../erasure';
+import { isRestorable } from '../erasure';
 import { getContentLocation, getFolderPath, listChildFolders } from '../folderTree';
 import { mergeRecords, type Library } from '../library';
 import { MAX_FOLDER_DEPTH } from '../limits';
@@ -9,7 +10,6 @@ import type { PlanResult } from '../planResult';
 import { getRootLocation, listProfiles } from '../profiles';
 import {
   EMPTY_RECORD_SET,
-  getStoredLocation,
   isBookmark,
   partitionItems,
   setStoredLocation,
@@ -19,7 +19,7 @@ import {
   type Profile,
   type Source,
 } from '../records';
-import { findRecord, listRecords, type RecordTable } from '../recordTable';
+import { listRecords, type RecordTable } from '../recordTable';
 import { restoreRecord } from '../recordVersions';
 import { listSources } from '../sources';
 import { createUniqueName } from './uniqueName';
@@ -31,9 +31,8 @@ function restoreItems(library: Library, items: readonly Item[], now: number): It
   const contentLocations = new Map<string, FolderLocation>();
 
   function resolveParentLocation(item: Item): FolderLocation {
-    const { folderId } = getStoredLocation(item);
-    const parent = folderId === null ? undefined : findRecord(library.folders, folderId);
-    if (!parent || isErased(parent)) {
+    const parent = findRestoreParent(library, item);
+    if (!parent) {
       return getRootLocation(item.profileId);
     }
     return parent.deleted ? restoreFolder(parent) : getContentLocation(parent);
