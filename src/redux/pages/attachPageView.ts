@@ -13,14 +13,7 @@ import { selectActiveTab, selectTab, tabUpdated } from '../tabs/tabsSlice';
 import type { AppThunk } from '../types';
 import { watchState, watchStateImmediately } from '../watchState';
 import { selectIsTabInForeground, selectPage, selectPageLoad } from './pageSelectors';
-import {
-  loadEventReceived,
-  pageDiscarded,
-  selectIsPageAreaVisible,
-  selectLivePage,
-  viewAttached,
-  viewReplaced,
-} from './pagesSlice';
+import { loadEventReceived, selectIsPageAreaVisible, selectLivePage, viewAttached, viewReplaced } from './pagesSlice';
 
 type Watcher = AppThunk<() => void>;
 
@@ -31,8 +24,6 @@ export function attachPageView(tabId: string, view: PageViewHandle): Watcher {
       selectSettings(state).pauseMediaOnHide && !selectIsTabInForeground(state, tabId);
     const shouldReleaseFocus = (state: RootState) =>
       selectActiveTab(state).id !== tabId || selectIsPrivacyCoverShown(state) || !selectPage(state, tabId).isCommitted;
-    // Configuration sync closes a tab without a `tabRemoved` action.
-    const isTabClosed = (state: RootState) => !selectTab(state, tabId);
 
     dispatch(viewAttached({ tabId, view }));
     const unsubscribers = [
@@ -43,7 +34,6 @@ export function attachPageView(tabId: string, view: PageViewHandle): Watcher {
       watchDialogBlock(tabId, view),
       watchCondition(shouldPauseMedia, () => view.injectScript(PAUSE_MEDIA_SCRIPT)),
       watchCondition(shouldReleaseFocus, () => view.injectScript(RELEASE_FOCUS_SCRIPT)),
-      watchCondition(isTabClosed, () => dispatch(pageDiscarded(tabId))),
     ].map(watcher => dispatch(watcher));
     return () => unsubscribers.forEach(unsubscribe => unsubscribe());
   };
