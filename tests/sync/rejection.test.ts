@@ -1,4 +1,4 @@
-import { selectRejection } from '../../src/redux/sync/syncSelectors';
+import { selectRejection, selectUnsentChangeCount } from '../../src/redux/sync/syncSelectors';
 import { discardRejectedChange, retryRejectedChange } from '../../src/redux/sync/syncThunks';
 import { NETWORK_TIMEOUT_MS } from '../../src/services/timeout';
 import { createPhone, createSyncedPhones, installFakeTimers, LARGE_LINK_COUNT, listLogEntries } from './testPhones';
@@ -158,5 +158,18 @@ describe('a rejected first upload', () => {
     await phone.dispatch(retryRejectedChange());
 
     expect(otherPhone.getTree('Home')).toEqual(['Beta']);
+  });
+
+  test('it still counts as unsent after a merge that needs a profile repair', async () => {
+    const { phone, otherPhone } = await createSyncedPhones([{ News: ['Alpha'] }], ['Home']);
+    await phone.signOut();
+    await phone.addBookmark('Beta');
+    await phone.renameBookmark('Alpha', 'Renamed');
+    await otherPhone.moveToProfile('News', 'Home');
+    phone.transport.rejectNextWrite();
+
+    await phone.signIn();
+
+    expect(selectUnsentChangeCount(phone.store.getState())).toBe(2);
   });
 });

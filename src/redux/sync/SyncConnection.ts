@@ -1,10 +1,10 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 import type { Change } from '../../domain/library/change';
-import { concatRecordSets, countRecords, EMPTY_RECORD_SET } from '../../domain/library/records';
+import { concatRecordSets, countRecords } from '../../domain/library/records';
 import { listChangedRecords, listUnsentRecords } from '../../domain/sync/libraryDiff';
 import { planLogMerge, type LogBatch } from '../../domain/sync/logMerge';
 import { planProfileRepair } from '../../domain/sync/profileRepair';
-import { createUpload, type Replica } from '../../domain/sync/replica';
+import { createUpload, listPendingChanges, type Replica } from '../../domain/sync/replica';
 import { createId } from '../../services/createId';
 import { ConditionWaiter } from '../../services/sync/conditionWaiter';
 import { CursorMismatchError, openLogListener, type LogListener } from '../../services/sync/logListener';
@@ -97,9 +97,15 @@ export class SyncConnection {
     await (this.replica.sync.phase === 'stopped' ? this.mergeWholeLog(batch) : this.mergeBatch(batch));
   }
 
-  /** Waits for an empty queue, because a repair that built on a queued change would survive its rollback. */
+  /**
+   * Does nothing while a change is pending: a repair that built on a queued change would survive its rollback, and
+   * `applyLogMerge` cannot distinguish a repair from a held initial upload.
+   */
   private repairProfiles(): void {
-    const records = this.replica.queue.length === 0 ? planProfileRepair(this.replica.library) : EMPTY_RECORD_SET;
+    if (listPendingChanges(this.replica).length > 0) {
+      return;
+    }
+    const records = planProfileRepair(this.replica.library);
     if (countRecords(records) > 0) {
       this.dispatch(repairPlanned(createUpload(createId(), records)));
     }
