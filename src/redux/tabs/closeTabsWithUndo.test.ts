@@ -5,7 +5,7 @@ import { selectUpgradeRequest } from '../upgrade/upgradeSlice';
 import { closeTabsWithUndo } from './closeTabsWithUndo';
 import { openUrl } from './openUrl';
 import { selectActiveTab, selectIsTabRestricted, selectTabs, tabActivated, tabUpdated } from './tabsSlice';
-import { setTabPinned } from './tabThunks';
+import { addTab, setTabPinned } from './tabThunks';
 
 let store;
 
@@ -43,6 +43,16 @@ test('Undo of all tabs at the tab limit replaces the blank tab with them', async
   pressUndo();
 
   expect(listTitles()).toEqual(['A', 'B', 'C', 'D', 'E']);
+});
+
+test('Undo keeps a blank tab that the user opened', async () => {
+  const tabIds = await openTabs(['A']);
+  store.dispatch(addTab());
+  store.dispatch(closeTabsWithUndo(tabIds));
+
+  pressUndo();
+
+  expect(listTitles()).toEqual(['A', '']);
 });
 
 test('Undo activates the tab that was active', async () => {

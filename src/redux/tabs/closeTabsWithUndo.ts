@@ -68,7 +68,7 @@ function restoreTab(tab: Tab, previousState: RootState): AppThunk {
       dispatch(tabMoved({ tabId: tab.id, targetTabId: nextTab.id }));
     }
     // Closing the last tab left a blank one.
-    if (openTabs.length === 1 && isBlankTab(openTabs[0])) {
+    if (openTabs.length === 1 && isBlankTab(openTabs[0]) && !findItem(previousTabs, openTabs[0].id)) {
       dispatch(closeTab(openTabs[0].id));
     }
   };
