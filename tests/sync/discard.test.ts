@@ -1,6 +1,6 @@
 import { getRootLocation } from '../../src/domain/library/profiles';
 import { undoLastChange } from '../../src/redux/library/changeThunks';
-import { addFolder } from '../../src/redux/library/itemThunks';
+import { addFolder, restoreRecords } from '../../src/redux/library/itemThunks';
 import { discardRejectedChange } from '../../src/redux/sync/syncThunks';
 import { createSyncedPhones, installFakeTimers } from './testPhones';
 
@@ -68,6 +68,20 @@ test('a later permanent deletion does not keep a discarded deletion', async () =
   );
 
   expect(tree).toEqual(['Alpha']);
+});
+
+test('a later restore does not create a blank bookmark from one that another phone has erased', async () => {
+  const { phone, otherPhone } = await createSyncedPhones(['Alpha']);
+  await phone.rejectChanges(async () => {
+    await phone.deleteItems(['Alpha']);
+    await phone.dispatch(restoreRecords(phone.listDeletedIds()));
+  });
+  await otherPhone.deleteItems(['Alpha']);
+  await otherPhone.emptyRecentlyDeleted();
+
+  await phone.dispatch(discardRejectedChange());
+
+  expect(phone.getTree()).toEqual([]);
 });
 
 test('a bookmark that was moved into a discarded folder is shown at the root', async () => {

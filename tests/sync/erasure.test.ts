@@ -32,6 +32,16 @@ test('a phone that was signed out does not upload the erased content again', asy
   expect([phone, otherPhone].map(getStoredText).join()).not.toContain('Alpha');
 });
 
+test('a record is erased although the clock showed the year 2000 at its deletion', async () => {
+  const { phone } = await createSyncedPhones(['Alpha']);
+  jest.setSystemTime(Date.UTC(2000, 0, 1));
+  await phone.deleteItems(['Alpha']);
+
+  await phone.emptyRecentlyDeleted();
+
+  expect(getStoredText(phone)).not.toContain('Alpha');
+});
+
 test('after Undo, another phone can restore the record', async () => {
   const { phone, otherPhone } = await createSyncedPhones([{ News: ['Alpha'] }]);
   await phone.deleteItems(['News']);

@@ -1,10 +1,10 @@
 import type { AnyRecord, LibraryRecord } from './records';
 
 /**
- * The `deletedAt` that marks a permanently deleted record. As text it is greater than any real timestamp, so the erased
- * version wins the tie-break of `isNewerVersion`, also in version 0.1.0 of the app.
+ * The `deletedAt` that marks a permanently deleted record; version 0.1.0 of the app would skip a record with a new field.
+ * As text it is greater than any other timestamp, so the erased version wins the tie-break of `isNewerVersion`.
  */
-const ERASED_DELETED_AT = 9;
+const ERASED_DELETED_AT = 999_999_999_999;
 
 /** Record validation requires a web address. The domain `invalid` is reserved and never resolves. */
 const ERASED_URL = 'https://deleted.invalid/';

@@ -15,7 +15,8 @@ function rebaseRecord<Value extends AnyRecord>(
   current: Value | undefined,
 ): Value | undefined {
   // A write must not create, delete or restore a record in place of the discarded change.
-  if (!current || (record.deleted === base.deleted && record.deleted !== current.deleted)) {
+  const inheritsDeletedState = record.deleted === base.deleted && record.deleted !== current?.deleted;
+  if (!current || isErased(current) || inheritsDeletedState) {
     return undefined;
   }
   if (isErased(record)) {

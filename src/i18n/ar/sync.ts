@@ -60,7 +60,7 @@ export const sync = {
     othersHeld_many: 'هناك {{count, number}} تغييرًا لاحقًا معلّقًا أيضًا.',
     othersHeld_other: 'هناك {{count, number}} تغيير لاحق معلّق أيضًا.',
     discardQuestion: 'هل تريد تجاهل «{{name}}»؟',
-    discardMessage: 'لن تتمكن من إعادة إرساله. تبقى تغييراتك الأخرى محفوظة.',
+    discardMessage: 'لن تتمكن من إعادة إرساله. تبقى تغييراتك الأخرى محفوظة، إلا ما يعتمد عليه منها.',
     discarded: 'تم تجاهل «{{name}}»',
   },
   accountChoice: {

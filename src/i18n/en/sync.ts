@@ -60,7 +60,7 @@ export const sync = {
     othersHeld_one: '{{count, number}} later change is on hold with it.',
     othersHeld_other: '{{count, number}} later changes are on hold with it.',
     discardQuestion: 'Discard “{{name}}”?',
-    discardMessage: 'You will not be able to retry it. Your other changes are kept.',
+    discardMessage: 'You will not be able to retry it. Your other changes are kept, unless they depend on it.',
     discarded: 'Discarded “{{name}}”',
   },
   accountChoice: {
