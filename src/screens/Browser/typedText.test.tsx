@@ -41,16 +41,36 @@ test('a change of emulation asks before it reloads the page', async () => {
   expect(services.pages.loadedUrls).toEqual([FORM_URL]);
 });
 
-test.each(['Save', 'Delete device'])('%s in the editor of the emulated device asks first', async buttonName => {
-  await act(async () => {
-    store.dispatch(emulationAdded({ id: 'kiosk', name: 'Kiosk', width: 720, height: 1_280, userAgent: '' }));
-    store.dispatch(tabUpdated({ tabId: selectActiveTab(store.getState()).id, emulationId: 'kiosk' }));
+describe('in the editor of the emulated device', () => {
+  beforeEach(async () => {
+    await act(async () => {
+      store.dispatch(emulationAdded({ id: 'kiosk', name: 'Kiosk', width: 720, height: 1_280, userAgent: '' }));
+      store.dispatch(tabUpdated({ tabId: selectActiveTab(store.getState()).id, emulationId: 'kiosk' }));
+    });
+    await pressButtons('Menu', 'Settings', 'Device emulation', 'Kiosk');
   });
-  await pressButtons('Menu', 'Settings', 'Device emulation', 'Kiosk');
 
-  await pressButton(buttonName);
+  test('saving another width asks first', async () => {
+    await fireEventAsync.changeText(screen.getByDisplayValue('720'), '800');
 
-  expect(screen.getByText(PROMPT_TITLE)).toBeOnTheScreen();
+    await pressButton('Save');
+
+    expect(screen.getByText(PROMPT_TITLE)).toBeOnTheScreen();
+  });
+
+  test('saving another name does not ask', async () => {
+    await fireEventAsync.changeText(screen.getByDisplayValue('Kiosk'), 'Lobby');
+
+    await pressButton('Save');
+
+    expect(screen.getByRole('button', { name: 'Lobby' })).toBeOnTheScreen();
+  });
+
+  test('Delete device asks first', async () => {
+    await pressButton('Delete device');
+
+    expect(screen.getByText(PROMPT_TITLE)).toBeOnTheScreen();
+  });
 });
 
 test.each([

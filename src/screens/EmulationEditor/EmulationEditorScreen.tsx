@@ -24,7 +24,7 @@ export function EmulationEditorScreen({ navigation, route: { params } }: ScreenP
   // A new emulation has its id from the start, so that a double tap on Save adds it once.
   const [emulationId] = useState(() => params.emulationId ?? createId());
   const savedEmulation = useAppSelector(state => findItem(selectCustomEmulations(state), emulationId));
-  const { values, hasUnsavedEdits, getFieldProps, showErrors } = useEmulationForm(savedEmulation);
+  const { values, hasUnsavedEdits, needsReload, getFieldProps, showErrors } = useEmulationForm(savedEmulation);
   const discardGuard = useDiscardGuard(hasUnsavedEdits);
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const isEditing = params.emulationId !== undefined;
@@ -34,7 +34,7 @@ export function EmulationEditorScreen({ navigation, route: { params } }: ScreenP
     navigation.goBack();
   }
 
-  function submitForm() {
+  function saveForm() {
     const result = dispatch(saveEmulation(emulationId, values));
     if (!result.ok) {
       showErrors(result.error);
@@ -46,6 +46,14 @@ export function EmulationEditorScreen({ navigation, route: { params } }: ScreenP
     closeEditor();
   }
 
+  function submitForm() {
+    if (needsReload) {
+      dispatch(guardEmulatingTabs(emulationId, saveForm));
+    } else {
+      saveForm();
+    }
+  }
+
   function confirmDelete() {
     dispatch(deleteEmulation(emulationId));
     closeEditor();
@@ -54,9 +62,7 @@ export function EmulationEditorScreen({ navigation, route: { params } }: ScreenP
   return (
     <Screen
       title={t(isEditing ? 'emulations.editor.editTitle' : 'emulations.editor.addTitle')}
-      footer={
-        <Button label={t('general.save')} onPress={() => dispatch(guardEmulatingTabs(emulationId, submitForm))} />
-      }
+      footer={<Button label={t('general.save')} onPress={submitForm} />}
     >
       <TextField
         {...getFieldProps('name', 'width')}

@@ -11,6 +11,9 @@ import {
 } from '../../domain/browser/emulation';
 import type { EmulationFieldName, EmulationForm } from '../../domain/browser/emulationForm';
 
+/** A change to one of these fields reloads the pages that use the emulation. */
+const PAGE_FIELD_NAMES = ['width', 'height', 'userAgent'] as const;
+
 /** Holds the values, errors and focus of the editor. A field that is not edited follows `savedEmulation`. */
 export function useEmulationForm(savedEmulation: CustomEmulation | undefined) {
   const { t } = useTranslation();
@@ -58,5 +61,11 @@ export function useEmulationForm(savedEmulation: CustomEmulation | undefined) {
     };
   }
 
-  return { values, hasUnsavedEdits: !shallowEqual(values, savedValues), getFieldProps, showErrors };
+  return {
+    values,
+    hasUnsavedEdits: !shallowEqual(values, savedValues),
+    needsReload: PAGE_FIELD_NAMES.some(name => values[name] !== savedValues[name]),
+    getFieldProps,
+    showErrors,
+  };
 }
