@@ -17,6 +17,14 @@ function serializeTree(tree) {
   return runTask(serializeInParts(createProfileOutline(library, 'Work')));
 }
 
+async function importParts(parts) {
+  const app = createAppWithLibrary([]);
+  for (const html of parts) {
+    await importHtml(app, html);
+  }
+  return getLibraryTree(app.store);
+}
+
 test('an outline at the limits stays one file', () => {
   expect(serializeTree([{ News: ['A'] }, { Travel: ['B'] }, { Food: ['C'] }])).toHaveLength(1);
 });
@@ -26,11 +34,12 @@ test.each([
   ['folder count', [{ News: [] }, { Travel: [] }, { Food: [] }, { Music: ['A'] }]],
   ['size in UTF-8', ['東', '京'].map((letter, index) => [letter.repeat(400), `https://a.example/${index}`])],
 ])('the parts of an outline over the maximum %s import to the original tree', async (_limit, tree) => {
-  const app = createAppWithLibrary([]);
+  expect(await importParts(serializeTree(tree))).toEqual(getLibraryTree(createStoreWithLibrary(tree)));
+});
 
-  for (const html of serializeTree(tree)) {
-    await importHtml(app, html);
-  }
-
-  expect(getLibraryTree(app.store)).toEqual(getLibraryTree(createStoreWithLibrary(tree)));
+test.each([
+  ['between them', [{ News: ['A', 'B'] }, { News: ['C', 'D'] }]],
+  ['inside the second', [{ News: ['A'] }, { News: ['B', 'C', 'D'] }]],
+])('two same-named folders stay apart when a part ends %s', async (_position, tree) => {
+  expect(await importParts(serializeTree(tree))).toEqual(tree);
 });

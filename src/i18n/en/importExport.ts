@@ -123,7 +123,8 @@ export const importExport = {
     allProfiles: 'All profiles',
     allHint: 'You get one HTML file that other browsers can import, with a folder for each browser and profile.',
     profileHint: 'You get one HTML file that other browsers can import, with your folders, order and dates.',
-    partsHint: 'This is too much for one file, so you get several. To bring it back, add them to one profile in order.',
+    partsHint:
+      'This is too much for one file, so you get several. To bring it back, add them to one profile in order, and import duplicates too.',
     share: 'Export and share',
     writing: 'Writing the file',
     shared: 'Bookmarks exported',
