@@ -67,6 +67,14 @@ test('an offscreen page stays restricted when the user opens its tab', async () 
   expect(screen.getByRole('heading', ERROR_HEADING)).toBeOnTheScreen();
 });
 
+test('a tab that the user opens beside a restricted one follows a redirect', async () => {
+  const { dispatch, getActivePage } = await openRestrictedPage({ redirectUrl: RADIO_URL });
+
+  await dispatch(openUrl(OVEN_URL, 'childTab'));
+
+  expect(getActivePage()).toMatchObject({ url: RADIO_URL, status: 'loaded' });
+});
+
 describe('the user leaves the host', () => {
   test('from the error page', async () => {
     const { getActivePage } = await openRestrictedPage({ redirectUrl: RADIO_URL });
