@@ -95,7 +95,9 @@ describe('getDuplicateKey', () => {
       .chain(labels =>
         fc.constantFrom(`http://${labels.join('.')}`, `https://${labels.join('.')}.example`, 'HTTP://a.example'),
       );
-    const tails = fc.string({ unit: fc.constantFrom(...'aZ0_~/.?=&#+,%:-', '/', '..', '%2e', '%2E', ' ', 'é') });
+    const tails = fc.string({
+      unit: fc.constantFrom(...'aZ0_~/.?=&#+,%:;@!$()*-', '/', '..', '%2e', '%2E', ' ', "'", 'é'),
+    });
     const property = fc.property(origins, tails, (origin, tail) => {
       const address = `${origin}/${tail}`;
 

@@ -30,7 +30,7 @@ const DOMAIN_AUTHORITY_PATTERN = /^(?:[^\s.:@\\]+\.)+[^\s.:@\\\d][^\s.:@\\]*\.?(
 /** A scheme and its slashes, then more than `MAX_AUTHORITY_LENGTH` characters before the path. */
 const OVERLONG_AUTHORITY_PATTERN = new RegExp(String.raw`^[^:]*:[/\\\s]*[^/\\?#]{${MAX_AUTHORITY_LENGTH + 1}}`);
 /** A lowercase ASCII domain, then only characters that the URL Standard never escapes in a path, query or fragment. */
-const PLAIN_URL_PATTERN = /^https?:\/\/(?:(?!xn--)[a-z\d-]+\.)+[a-z]+\/[\w~/.?=&#+,%:-]*$/;
+const PLAIN_URL_PATTERN = /^https?:\/\/(?:(?!xn--)[a-z\d-]+\.)+[a-z]+\/[\w~/.?=&#+,%:;@!$()*-]*$/;
 
 /** Rejects an overlong authority without parsing it, because converting a host to Punycode takes quadratic time. */
 function parseUrl(text: string): WhatwgUrl | null {

@@ -1,5 +1,3 @@
-import type { FileEntry } from '../bookmarkHtml/bookmarkFile';
-import { memoizeByIdentity } from '../memoizeByIdentity';
 import { createSuccess, type Result } from '../result';
 import { getDuplicateKey, type WebAddressFailure } from '../url';
 import type { PlannedLink } from './importPlan';
@@ -12,34 +10,18 @@ export interface DuplicateIndex {
   hasFileUrl(url: string): boolean;
 }
 
-type KeyResult = Result<string, WebAddressFailure>;
-
-/** Parsing URLs is most of the cost of a plan, so all plans for one file share the results. */
-const getKeyCache = memoizeByIdentity((_entries: readonly FileEntry[]) => new Map<string, KeyResult>());
-
-export function createDuplicateIndex(entries: readonly FileEntry[]): DuplicateIndex {
-  const keysByUrl = getKeyCache(entries);
+export function createDuplicateIndex(): DuplicateIndex {
   const profileKeys = new Set<string>();
   const fileKeys = new Set<string>();
-
-  function getCachedKey(url: string): KeyResult {
-    let key = keysByUrl.get(url);
-    if (!key) {
-      key = getDuplicateKey(url);
-      keysByUrl.set(url, key);
-    }
-    return key;
-  }
-
   return {
     addProfileUrl(url) {
-      const key = getCachedKey(url);
+      const key = getDuplicateKey(url);
       if (key.ok) {
         profileKeys.add(key.value);
       }
     },
     addFileUrl(url) {
-      const key = getCachedKey(url);
+      const key = getDuplicateKey(url);
       if (!key.ok) {
         return key;
       }
@@ -48,7 +30,7 @@ export function createDuplicateIndex(entries: readonly FileEntry[]): DuplicateIn
       return createSuccess(profileKeys.has(key.value) ? 'profile' : fileOrigin);
     },
     hasFileUrl(url) {
-      const key = getCachedKey(url);
+      const key = getDuplicateKey(url);
       return key.ok && fileKeys.has(key.value);
     },
   };

@@ -57,7 +57,7 @@ export function* planImport(
   const kept = partitionItems(isReplacing ? [] : existingItems);
   const replaced = partitionItems(isReplacing ? existingItems : []);
 
-  const duplicateIndex = createDuplicateIndex(entries);
+  const duplicateIndex = createDuplicateIndex();
   const builder = createRecordBuilder(isReplacing ? EMPTY_LIBRARY : library, target.profile.id, context);
   const links: PlannedLink[] = [];
   function planEntry(entry: FileEntry): void {
