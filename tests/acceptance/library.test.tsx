@@ -9,6 +9,8 @@ import { listRowTitles, pressButton } from '../support/screenActions';
 
 jest.useFakeTimers();
 
+const FIREFOX_HTML = '<H1>Bookmarks Menu</H1><DL><DT><A HREF="https://b.example/">Beta</A></DL>';
+
 function createTitles(count) {
   return Array.from({ length: count }, (_, index) => `Page ${index + 1}`);
 }
@@ -134,11 +136,32 @@ describe('import', () => {
 
   test('a Firefox file goes to Firefox while a Chrome profile is open', async () => {
     const { services } = await renderAppWithProfile(['Alpha']);
-    await chooseImportFile(services, '<H1>Bookmarks Menu</H1><DL><DT><A HREF="https://b.example/">Beta</A></DL>');
+    await chooseImportFile(services, FIREFOX_HTML);
 
     await openPreview();
 
     expect(screen.getByText('Firefox · Personal')).toBeOnTheScreen();
+  });
+
+  test('a Firefox file goes to the open Chrome profile while that is empty', async () => {
+    const { services } = await renderAppWithProfile([]);
+    await chooseImportFile(services, FIREFOX_HTML);
+
+    await openPreview();
+
+    expect(screen.getByText('Chrome · Work')).toBeOnTheScreen();
+  });
+
+  test('a file picked after choosing Replace does not change the target', async () => {
+    const { services } = await renderAppWithProfile(['Alpha']);
+    services.files.pickFile.mockResolvedValueOnce(createPickedFile(FIREFOX_HTML));
+    await pressButton('Import');
+    fireEvent.press(screen.getByRole('radio', { name: 'Replace' }));
+
+    await pressButton('Choose a file');
+    await openPreview();
+
+    expect(screen.getByText('Chrome · Work')).toBeOnTheScreen();
   });
 
   test('a large import shows the busy dialog until it is applied', async () => {

@@ -1,8 +1,7 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
-import type { ImportMode } from '../../domain/libraryImport/importPlan';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectParsedFile } from '../../redux/libraryImport/importSelectors';
@@ -18,10 +17,7 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>) {
   const dispatch = useAppDispatch();
   const file = useAppSelector(selectParsedFile);
   const targetState = useImportTarget(file?.sourceId);
-  const [chosenMode, setChosenMode] = useState<ImportMode>('add');
-  const { target } = targetState;
-  const canReplace = 'id' in target.profile;
-  const mode = canReplace ? chosenMode : 'add';
+  const { target, mode, canReplace, chooseMode } = targetState;
 
   useEffect(() => {
     return () => {
@@ -41,7 +37,7 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>) {
     >
       <FileCard />
       <TargetSection {...targetState} />
-      <ModeSection mode={mode} canReplace={canReplace} onChange={setChosenMode} />
+      <ModeSection mode={mode} canReplace={canReplace} onChange={chooseMode} />
       <ExportHelp source={target.source} />
     </Screen>
   );
