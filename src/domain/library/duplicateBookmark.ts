@@ -39,10 +39,15 @@ function hasSameKey(firstUrl: string, secondUrl: string): boolean {
 }
 
 /**
- * Returns a bookmark with the same normalized URL as `address`, in `profileId` or else in any profile. It runs for each
- * keystroke and each page, so it parses only the URLs that pass cheaper checks.
+ * Returns a bookmark other than `ignoredId` with the same normalized URL as `address`, in `profileId` or else in any
+ * profile. It runs for each keystroke and each page, so it parses only the URLs that pass cheaper checks.
  */
-export function findDuplicateBookmark(library: Library, address: string, profileId?: string): Bookmark | undefined {
+export function findDuplicateBookmark(
+  library: Library,
+  address: string,
+  profileId?: string,
+  ignoredId?: string,
+): Bookmark | undefined {
   const completedUrl = completeWebAddress(address);
   const webUrl = completedUrl.ok ? parseWebUrl(completedUrl.value) : undefined;
   if (!webUrl) {
@@ -58,7 +63,8 @@ export function findDuplicateBookmark(library: Library, address: string, profile
     (url.length <= maxLength && url.includes(lastPathWord) && getPathSpelling(url) === pathSpelling);
   const mayHaveSameHost = (url: string) =>
     url.toLowerCase().includes(hostname) || (isPunycode && NON_ASCII_PATTERN.test(url));
-  const isDuplicate = ({ url }: Bookmark) => mayHaveSamePath(url) && mayHaveSameHost(url) && hasSameKey(url, href);
+  const isDuplicate = ({ id, url }: Bookmark) =>
+    id !== ignoredId && mayHaveSamePath(url) && mayHaveSameHost(url) && hasSameKey(url, href);
 
   return listBookmarkGroups(library.bookmarkGroups)
     .filter(group => profileId === undefined || group[0].profileId === profileId)

@@ -48,6 +48,23 @@ test('an address that the profile already has names its folder', async () => {
   expect(screen.getByText('Already bookmarked in Chrome · Work › News.')).toBeOnTheScreen();
 });
 
+test.each(['First', 'Second'])(
+  'the editor of %s, one of two duplicates, names the folder of the other',
+  async title => {
+    const url = 'https://alpha.example/';
+    renderLibrary({
+      Work: [
+        ['First', url],
+        ['Second', url],
+      ],
+    });
+
+    await pressButtons(`Options for ${title}`, 'Edit');
+
+    expect(screen.getByText('Already bookmarked in Chrome · Work.')).toBeOnTheScreen();
+  },
+);
+
 test('an edit saves the title and the folder', async () => {
   const { store } = renderLibrary({ Work: ['Alpha', { News: [] }] });
   await pressButtons('Options for Alpha', 'Edit');

@@ -13,10 +13,10 @@ export function useDuplicateHint(address: string, profileId?: string, editedId?:
   const { getLocationPath } = useLibraryNames();
   const deferredAddress = useDeferredValue(address);
   const duplicate = useMemo(
-    () => (profileId ? findDuplicateBookmark(library, deferredAddress, profileId) : undefined),
-    [deferredAddress, library, profileId],
+    () => (profileId ? findDuplicateBookmark(library, deferredAddress, profileId, editedId) : undefined),
+    [deferredAddress, editedId, library, profileId],
   );
-  return duplicate && duplicate.id !== editedId
+  return duplicate
     ? t('library.editor.duplicate', { location: getLocationPath(getItemLocation(library, duplicate)) })
     : undefined;
 }
