@@ -3,8 +3,8 @@ import { listDeletions, type DeletedEntry } from './deletions';
 import type { Library } from './library';
 import type { AnyRecord } from './records';
 
-interface DeletedSelection extends Omit<ChangeSummary, 'operation'> {
-  /** The selected records, and what the same changes deleted under them. */
+export interface DeletedSelection extends Omit<ChangeSummary, 'operation'> {
+  /** Each selected record, followed by what the same change deleted under it. */
   readonly records: readonly AnyRecord[];
 }
 

@@ -16,11 +16,12 @@ export const recentlyDeleted = {
     question: 'Delete permanently?',
     all: 'Empty',
     allQuestion: 'Empty Recently deleted?',
-    message_one: '“{{name, isolate}}” will be erased, and cannot be restored later.',
-    message_other: '{{count, number}} items will be erased, and cannot be restored later.',
+    message_one: '“{{name, isolate}}” will be erased.',
+    message_other: '{{count, number}} items will be erased.',
     content: 'That includes {{bookmarks}}.',
+    undoLimit: 'You can undo this only until you close the app.',
     accountNotice:
-      'This also applies to your synced phones. The sync server keeps earlier versions until you delete your account.',
+      'Your other phones do the same once they sync. The sync server keeps a copy until you delete your account.',
   },
   earlierVersion: {
     notice: 'This is an earlier version of the profile.',

@@ -41,6 +41,11 @@ export function selectIsConfigSyncOn(state: RootState): boolean {
   return selectIsPro(state) && selectSettings(state).syncConfig;
 }
 
+/** Stays true after a sign-out, because the account's log keeps what this phone has sent. */
+export function selectHasEverSynced(state: RootState): boolean {
+  return selectReplica(state).sync.accountId !== null;
+}
+
 /** While this is true, nothing may be uploaded to the signed-in account. */
 export function selectIsAccountChoicePending(state: RootState): boolean {
   const uid = selectAccount(state)?.uid;

@@ -11,8 +11,8 @@ import {
 } from '../../../tests/support/libraryFixtures';
 import { renderWithProviders } from '../../../tests/support/renderWithProviders';
 import { pressButton, pressDialogButton } from '../../../tests/support/screenActions';
-import { accountChanged } from '../../redux/account/accountSlice';
 import { deleteItems } from '../../redux/library/itemThunks';
+import { accountSwitched } from '../../redux/library/librarySlice';
 import { deleteProfile } from '../../redux/library/profileThunks';
 import { RecentlyDeletedScreen } from './RecentlyDeletedScreen';
 
@@ -118,16 +118,30 @@ describe('permanent deletion', () => {
     expect(screen.getByText('Nothing to restore')).toBeOnTheScreen();
   });
 
-  test.each([
-    ['signed in', { uid: 'uid', email: 'ada@example.com' }, 1],
-    ['signed out', null, 0],
-  ])('the question mentions the server only with an account: %s', async (_description, account, expectedCount) => {
+  test('the question counts a match inside a matching folder once', async () => {
+    renderAfterDelete([{ News: ['Local news', 'Weather'] }], ['News']);
+    fireEvent.changeText(screen.getByLabelText('Search deleted items'), 'news');
+
+    await pressButton(/^Delete permanently/);
+
+    expect(screen.getByText(/That includes 2 bookmarks/)).toBeOnTheScreen();
+  });
+
+  test('a signed-out phone that has synced is told about the copy on the server', async () => {
     const store = renderAfterDelete(['Alpha'], ['Alpha']);
-    act(() => store.dispatch(accountChanged(account)));
+    act(() => store.dispatch(accountSwitched({ accountId: 'uid', choice: 'add' })));
 
     await pressButton('Empty');
 
-    expect(screen.queryAllByText(/keeps earlier versions/)).toHaveLength(expectedCount);
+    expect(screen.getByText(/server keeps a copy/)).toBeOnTheScreen();
+  });
+
+  test('a phone that has never synced is told nothing about a server', async () => {
+    renderAfterDelete(['Alpha'], ['Alpha']);
+
+    await pressButton('Empty');
+
+    expect(screen.queryByText(/server/)).not.toBeOnTheScreen();
   });
 });
 

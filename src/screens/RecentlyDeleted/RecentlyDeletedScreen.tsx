@@ -7,6 +7,8 @@ import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { listDeletions, type DeletedEntry } from '../../domain/library/deletions';
+import { resolveDeletedSelection, type DeletedSelection } from '../../domain/library/deletionSelection';
+import { listRestorableIds } from '../../domain/library/remainingEntries';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectLibrary } from '../../redux/library/librarySelectors';
 import { DeletedContentSheet } from './components/DeletedContentSheet';
@@ -19,21 +21,30 @@ import { useRestore } from './useRestore';
 
 export function RecentlyDeletedScreen() {
   const { t } = useTranslation();
-  const deletions = listDeletions(useAppSelector(selectLibrary));
+  const library = useAppSelector(selectLibrary);
+  const deletions = listDeletions(library);
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
   const [openedEntry, setOpenedEntry] = useState<DeletedEntry>();
-  const [erasure, setErasure] = useState<{ title: string; entries: readonly DeletedEntry[] }>();
+  const [erasure, setErasure] = useState<{ title: string; selection: DeletedSelection }>();
   const { restoreEntries, restoreDialog } = useRestore();
   const isEmpty = deletions.length === 0;
   const actions: EntryActions = {
     onRestore: restoreEntries,
-    onErase: entries => setErasure({ title: t('recentlyDeleted.erase.question'), entries }),
+    onErase: entries => askToErase(t('recentlyDeleted.erase.question'), entries),
   };
   const EntrySheet = openedEntry?.children.length === 0 ? DeletedEntryMenu : DeletedContentSheet;
 
+  function askToErase(title: string, entries: readonly DeletedEntry[]) {
+    const selection = resolveDeletedSelection(library, listRestorableIds(library, entries));
+    if (selection.count > 0) {
+      setErasure({ title, selection });
+    }
+  }
+
   function askToEraseAll() {
-    setErasure({ title: t('recentlyDeleted.erase.allQuestion'), entries: deletions.flatMap(({ entries }) => entries) });
+    const entries = deletions.flatMap(deletion => deletion.entries);
+    askToErase(t('recentlyDeleted.erase.allQuestion'), entries);
   }
 
   return (

@@ -1,4 +1,5 @@
-import { findRestoreParent, sumBookmarkCounts, type DeletedEntry } from '../../domain/library/deletions';
+import { findRestoreParent, type DeletedEntry } from '../../domain/library/deletions';
+import type { DeletedSelection } from '../../domain/library/deletionSelection';
 import type { Library } from '../../domain/library/library';
 import { getOwnerId, getStoredLocation, type AnyRecord, type Item } from '../../domain/library/records';
 import { shortenText } from '../../domain/unicode';
@@ -62,13 +63,13 @@ export function describeOrigin(library: Library, entries: readonly DeletedEntry[
 }
 
 /** Names a single entry, and counts several. Also counts the bookmarks if some are nested. */
-export function describeErasure(library: Library, entries: readonly DeletedEntry[]): string {
-  const name = shortenText(getRecordTitle(library, entries[0].record), MAX_QUOTED_TITLE_LENGTH);
-  const message = i18n.t('recentlyDeleted.erase.message', { count: entries.length, name });
-  const bookmarkCount = sumBookmarkCounts(entries);
-  if (bookmarkCount === 0 || entries.every(({ record }) => 'url' in record)) {
-    return message;
+export function describeErasure(library: Library, { records, subject, count }: DeletedSelection): string {
+  const name = shortenText(getRecordTitle(library, records[0]), MAX_QUOTED_TITLE_LENGTH);
+  const sentences: string[] = [i18n.t('recentlyDeleted.erase.message', { count, name })];
+  const bookmarkCount = records.filter(record => 'url' in record).length;
+  if (subject !== 'bookmark' && bookmarkCount > 0) {
+    const bookmarks = i18n.t('changes.subjects.bookmark', { count: bookmarkCount });
+    sentences.push(i18n.t('recentlyDeleted.erase.content', { bookmarks }));
   }
-  const bookmarks = i18n.t('changes.subjects.bookmark', { count: bookmarkCount });
-  return `${message} ${i18n.t('recentlyDeleted.erase.content', { bookmarks })}`;
+  return [...sentences, i18n.t('recentlyDeleted.erase.undoLimit')].join(' ');
 }
