@@ -76,14 +76,28 @@ test('each further host of a redirect chain asks', async () => {
   expect(action.url).toBe('https://radio.example/');
 });
 
-test('a redirect that a routing rule sends to another browser asks', async () => {
-  const phone = await launchWithRedirect();
-  phone.store.dispatch(ruleAdded({ id: 'rule', pattern: 'oven.example', target: 'external' }));
+describe('a redirect that a routing rule sends to another browser', () => {
+  let phone;
+  let call;
 
-  const [action] = await Promise.all([phone.answerPrompt(false), phone.callTool('open_tab', { url: REDIRECTING_URL })]);
+  beforeEach(async () => {
+    phone = await launchWithRedirect();
+    phone.store.dispatch(ruleAdded({ id: 'rule', pattern: 'oven.example', target: 'external' }));
+    call = phone.callTool('open_tab', { url: REDIRECTING_URL });
+  });
 
-  expect(action).toEqual({ type: 'openExternally', url: OVEN });
-  expect(phone.services.links.openInExternalBrowser).not.toHaveBeenCalled();
+  test('asks before it leaves the app', async () => {
+    const [action] = await Promise.all([phone.answerPrompt(false), call]);
+
+    expect(action).toEqual({ type: 'openExternally', url: OVEN });
+    expect(phone.services.links.openInExternalBrowser).not.toHaveBeenCalled();
+  });
+
+  test('fails with redirectDenied after Deny', async () => {
+    await phone.answerPrompt(false);
+
+    expect((await call).error).toBe('redirectDenied');
+  });
 });
 
 test('Undo after a followed redirect reverts the whole call', async () => {

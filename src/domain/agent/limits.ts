@@ -1,4 +1,4 @@
-/** With `PAGE_WAIT_TIMEOUT_MS`, this stays below the 60 s after which MCP clients usually abandon a call. */
+/** One prompt and `PAGE_WAIT_TIMEOUT_MS` stay below the 60 s after which MCP clients usually abandon a call. */
 export const APPROVAL_TIMEOUT_MS = 50_000;
 export const PAGE_WAIT_TIMEOUT_MS = 8_000;
 /** A meta refresh or a script redirects just after its page has loaded. */

@@ -16,15 +16,15 @@ interface ToolPlan {
   /** The action needs approval even if the user does not confirm every change. */
   readonly isSensitive?: boolean;
   /** Valid only for the state that it was planned on. */
-  readonly run: AppThunk<ToolResult | Promise<ToolResult | Continuation>>;
+  readonly run: AppThunk<ToolResult | Promise<ToolResult | BlockedRedirect>>;
 }
 
 export type ToolPlanResult = Result<ToolPlan, ToolFailure>;
 export type CallPlanner = (state: RootState) => ToolPlanResult;
 
-/** The call needs one more action, which is checked and approved like the first. */
-export interface Continuation {
-  readonly planNextAction: CallPlanner;
+/** The page that the call has loaded redirects to another host. That is checked and approved like a call. */
+export interface BlockedRedirect {
+  readonly planRedirect: CallPlanner;
 }
 
 export interface AgentTool<Input = unknown> extends ToolDeclaration<Input> {

@@ -75,7 +75,11 @@ function executeCall(scope: AgentScope, planCall: CallPlanner, signal: AbortSign
       dispatch(unseenChangeMade());
     }
     const result = await dispatch(plan.value.run);
-    return 'planNextAction' in result ? dispatch(executeCall(scope, result.planNextAction, signal)) : result;
+    if ('planRedirect' in result) {
+      const redirect = await dispatch(executeCall(scope, result.planRedirect, signal));
+      return !redirect.ok && redirect.error === 'userDenied' ? createFailure('redirectDenied') : redirect;
+    }
+    return result;
   };
 }
 

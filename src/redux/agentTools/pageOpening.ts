@@ -14,7 +14,7 @@ import { navigationRequested, selectActiveTab, selectTab, tabActivated } from '.
 import { closeTab } from '../tabs/tabThunks';
 import type { AppThunk } from '../types';
 import { waitForState } from '../waitForAction';
-import type { Continuation, ToolPlanResult } from './agentTool';
+import type { BlockedRedirect, ToolPlanResult } from './agentTool';
 import { announceChange } from './announceChange';
 import { createTabSnapshot, findPermittedTab, formatTab } from './tabAccess';
 
@@ -22,7 +22,7 @@ export const PAGE_STATUS_DESCRIPTION =
   `status is loaded, loading (still, after ${PAGE_WAIT_TIMEOUT_MS} ms), failed (see failure) or openedInAnotherBrowser. ` +
   'The user must approve a redirect to another host.';
 
-type PageThunk = AppThunk<Promise<ToolResult | Continuation>>;
+type PageThunk = AppThunk<Promise<ToolResult | BlockedRedirect>>;
 
 function waitForFinalPage(tabId: string, signal: AbortSignal): AppThunk<Promise<void>> {
   return async dispatch => {
@@ -43,7 +43,7 @@ export function reportPageLoad(tabId: string, previousState: RootState): PageThu
     await runWithTimeout(signal => dispatch(waitForFinalPage(tabId, signal)), PAGE_WAIT_TIMEOUT_MS);
     const load = selectPageLoad(getState(), tabId);
     if (load?.redirectUrl) {
-      return { planNextAction: state => planRedirect(state, tabId, previousState) };
+      return { planRedirect: state => planRedirect(state, tabId, previousState) };
     }
     const tab = findPermittedTab(getState(), tabId);
     return createSuccess({

@@ -23,7 +23,7 @@ export function requestApproval(action: AgentAction, signal: AbortSignal): AppTh
     }
     dispatch(promptDenied(Date.now()));
     if (answer.ok) {
-      return action.type === 'followRedirect' ? 'redirectDenied' : 'userDenied';
+      return 'userDenied';
     }
     return answer.error === 'timeout' ? 'approvalTimeout' : 'cancelled';
   };
