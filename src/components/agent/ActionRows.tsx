@@ -17,14 +17,6 @@ import { ListRow } from '../ListRow';
 import { SiteTile } from '../SiteTile';
 import { describeFolderContent } from './actionTexts';
 
-/** The title is the real host, because credentials in `url` can pose as one. */
-export function AddressRow({ url }: { url: string }) {
-  const host = getDisplayHost(url);
-  return (
-    <ListRow leading={<SiteTile host={host} />} title={isolateLeftToRight(host)} subtitle={isolateLeftToRight(url)} />
-  );
-}
-
 export function TabRow({ tab }: { tab: TabSnapshot }) {
   const { t } = useTranslation();
   const title = useAppSelector(state => selectPage(state, tab.id).title);

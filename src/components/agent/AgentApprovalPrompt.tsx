@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import type { AgentAction } from '../../domain/agent/agentAction';
+import { AddressRow } from '../prompts/AddressRow';
 import { ApprovalDialog } from '../prompts/ApprovalDialog';
-import { AddressRow, ChangeArrow, SnapshotRow, TabRow } from './ActionRows';
+import { ChangeArrow, SnapshotRow, TabRow } from './ActionRows';
 import { describeAction, findCommonPath } from './actionTexts';
 
 interface AgentApprovalPromptProps {

@@ -1,15 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import type { Library } from '../../domain/library/library';
+import { parseWebUrl } from '../../domain/url';
 import type { Run } from '../../domain/workflows/run';
 import { isSensitiveStep, type Step } from '../../domain/workflows/step';
 import { findOpenStep, findPreviousStepIndex } from '../../domain/workflows/stepOrder';
 import { useAppSelector } from '../../hooks/useStore';
+import { isolateLeftToRight } from '../../i18n/bidi';
 import { i18n } from '../../i18n/i18n';
 import { selectLibrary } from '../../redux/library/librarySelectors';
 import { ListRow } from '../ListRow';
 import { ApprovalDialog } from '../prompts/ApprovalDialog';
 import { STEP_ICONS } from './stepIcons';
-import { describeBookmarkFolder, formatFullUrl, formatHost } from './stepTexts';
+import { describeBookmarkFolder, formatHost } from './stepTexts';
 
 interface WorkflowApprovalPromptProps {
   run: Run;
@@ -34,6 +36,11 @@ export function WorkflowApprovalPrompt({ run, onAnswer }: WorkflowApprovalPrompt
       )}
     </ApprovalDialog>
   );
+}
+
+/** Returns `url` as the page view will request it. */
+function formatFullUrl(url: string): string {
+  return isolateLeftToRight(parseWebUrl(url)?.href ?? url);
 }
 
 function findPageHost(steps: readonly Step[], index: number): string | undefined {

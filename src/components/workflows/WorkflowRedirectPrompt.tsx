@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { Run } from '../../domain/workflows/run';
-import { ListRow } from '../ListRow';
+import { AddressRow } from '../prompts/AddressRow';
 import { ApprovalDialog } from '../prompts/ApprovalDialog';
-import { STEP_ICONS } from './stepIcons';
-import { formatFullUrl, formatHost } from './stepTexts';
 
 interface WorkflowRedirectPromptProps {
   run: Run;
@@ -19,7 +17,7 @@ export function WorkflowRedirectPrompt({ run, redirectUrl, onAnswer }: WorkflowR
       message={t('workflowRuns.redirect.message', { name: run.workflowName })}
       onAnswer={onAnswer}
     >
-      <ListRow icon={STEP_ICONS.openUrl} title={formatHost(redirectUrl)} subtitle={formatFullUrl(redirectUrl)} />
+      <AddressRow url={redirectUrl} />
     </ApprovalDialog>
   );
 }

@@ -1,4 +1,5 @@
 import type { Library } from '../../domain/library/library';
+import { shortenText } from '../../domain/unicode';
 import { getDisplayHost, parseWebUrl } from '../../domain/url';
 import { findBookmarkLocation } from '../../domain/workflows/bookmarkLocation';
 import type { Step } from '../../domain/workflows/step';
@@ -13,16 +14,10 @@ export function formatHost(url: string): string {
   return isolateLeftToRight(getDisplayHost(url));
 }
 
-/** Returns `url` as the page view will request it. */
-export function formatFullUrl(url: string): string {
-  return isolateLeftToRight(parseWebUrl(url)?.href ?? url);
-}
-
 /** Returns the host and what follows it. The scheme and any credentials, which could pose as the host, are omitted. */
 function formatShortUrl(url: string): string {
   const path = parseWebUrl(url)?.href.replace(/^\w+:\/\/[^/]*|\/$/g, '') ?? '';
-  const shownPath = path.length > MAX_SHOWN_PATH_LENGTH ? `${path.slice(0, MAX_SHOWN_PATH_LENGTH)}…` : path;
-  return isolateLeftToRight(getDisplayHost(url) + shownPath);
+  return isolateLeftToRight(getDisplayHost(url) + shortenText(path, MAX_SHOWN_PATH_LENGTH));
 }
 
 export function describeBookmarkFolder({ location }: Pick<Step<'addBookmark'>, 'location'>, library: Library): string {

@@ -29,7 +29,7 @@ export function followRedirect(
     }
     if (!isApprovedRedirect(selectApproval(getState(), run), openStep, redirectUrl)) {
       context.stopTimeout();
-      if (!(await dispatch(requestPermission({ kind: 'workflowRedirect', run, redirectUrl }, signal)))) {
+      if (!(await dispatch(requestPermission({ kind: 'workflowRedirect', run, redirectUrl: url.href }, signal)))) {
         return createFailure('redirectDenied');
       }
       context.startTimeout();
