@@ -1,5 +1,5 @@
 import { MAX_FOLDER_DEPTH } from '../../src/domain/library/limits';
-import { createFolderChain, getLibraryTree } from '../support/libraryFixtures';
+import { createFolderChain, findItemByTitle, getLibraryTree } from '../support/libraryFixtures';
 import { launchPhoneWithAgent } from './agentPhone';
 
 const WORK = ['Handbook', { Health: ['Running', { Plans: ['Marathon'] }] }];
@@ -24,6 +24,7 @@ describe('list_bookmarks', () => {
   test('lists a folder with its path', async () => {
     const { callTool, getItemId } = await launchWithLibrary();
     const location = { profileId: 'Work', folderId: getItemId('Health') };
+    const commonFields = { ...location, addedAt: expect.any(String) };
 
     expect(await callTool('list_bookmarks', location)).toEqual({
       path: [{ id: location.folderId, title: 'Health' }],
@@ -33,13 +34,21 @@ describe('list_bookmarks', () => {
           id: getItemId('Running'),
           title: 'Running',
           url: 'https://example.com/Running',
-          ...location,
+          ...commonFields,
         },
-        { type: 'folder', id: getItemId('Plans'), title: 'Plans', bookmarkCount: 1, ...location },
+        { type: 'folder', id: getItemId('Plans'), title: 'Plans', bookmarkCount: 1, ...commonFields },
       ],
       totalCount: 2,
       nextOffset: null,
     });
+  });
+
+  test('gives the time at which an item was added, in ISO 8601', async () => {
+    const phone = await launchWithLibrary(['Handbook']);
+
+    const [item] = (await phone.callTool('list_bookmarks')).items;
+
+    expect(item.addedAt).toBe(new Date(findItemByTitle(phone.store, 'Handbook').addedAt).toISOString());
   });
 
   test('lists a whole profile when recursive', async () => {

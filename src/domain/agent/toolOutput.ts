@@ -31,7 +31,8 @@ export function formatTexts({ title, url }: { title: string; url?: string }): To
 }
 
 export function formatItem(library: Library, item: Item): ToolOutput {
-  const fields = { id: item.id, ...formatTexts(item), ...getItemLocation(library, item) };
+  const addedAt = new Date(item.addedAt).toJSON();
+  const fields = { id: item.id, ...formatTexts(item), addedAt, ...getItemLocation(library, item) };
   return isBookmark(item)
     ? { type: 'bookmark', ...fields }
     : { type: 'folder', ...fields, bookmarkCount: countBookmarks(library, getContentLocation(item)) };

@@ -50,7 +50,9 @@ export const listProfilesTool = defineTool({
 export const listBookmarksTool = defineTool({
   scope: 'bookmarks',
   annotations: READ_ONLY,
-  description: 'Lists the bookmarks and folders in a folder, in display order, and the path of folders down to it.',
+  description:
+    'Lists the bookmarks and folders in a folder, in display order, and the path of folders down to it. ' +
+    'The folderId of an item names its parent folder.',
   inputSchema: z.strictObject({
     ...locationFields,
     recursive: z.boolean().default(false).describe('Whether each folder is followed by everything inside it.'),
@@ -76,7 +78,8 @@ export const searchBookmarksTool = defineTool({
   annotations: READ_ONLY,
   description:
     'Finds the bookmarks and folders that have every word of query in their title or URL, ignoring case and accents. ' +
-    'Matches in the title come first. For the folder path of a match, pass its folderId to list_bookmarks.',
+    'Matches in the title come first. The folderId of a match names its parent folder. ' +
+    'To list a folder that matches, pass its id to list_bookmarks as folderId.',
   inputSchema: z.strictObject({
     query: z.string().trim().min(1).max(MAX_QUERY_LENGTH).describe('Words or parts of words, in any order.'),
     profileId: idSchema.optional().describe('An id from list_profiles. Omit it to search all of them.'),

@@ -104,7 +104,9 @@ export const updateBookmarkTool = defineTool({
 export const moveBookmarksTool = defineTool({
   scope: 'bookmarks',
   annotations: NON_DESTRUCTIVE,
-  description: 'Moves bookmarks and folders to the end of the folder with folderId, or to the top level of a profile.',
+  description:
+    'Moves bookmarks and folders to the end of the folder with folderId, or to the top level of a profile. ' +
+    'It does not sort: siblings keep their order, and items that are already there do not move.',
   inputSchema: z.strictObject({ ids: idsSchema, ...locationFields }),
   planCall(state, { ids, ...input }) {
     const items = findPermittedSelection(state, ids);
