@@ -57,6 +57,6 @@ function createStyles({ colors }: Theme) {
       borderRadius: RADIUS.banner,
       backgroundColor: colors.inverseSurface,
     },
-    message: { flex: 1, paddingHorizontal: 10, paddingVertical: 14, fontSize: 14 },
+    message: { flex: 1, marginHorizontal: 10, marginVertical: 14, fontSize: 14 },
   });
 }
