@@ -76,6 +76,14 @@ test('pages may use http', () => {
   expect(info.NSAppTransportSecurity.NSAllowsArbitraryLoadsInWebContent).toBe(true);
 });
 
+test('the privacy manifest declares synced tabs as browsing history', () => {
+  const manifest = plist.parse(readText(`${IOS_DIRECTORY}/PrivacyInfo.xcprivacy`));
+
+  const dataTypes = manifest.NSPrivacyCollectedDataTypes.map(entry => entry.NSPrivacyCollectedDataType);
+
+  expect(dataTypes).toContain('NSPrivacyCollectedDataTypeBrowsingHistory');
+});
+
 test('every usage description is localized', () => {
   const descriptions = Object.entries(info).filter(([key]) => key.endsWith('UsageDescription'));
 
