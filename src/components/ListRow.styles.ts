@@ -3,6 +3,7 @@ import type { Theme } from '../theme/theme';
 import { DISABLED_OPACITY, RADIUS, SIZE, SPACING } from '../theme/tokens';
 
 export const DIVIDER_WIDTH = 1;
+export const ROW_VERTICAL_PADDING = 9;
 
 export function createStyles({ colors }: Theme) {
   const surface = { backgroundColor: colors.surface };
@@ -27,7 +28,7 @@ export function createStyles({ colors }: Theme) {
       flexDirection: 'row',
       alignItems: 'center',
       gap: 12,
-      paddingVertical: 9,
+      paddingVertical: ROW_VERTICAL_PADDING,
       paddingStart: SPACING.cardPadding,
       paddingEnd: SPACING.cardPadding,
     },

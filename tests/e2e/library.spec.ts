@@ -65,3 +65,13 @@ test('a folder of 5,000 bookmarks mounts only the rows near the screen', async (
   await expect(rows.filter({ hasText: 'Page 4001' })).toBeInViewport();
   expect(await rows.count()).toBeLessThan(MAX_MOUNTED_ROW_COUNT);
 });
+
+test('search results with short and long titles have the same height', async ({ page }) => {
+  const rows = page.getByRole('button', { name: /^Train/ });
+  await importBookmarks(page, ['Train', 'Train timetable '.repeat(10)]);
+
+  await page.getByRole('searchbox').fill('train');
+
+  await expect(page.getByText('2 results')).toBeVisible();
+  expect((await rows.first().boundingBox())?.height).toBe((await rows.last().boundingBox())?.height);
+});

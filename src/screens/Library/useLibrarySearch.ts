@@ -16,7 +16,7 @@ export function useLibrarySearch(currentProfileId: string) {
   const [scope, setScope] = useState<(typeof SEARCH_SCOPES)[number]>('thisProfile');
   const [query, setQuery] = useState('');
   // The field shows each keystroke before its results are computed.
-  const deferredQuery = useDeferredValue(query);
+  const deferredQuery = useDeferredValue(query.trim());
   const words = useMemo(() => splitQuery(deferredQuery), [deferredQuery]);
 
   const results = useMemo(() => {

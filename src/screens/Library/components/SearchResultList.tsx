@@ -2,9 +2,10 @@ import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { memo, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, SectionList, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, SectionList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
+import { DIVIDER_WIDTH, ROW_VERTICAL_PADDING } from '../../../components/ListRow.styles';
 import { getRowPosition } from '../../../components/rowPosition';
 import { SectionTitle } from '../../../components/SectionTitle';
 import { groupBy } from '../../../domain/groupBy';
@@ -15,7 +16,7 @@ import { useLibraryNames } from '../../../hooks/useLibraryNames';
 import { useAppSelector } from '../../../hooks/useStore';
 import { selectLibrary, selectProfiles } from '../../../redux/library/librarySelectors';
 import { useTheme } from '../../../theme/ThemeContext';
-import { SPACING } from '../../../theme/tokens';
+import { SPACING, TYPOGRAPHY } from '../../../theme/tokens';
 import { describeSearchResult } from '../itemSubtitles';
 import { ITEM_LIST_PROPS } from '../listProps';
 import type { LibrarySearch } from '../useLibrarySearch';
@@ -48,11 +49,21 @@ function createSections(results: SearchResults) {
   });
 }
 
+/**
+ * Fits two title lines and a subtitle. The list caches the offset of each key, so heights that changed with the query
+ * would leave gaps between those offsets, and it would then render every result.
+ */
+function getResultRowHeight(fontScale: number): number {
+  const textHeight = (2 * TYPOGRAPHY.label.lineHeight + TYPOGRAPHY.secondary.lineHeight) * fontScale;
+  return Math.ceil(textHeight) + 2 * ROW_VERTICAL_PADDING + DIVIDER_WIDTH;
+}
+
 function SearchResultListView({ results, words, scope, isPreparing, setScope, handlers }: SearchResultListProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const library = useAppSelector(selectLibrary);
   const names = useLibraryNames();
+  const rowHeight = getResultRowHeight(useWindowDimensions().fontScale);
   const sections = useMemo(() => createSections(results), [results]);
   const resultCount = results.titleMatches.length + results.urlMatches.length;
   const listRef = useRef<SectionList<Item, (typeof sections)[number]>>(null);
@@ -97,6 +108,7 @@ function SearchResultListView({ results, words, scope, isPreparing, setScope, ha
           item={item}
           subtitle={describeSearchResult(library, item, words)}
           position={getRowPosition(index, section.data.length)}
+          height={rowHeight}
           words={words}
           handlers={handlers}
         />
