@@ -1,6 +1,7 @@
 export const recentlyDeleted = {
   title: 'المحذوفة مؤخرًا',
   search: 'ابحث في المحذوفات',
+  retention: 'لا تُمحى العناصر هنا تلقائيًا.',
   origin: 'من {{name, isolate}}',
   severalOrigins: 'من عدة ملفات شخصية',
   profile: 'ملف شخصي',
@@ -14,8 +15,8 @@ export const recentlyDeleted = {
   erase: {
     label: 'حذف نهائي',
     question: 'هل تريد الحذف نهائيًا؟',
-    all: 'إفراغ',
-    allQuestion: 'هل تريد إفراغ المحذوفة مؤخرًا؟',
+    all: 'حذف الكل',
+    allQuestion: 'هل تريد حذف الكل نهائيًا؟',
     message_zero: 'لن يُمحى أي عنصر.',
     message_one: 'سيُمحى «{{name, isolate}}».',
     message_two: 'سيُمحى عنصران.',
@@ -24,7 +25,7 @@ export const recentlyDeleted = {
     message_other: 'سيُمحى {{count, number}} عنصر.',
     content: 'يشمل ذلك {{bookmarks}}.',
     undoLimit: 'لا يمكنك التراجع عن ذلك بعد إغلاق التطبيق.',
-    accountNotice: 'يسري هذا على هواتفك الأخرى بعد مزامنتها. ويحتفظ خادم المزامنة بنسخة إلى أن تحذف حسابك.',
+    accountNotice: 'يسري هذا على هواتفك المتزامنة أيضًا. ويحتفظ خادم المزامنة بنسخة إلى أن تحذف حسابك.',
   },
   earlierVersion: {
     notice: 'هذه نسخة سابقة من الملف الشخصي.',

@@ -1,6 +1,7 @@
 export const recentlyDeleted = {
   title: 'Recently deleted',
   search: 'Search deleted items',
+  retention: 'Items here never expire.',
   origin: 'From {{name, isolate}}',
   severalOrigins: 'From several profiles',
   profile: 'Profile',
@@ -14,14 +15,14 @@ export const recentlyDeleted = {
   erase: {
     label: 'Delete permanently',
     question: 'Delete permanently?',
-    all: 'Empty',
-    allQuestion: 'Empty Recently deleted?',
+    all: 'Delete all',
+    allQuestion: 'Delete all permanently?',
     message_one: '“{{name, isolate}}” will be erased.',
     message_other: '{{count, number}} items will be erased.',
     content: 'That includes {{bookmarks}}.',
     undoLimit: 'You can undo this only until you close the app.',
     accountNotice:
-      'Your other phones do the same once they sync. The sync server keeps a copy until you delete your account.',
+      'This also applies to your synced phones. The sync server keeps a copy until you delete your account.',
   },
   earlierVersion: {
     notice: 'This is an earlier version of the profile.',

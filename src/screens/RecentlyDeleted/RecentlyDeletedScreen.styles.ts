@@ -5,9 +5,10 @@ import { SPACING } from '../../theme/tokens';
 const TOAST_CLEARANCE = 68;
 
 export const styles = StyleSheet.create({
-  toolbar: { flexDirection: 'row', alignItems: 'center', gap: 4, paddingHorizontal: SPACING.gutter, paddingBottom: 4 },
-  searchField: { flex: 1 },
+  searchField: { paddingHorizontal: SPACING.gutter, paddingBottom: 4 },
   listContent: { flexGrow: 1, paddingHorizontal: SPACING.gutter, paddingBottom: TOAST_CLEARANCE },
+  retentionRow: { flexDirection: 'row', alignItems: 'center' },
+  retentionText: { flex: 1, paddingHorizontal: 4 },
   deletionHeader: { flexDirection: 'row', alignItems: 'flex-end', paddingTop: SPACING.gap, paddingBottom: 6 },
   deletionTexts: { flex: 1 },
   banner: { paddingBottom: 10 },

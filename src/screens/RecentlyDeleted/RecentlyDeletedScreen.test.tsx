@@ -14,6 +14,7 @@ import { pressButton, pressDialogButton } from '../../../tests/support/screenAct
 import { deleteItems } from '../../redux/library/itemThunks';
 import { accountSwitched } from '../../redux/library/librarySlice';
 import { deleteProfile } from '../../redux/library/profileThunks';
+import { changeSettings } from '../../redux/settings/settingsSlice';
 import { RecentlyDeletedScreen } from './RecentlyDeletedScreen';
 
 jest.useFakeTimers();
@@ -86,6 +87,14 @@ test('an opened folder keeps listing its other bookmarks after one is restored',
   expect(screen.queryByText('Alpha')).not.toBeOnTheScreen();
 });
 
+test('the origin of a group follows a language change', () => {
+  const store = renderAfterDelete(['Alpha'], ['Alpha']);
+
+  act(() => store.dispatch(changeSettings({ language: 'ar' })));
+
+  expect(screen.queryByText(/From/)).not.toBeOnTheScreen();
+});
+
 describe('permanent deletion', () => {
   test('a bookmark inside a deleted folder is erased from its menu', async () => {
     renderAfterDelete([{ News: ['Alpha', 'Beta'] }], ['News']);
@@ -109,11 +118,11 @@ describe('permanent deletion', () => {
     expect(screen.getByText('Permanently deleted 1 bookmark')).toBeOnTheScreen();
   });
 
-  test('Empty leaves nothing to restore', async () => {
+  test('Delete all leaves nothing to restore', async () => {
     renderAfterDelete([{ News: ['Alpha'] }, 'Beta'], ['News', 'Beta']);
-    await pressButton('Empty');
+    await pressButton('Delete all');
 
-    await pressDialogButton('Empty Recently deleted?', 'Delete');
+    await pressDialogButton('Delete all permanently?', 'Delete');
 
     expect(screen.getByText('Nothing to restore')).toBeOnTheScreen();
   });
@@ -131,7 +140,7 @@ describe('permanent deletion', () => {
     const store = renderAfterDelete(['Alpha'], ['Alpha']);
     act(() => store.dispatch(accountSwitched({ accountId: 'uid', choice: 'add' })));
 
-    await pressButton('Empty');
+    await pressButton('Delete all');
 
     expect(screen.getByText(/server keeps a copy/)).toBeOnTheScreen();
   });
@@ -139,7 +148,7 @@ describe('permanent deletion', () => {
   test('a phone that has never synced is told nothing about a server', async () => {
     renderAfterDelete(['Alpha'], ['Alpha']);
 
-    await pressButton('Empty');
+    await pressButton('Delete all');
 
     expect(screen.queryByText(/server/)).not.toBeOnTheScreen();
   });

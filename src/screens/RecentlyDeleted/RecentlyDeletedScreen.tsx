@@ -2,7 +2,6 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
@@ -58,14 +57,8 @@ export function RecentlyDeletedScreen() {
           />
         ) : (
           <>
-            <View style={styles.toolbar}>
-              <View style={styles.searchField}>
-                <SearchField label={t('recentlyDeleted.search')} value={query} onChangeText={setQuery} />
-              </View>
-              {/* Beside a query, the button would seem to clear it. */}
-              {query === '' && (
-                <Button label={t('recentlyDeleted.erase.all')} variant="text" color="error" onPress={askToEraseAll} />
-              )}
+            <View style={styles.searchField}>
+              <SearchField label={t('recentlyDeleted.search')} value={query} onChangeText={setQuery} />
             </View>
             {/* A new key scrolls each query's results to the top. */}
             <DeletionList
@@ -73,6 +66,7 @@ export function RecentlyDeletedScreen() {
               deletions={deletions}
               query={deferredQuery}
               onOpen={setOpenedEntry}
+              onEraseAll={askToEraseAll}
               {...actions}
             />
           </>

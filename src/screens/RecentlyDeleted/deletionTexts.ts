@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import { findRestoreParent, type DeletedEntry } from '../../domain/library/deletions';
 import type { DeletedSelection } from '../../domain/library/deletionSelection';
 import type { Library } from '../../domain/library/library';
@@ -46,20 +47,20 @@ export function hasSeveralLocations(entries: readonly DeletedEntry[]): boolean {
 }
 
 /** Returns "From Chrome · Work › News", as far as the non-empty `entries` share it. A source has no origin. */
-export function describeOrigin(library: Library, entries: readonly DeletedEntry[]): string {
+export function describeOrigin(library: Library, entries: readonly DeletedEntry[], t: TFunction): string {
   const names = createLibraryNames(library);
   const first = entries[0].record;
   if (!('profileId' in first)) {
-    return 'sourceId' in first ? i18n.t('recentlyDeleted.origin', { name: names.getProfileSourceName(first.id) }) : '';
+    return 'sourceId' in first ? t('recentlyDeleted.origin', { name: names.getProfileSourceName(first.id) }) : '';
   }
   const { profileId } = first;
   if (entries.some(({ record }) => !('profileId' in record) || record.profileId !== profileId)) {
-    return i18n.t('recentlyDeleted.severalOrigins');
+    return t('recentlyDeleted.severalOrigins');
   }
   const name = hasSeveralLocations(entries)
     ? names.getProfileLabel(profileId)
     : names.getLocationPath(getStoredLocation(first));
-  return i18n.t('recentlyDeleted.origin', { name });
+  return t('recentlyDeleted.origin', { name });
 }
 
 /** Names a single entry, and counts several. Also counts the bookmarks if some are nested. */

@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Trash from 'lucide-react-native/icons/trash';
 import { useMemo } from 'react';
@@ -33,7 +34,12 @@ interface DeletionSection {
   readonly showsParents: boolean;
 }
 
-function listSections(library: Library, deletions: readonly Deletion[], words: readonly string[]): DeletionSection[] {
+function listSections(
+  library: Library,
+  deletions: readonly Deletion[],
+  words: readonly string[],
+  t: TFunction,
+): DeletionSection[] {
   const isSearching = words.length > 0;
   return deletions
     .map(deletion => ({ deletion, data: isSearching ? searchDeletion(deletion, words) : deletion.entries }))
@@ -42,7 +48,7 @@ function listSections(library: Library, deletions: readonly Deletion[], words: r
       key: String(deletion.deletedAt),
       deletion,
       data,
-      origin: describeOrigin(library, deletion.entries),
+      origin: describeOrigin(library, deletion.entries, t),
       showsParents: isSearching || hasSeveralLocations(data),
     }));
 }
@@ -51,14 +57,15 @@ interface DeletionListProps extends EntryActions {
   deletions: readonly Deletion[];
   query: string;
   onOpen(entry: DeletedEntry): void;
+  onEraseAll(): void;
 }
 
-export function DeletionList({ deletions, query, onOpen, onRestore, onErase }: DeletionListProps) {
+export function DeletionList({ deletions, query, onOpen, onRestore, onErase, onEraseAll }: DeletionListProps) {
   const { t } = useTranslation();
   const library = useAppSelector(selectLibrary);
   const words = useMemo(() => splitQuery(query), [query]);
   const isSearching = words.length > 0;
-  const sections = useMemo(() => listSections(library, deletions, words), [library, deletions, words]);
+  const sections = useMemo(() => listSections(library, deletions, words, t), [library, deletions, words, t]);
   return (
     <SectionList<DeletedEntry, DeletionSection>
       sections={sections}
@@ -81,6 +88,7 @@ export function DeletionList({ deletions, query, onOpen, onRestore, onErase }: D
           onRestore={() => onRestore([entry])}
         />
       )}
+      ListHeaderComponent={isSearching ? null : <RetentionRow onEraseAll={onEraseAll} />}
       ListEmptyComponent={
         <EmptyState
           icon={SearchX}
@@ -93,6 +101,18 @@ export function DeletionList({ deletions, query, onOpen, onRestore, onErase }: D
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.listContent}
     />
+  );
+}
+
+function RetentionRow({ onEraseAll }: { onEraseAll(): void }) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.retentionRow}>
+      <AppText variant="secondary" color="textMuted" style={styles.retentionText}>
+        {t('recentlyDeleted.retention')}
+      </AppText>
+      <Button label={t('recentlyDeleted.erase.all')} variant="text" color="error" onPress={onEraseAll} />
+    </View>
   );
 }
 
