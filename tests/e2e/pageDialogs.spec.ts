@@ -33,3 +33,11 @@ test('a click allows dialogs again', async ({ page }) => {
 
   expect(await page.evaluate('confirm("Delete?")')).toBe(true);
 });
+
+test('a document that was left while blocked may show dialogs when it returns', async ({ page }) => {
+  await page.evaluate(createDialogBlockScript(true));
+
+  await page.evaluate('dispatchEvent(new PageTransitionEvent("pagehide", { persisted: true }))');
+
+  expect(await page.evaluate('confirm("Delete?")')).toBe(true);
+});

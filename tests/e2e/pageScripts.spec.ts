@@ -4,7 +4,7 @@ import { createEmulationScript } from '../../src/domain/page/scripts/emulationSc
 import { PAUSE_MEDIA_SCRIPT, RELEASE_FOCUS_SCRIPT } from '../../src/domain/page/scripts/mediaScripts';
 import { DOCUMENT_SIGNAL } from '../../src/domain/page/scripts/pageScript';
 import { expect, test } from './support/fixtures';
-import { listMessages, openMarkup, openSite } from './support/scriptHarness';
+import { injectPageScript, listMessages, openMarkup, openSite } from './support/scriptHarness';
 
 const LINK_NAME = 'Bread for the journey';
 
@@ -35,6 +35,16 @@ test('an event that a script dispatches reports no link', async ({ page }) => {
   await page.getByRole('link', { name: LINK_NAME }).dispatchEvent('contextmenu');
 
   expect(await listMessages(page, 'backgroundLink')).toEqual([]);
+});
+
+test('a page with a global variable named confirm still reports links', async ({ page, baseURL }) => {
+  await page.goto(getSiteUrl(baseURL, 'rail'));
+  await page.addScriptTag({ content: 'var confirm = document.querySelector("button");' });
+  await injectPageScript(page);
+
+  await page.getByRole('link', { name: LINK_NAME }).click({ button: 'right' });
+
+  expect(await listMessages(page, 'backgroundLink')).toHaveLength(1);
 });
 
 test.describe('on a touch screen', () => {

@@ -18,6 +18,11 @@ export async function openSite(page: Page, siteName: string, path?: string) {
   await page.goto(getSiteUrl(test.info().project.use.baseURL, siteName, path));
 }
 
+/** Runs the page script after the page's own scripts, as Android may. */
+export async function injectPageScript(page: Page) {
+  await page.evaluate(BRIDGE_SCRIPT + createPageScript(CHANNEL_ID));
+}
+
 export async function openMarkup(page: Page, bodyHtml: string) {
   await openSite(page, 'oven');
   await page.evaluate(html => document.body.setHTMLUnsafe(html), bodyHtml);

@@ -8,6 +8,8 @@ export const DIALOG_SCRIPT = `
   let dialogCount = 0;
 
   for (const [name, cancelResult] of Object.entries({ alert: undefined, confirm: false, prompt: null })) {
+    // On Android the page can run first, and may have a global variable of this name.
+    if (typeof window[name] !== 'function') continue;
     const showDialog = window[name].bind(window);
     window[name] = (...args) => {
       if (${ARE_DIALOGS_BLOCKED} || dialogCount >= ${MAX_CONSECUTIVE_DIALOG_COUNT}) return cancelResult;
@@ -22,6 +24,8 @@ export const DIALOG_SCRIPT = `
 
   addInputListener('click', resetDialogCount);
   addInputListener('keydown', resetDialogCount);
+  // A document in the back-forward cache misses the script that would unblock it.
+  addEventListener('pagehide', () => (${ARE_DIALOGS_BLOCKED} = false));
 `;
 
 /** The system shows a dialog above the app: over another tab's page, another screen and the privacy cover. */
