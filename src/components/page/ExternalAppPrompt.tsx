@@ -3,7 +3,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Phone from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
-import { truncateText } from '../../domain/unicode';
+import { shortenText } from '../../domain/unicode';
 import { getScheme } from '../../domain/url';
 import { isolateLeftToRight } from '../../i18n/bidi';
 import { ListRow } from '../ListRow';
@@ -23,7 +23,6 @@ export function ExternalAppPrompt({ url, pageHost, onAnswer }: ExternalAppPrompt
   const { t } = useTranslation();
   const scheme = getScheme(url);
   const kind = scheme === 'mailto' || scheme === 'tel' || scheme === 'sms' ? scheme : 'other';
-  const displayedUrl = url.length > MAX_DISPLAYED_URL_LENGTH ? `${truncateText(url, MAX_DISPLAYED_URL_LENGTH)}…` : url;
   return (
     <ApprovalDialog
       title={t('page.externalApp.title')}
@@ -33,7 +32,7 @@ export function ExternalAppPrompt({ url, pageHost, onAnswer }: ExternalAppPrompt
       <ListRow
         icon={LINK_ICONS[kind]}
         title={t(`page.externalApp.kinds.${kind}`)}
-        subtitle={isolateLeftToRight(displayedUrl)}
+        subtitle={isolateLeftToRight(shortenText(url, MAX_DISPLAYED_URL_LENGTH))}
       />
     </ApprovalDialog>
   );

@@ -111,3 +111,12 @@ test('closing a blank tab offers no Undo', () => {
 
   expect(selectActiveToast(store.getState())).toBeNull();
 });
+
+test('the toast shortens a long title', async () => {
+  const [tabId] = await openTabs(['A']);
+  store.dispatch(tabUpdated({ tabId, title: 'a'.repeat(300) }));
+
+  store.dispatch(closeTabsWithUndo([tabId]));
+
+  expect(selectActiveToast(store.getState()).message).toContain('a…');
+});

@@ -1,4 +1,5 @@
 import { isBlankTab, type Tab } from '../../domain/browser/tab';
+import { shortenText } from '../../domain/unicode';
 import { findItem } from '../../domain/versionedList';
 import { i18n } from '../../i18n/i18n';
 import { getTabTitle } from '../../i18n/tabNames';
@@ -15,6 +16,8 @@ import {
   tabRestricted,
 } from './tabsSlice';
 import { closeTab, requestAnotherTab, setTabPinned } from './tabThunks';
+
+const MAX_TOAST_TITLE_LENGTH = 36;
 
 /** Closes the tabs. A toast offers to restore those that are not blank. */
 export function closeTabsWithUndo(tabIds: readonly string[]): AppThunk {
@@ -44,7 +47,7 @@ export function closeTabsWithUndo(tabIds: readonly string[]): AppThunk {
 
 function describeClosedTabs(tabs: readonly Tab[]): string {
   return tabs.length === 1
-    ? i18n.t('browser.tabs.closed', { title: getTabTitle(tabs[0]) })
+    ? i18n.t('browser.tabs.closed', { title: shortenText(getTabTitle(tabs[0]), MAX_TOAST_TITLE_LENGTH) })
     : i18n.t('browser.tabs.closedCount', { count: tabs.length });
 }
 
