@@ -11,6 +11,7 @@ export const browser = {
     bookmarks: 'الإشارات المرجعية',
     preparing: 'جارٍ تجهيز إشاراتك المرجعية',
     currentPage: 'هذه الصفحة',
+    emptyTitle: 'اكتب عبارة بحث أو عنوانًا',
     privacyNote: 'تأتي الاقتراحات من إشاراتك المرجعية وتبويباتك المفتوحة. لا يُرسَل شيء أثناء الكتابة.',
   },
   openFailures: {

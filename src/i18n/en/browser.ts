@@ -11,6 +11,7 @@ export const browser = {
     bookmarks: 'Bookmarks',
     preparing: 'Getting your bookmarks ready',
     currentPage: 'This page',
+    emptyTitle: 'Type a search or an address',
     privacyNote: 'Suggestions come from your bookmarks and open tabs. Nothing is sent while you type.',
   },
   openFailures: {

@@ -35,6 +35,24 @@ describe('address bar', () => {
     expect(getAddressBar()).toHaveAccessibleName(`Search or address, ${expectedText}`);
   });
 
+  test('with no page and no bookmarks, it says what to type', async () => {
+    await renderBrowser();
+
+    await pressButton('Search or address');
+
+    expect(screen.getByRole('heading', { name: 'Type a search or an address' })).toBeOnTheScreen();
+  });
+
+  test('editing shows a long page title shortened', async () => {
+    const { services } = await renderBrowser();
+    services.pages.setSite(ALPHA_URL, { title: 'a'.repeat(300) });
+    await openAddress(ALPHA_URL);
+
+    await pressButton(/^Search or address/);
+
+    expect(screen.getByText(/^a+…$/)).toBeOnTheScreen();
+  });
+
   test('a failed https page is not called secure', async () => {
     const { services } = await renderBrowser();
     services.pages.setSite(ALPHA_URL, { response: 'fail' });

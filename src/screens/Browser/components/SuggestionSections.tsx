@@ -1,13 +1,16 @@
 import Link from 'lucide-react-native/icons/link';
+import Search from 'lucide-react-native/icons/search';
 import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
+import { EmptyState } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
 import { Section } from '../../../components/Section';
 import { listRecentBookmarks } from '../../../domain/browser/bookmarkRanking';
 import { suggestBookmarks, suggestTabs } from '../../../domain/browser/suggestions';
 import type { Library } from '../../../domain/library/library';
 import { splitQuery } from '../../../domain/library/searchText';
+import { shortenText } from '../../../domain/unicode';
 import { useLinkSharing } from '../../../hooks/useLinkSharing';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { getTabTitle } from '../../../i18n/tabNames';
@@ -15,6 +18,9 @@ import { selectActivePage } from '../../../redux/browser/browserSelectors';
 import { switchToTab } from '../../../redux/browser/browserThunks';
 import { selectActiveTab, selectTabs } from '../../../redux/tabs/tabsSlice';
 import { BookmarkRows, SiteRow } from './SiteRow';
+
+/** The row of the current page wraps so that it shows the whole host. A long title would fill the screen. */
+const MAX_SHOWN_TITLE_LENGTH = 48;
 
 function Note({ text }: { text: string }) {
   return (
@@ -30,12 +36,16 @@ export function InitialSuggestions({ library }: { library: Library }) {
   const { copyLink } = useLinkSharing();
   const page = useAppSelector(selectActivePage);
   const recentBookmarks = listRecentBookmarks(library);
+  const privacyNote = t('browser.suggestions.privacyNote');
+  if (page.url === '' && recentBookmarks.length === 0) {
+    return <EmptyState icon={Search} title={t('browser.suggestions.emptyTitle')} message={privacyNote} />;
+  }
   return (
     <>
       {page.url !== '' && (
         <Section title={t('browser.suggestions.currentPage')}>
           <SiteRow
-            site={page}
+            site={{ url: page.url, title: shortenText(page.title, MAX_SHOWN_TITLE_LENGTH) }}
             isSingleLine={false}
             trailing={
               <IconButton
@@ -53,7 +63,7 @@ export function InitialSuggestions({ library }: { library: Library }) {
           <BookmarkRows bookmarks={recentBookmarks} />
         </Section>
       )}
-      <Note text={t('browser.suggestions.privacyNote')} />
+      <Note text={privacyNote} />
     </>
   );
 }
