@@ -15,7 +15,8 @@ export function createStyles({ colors, isDark }: Theme) {
       borderColor: colors.border,
       backgroundColor: colors.background,
     },
-    handleButton: { alignSelf: 'center', paddingHorizontal: 24, paddingVertical: 10 },
+    // Above the header, whose title would otherwise take the touches in the button's `hitSlop`.
+    handleButton: { zIndex: 1, alignSelf: 'center', paddingHorizontal: 24, paddingVertical: 10 },
     handle: { width: 40, height: 4, borderRadius: RADIUS.pill, backgroundColor: colors.control },
     header: {
       flexDirection: 'row',
