@@ -51,6 +51,9 @@ export function createMemoryEntitlements() {
         sendDocument();
         return () => listeners.delete(sendDocument);
       },
+      async fetchEntitlement(uid) {
+        return network.isOnline() ? createSuccess(documentsByUid.get(uid) ?? null) : createFailure('unreachable');
+      },
       async verifyReceipt({ token }, { isRestore }) {
         if (!signedInUid || !canReachStore([token])) {
           return createFailure('unreachable');

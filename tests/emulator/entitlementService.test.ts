@@ -57,6 +57,13 @@ test('an offline listener does not report the entitlement as missing', async () 
   expect(entitlements).toEqual([PRO]);
 });
 
+test('fetchEntitlement reads the document while listeners are disconnected', async () => {
+  const client = await createProClient();
+  await disableNetwork(client.firebase.firestore);
+
+  expect(await client.entitlements.fetchEntitlement(client.uid)).toEqual({ ok: true, value: PRO });
+});
+
 test('verifyEntitlement returns a refunded purchase to free', async () => {
   const client = await createProClient();
   await setTestPurchaseState(client.receipt.token, 'refunded');

@@ -3,7 +3,6 @@ import { selectAccount } from '../account/accountSlice';
 import { selectIsInBackground } from '../appState/appStateSlice';
 import type { RootState } from '../rootReducer';
 import type { AppThunk } from '../types';
-import { selectUpgradeFailure } from '../upgrade/upgradeSlice';
 import { watchStateImmediately } from '../watchState';
 import { entitlementChanged, entitlementExpired, selectEntitlement } from './entitlementSlice';
 
@@ -46,11 +45,9 @@ export function watchEntitlementDocument(): AppThunk<() => void> {
       }
     }
 
-    // An unconfirmed purchase can mean that the listener has stalled, so that replaces it too.
-    const selectInputs = (state: RootState) => [selectOnlineUid(state), selectUpgradeFailure(state) === 'unverified'];
-    const stopWatchingInputs = dispatch(watchStateImmediately(selectInputs, subscribe, shallowEqual));
+    const stopWatchingUid = dispatch(watchStateImmediately(selectOnlineUid, subscribe));
     return () => {
-      stopWatchingInputs();
+      stopWatchingUid();
       unsubscribe();
     };
   };

@@ -1,6 +1,5 @@
 import { createProPhone, createSignedInPhone } from '../../../tests/support/createSignedInPhone';
 import { flushRequests, launchWithEntitlement } from '../../../tests/support/launchWithEntitlement';
-import { NETWORK_TIMEOUT_MS } from '../../services/timeout';
 import { selectEntitlement, selectTier } from '../entitlement/entitlementSlice';
 import { selectActiveToast } from '../toast/toastSlice';
 import { hideUpgrade, selectBillingOperation, selectUpgradeFailure, showUpgrade } from './upgradeSlice';
@@ -107,23 +106,21 @@ test('a paid purchase whose verification failed is verified again without a rela
   expect(selectTier(store.getState())).toBe('pro');
 });
 
-test('an accepted receipt grants nothing until the entitlement document arrives', async () => {
+test('an accepted receipt grants nothing without the entitlement document', async () => {
   const { store, services } = await launchPhone();
   jest.spyOn(services.cloud.entitlements, 'verifyReceipt').mockResolvedValue({ ok: true });
 
-  store.dispatch(runBillingOperation('purchase'));
-  await jest.advanceTimersByTimeAsync(NETWORK_TIMEOUT_MS);
+  await store.dispatch(runBillingOperation('purchase'));
 
   expect(getOutcome(store)).toEqual({ tier: 'free', failure: 'unverified' });
 });
 
-test('a listener that misses the purchase is replaced', async () => {
+test('a purchase grants Pro even if the listener misses it', async () => {
   const phone = await createSignedInPhone();
   jest.spyOn(phone.services.cloud.entitlements, 'watchEntitlement').mockReturnValueOnce(() => {});
   const { store } = await launchPhone(() => phone);
 
-  store.dispatch(runBillingOperation('purchase'));
-  await jest.advanceTimersByTimeAsync(NETWORK_TIMEOUT_MS);
+  await store.dispatch(runBillingOperation('purchase'));
 
   expect(selectTier(store.getState())).toBe('pro');
 });

@@ -2,12 +2,10 @@ import { createFailure, createSuccess, type Result } from '../../domain/result';
 import { i18n } from '../../i18n/i18n';
 import type { Billing } from '../../services/billing/Billing';
 import type { EntitlementService } from '../../services/billing/EntitlementService';
-import { NETWORK_TIMEOUT_MS } from '../../services/timeout';
-import { purchaserChanged, selectIsPro } from '../entitlement/entitlementSlice';
+import { entitlementChanged, purchaserChanged, selectIsPro } from '../entitlement/entitlementSlice';
 import { selectOnlineUid } from '../entitlement/watchEntitlement';
 import { showToast } from '../toast/toastSlice';
 import type { AppThunk } from '../types';
-import { waitForState } from '../waitForAction';
 import {
   operationFinished,
   operationStarted,
@@ -35,10 +33,6 @@ export function runBillingOperation(operation: BillingOperation): AppThunk<Promi
     let result: UpgradeResult;
     try {
       result = await dispatch(acquireEntitlement(operation, billing, cloud.entitlements));
-      // The tier arrives with the entitlement document, which can come after the function's reply.
-      if (result.ok && !(await dispatch(waitForState(selectIsPro, NETWORK_TIMEOUT_MS)))) {
-        result = createFailure('unverified');
-      }
     } catch (error) {
       crashReporter.reportError(error);
       result = createFailure('unexpected');
@@ -71,7 +65,7 @@ function acquireEntitlement(
         return check;
       }
       if (check.value.tier === 'pro') {
-        return createSuccess(undefined);
+        return dispatch(loadEntitlement(uid, entitlements));
       }
       // The user has closed the sheet during the check.
       if (selectUpgradeRequest(getState()) === null) {
@@ -92,6 +86,20 @@ function acquireEntitlement(
       return createFailure('unverified');
     }
     const result = await entitlements.verifyReceipt(receipt.value, { isRestore: operation === 'restore' });
-    return !result.ok && result.error === 'unreachable' ? createFailure('unverified') : result;
+    if (!result.ok) {
+      return createFailure(result.error === 'unreachable' ? 'unverified' : result.error);
+    }
+    return dispatch(loadEntitlement(uid, entitlements));
+  };
+}
+
+/** Reads the document that a verification has written, without waiting for the listener. Fails unless it grants Pro. */
+function loadEntitlement(uid: string, entitlements: EntitlementService): AppThunk<Promise<UpgradeResult>> {
+  return async (dispatch, getState) => {
+    const result = await entitlements.fetchEntitlement(uid);
+    if (result.ok && result.value && selectOnlineUid(getState()) === uid) {
+      dispatch(entitlementChanged({ ...result.value, uid }));
+    }
+    return selectIsPro(getState()) ? createSuccess(undefined) : createFailure('unverified');
   };
 }

@@ -18,6 +18,8 @@ export interface EntitlementService {
     onEntitlement: (entitlement: Entitlement | null) => void,
     onError: (error: unknown) => void,
   ): () => void;
+  /** Reads the document from the server, independently of any listener. */
+  fetchEntitlement(uid: string): Promise<Result<Entitlement | null, 'unreachable'>>;
   /** Checks `receipt` with its store and binds it to the account. */
   verifyReceipt(
     receipt: Receipt,

@@ -1,8 +1,9 @@
-import { doc, onSnapshot, Timestamp } from 'firebase/firestore';
+import { doc, onSnapshot, runTransaction, Timestamp } from 'firebase/firestore';
 import { z } from 'zod';
 import { createFailure, createSuccess } from '../../domain/result';
 import { tierSchema } from '../../domain/tier';
 import type { EntitlementService } from '../billing/EntitlementService';
+import { applyTimeout } from '../timeout';
 import { callFunction } from './callFunction';
 import type { FirebaseClient } from './firebaseClient';
 
@@ -16,10 +17,11 @@ const verdictSchema = z.object({
 });
 
 export function createEntitlementService(client: FirebaseClient): EntitlementService {
+  const getReference = (uid: string) => doc(client.firestore, 'users', uid, 'entitlement', 'current');
   return {
     watchEntitlement(uid, onEntitlement, onError) {
       return onSnapshot(
-        doc(client.firestore, 'users', uid, 'entitlement', 'current'),
+        getReference(uid),
         { includeMetadataChanges: true },
         snapshot => {
           // Offline, the SDK reports from its empty cache that the document is missing.
@@ -35,6 +37,13 @@ export function createEntitlementService(client: FirebaseClient): EntitlementSer
         },
         onError,
       );
+    },
+
+    async fetchEntitlement(uid) {
+      // `getDocFromServer` shares the listener's stream and cache. A transaction uses neither.
+      const request = runTransaction(client.firestore, transaction => transaction.get(getReference(uid)));
+      const snapshot = await applyTimeout(request).catch(() => undefined);
+      return snapshot ? createSuccess(documentSchema.parse(snapshot.data()) ?? null) : createFailure('unreachable');
     },
 
     async verifyReceipt(receipt, { isRestore }) {

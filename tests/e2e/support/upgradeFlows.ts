@@ -3,7 +3,7 @@ import { expect, type Page } from '@playwright/test';
 import { NETWORK_TIMEOUT_MS } from '../../../src/services/timeout';
 import { chooseMenuItem, getButton } from './browserFlows';
 
-/** A purchase makes two function calls, then waits for the entitlement document. */
+/** A purchase makes two function calls, then reads the entitlement document. */
 const PURCHASE_TIMEOUT_MS = 3 * NETWORK_TIMEOUT_MS;
 
 export function getUpgradeSheet(page: Page) {
