@@ -9,7 +9,7 @@ import { parseWholeNumber } from '../wholeNumber';
 
 export const STEP_TYPES = ['openUrl', 'extractText', 'summarize', 'addBookmark', 'wait'] as const;
 export const STEP_TIMEOUT_MS = 30_000;
-/** Leaves a margin below `STEP_TIMEOUT_MS`. */
+/** A wait step runs without a timeout, so this keeps it below `STEP_TIMEOUT_MS`. */
 export const MAX_WAIT_SECONDS = 25;
 /** The approval prompt shows each URL in full. */
 export const MAX_STEP_URL_LENGTH = 2_000;

@@ -108,12 +108,23 @@ describe('the step timeout', () => {
   });
 
   test('starts again for each step', async () => {
-    const { store } = await launchWithWorkflow([WAIT_STEP, WAIT_STEP]);
+    const { store, services } = await launchWithWorkflow([WAIT_STEP, OPEN_STEP, EXTRACT_STEP, DEVICE_SUMMARY_STEP]);
+    services.systemModel.queueAnswer('stall');
+    const runId = startApprovedRun(store);
+
+    await jest.advanceTimersByTimeAsync(WAIT_MS + STEP_TIMEOUT_MS - 1);
+
+    expect(selectRun(store.getState(), runId).state).toBe('running');
+  });
+
+  test('does not end a wait step during which the app was suspended', async () => {
+    const { store } = await launchWithWorkflow([WAIT_STEP]);
     const runId = requestRun(store);
 
-    await jest.advanceTimersByTimeAsync(2 * WAIT_MS);
+    // Fires the overdue timers with no promise callback between them.
+    jest.advanceTimersByTime(STEP_TIMEOUT_MS);
 
-    expect(selectRun(store.getState(), runId).state).toBe('succeeded');
+    expect((await waitForRunEnd(store, runId)).state).toBe('succeeded');
   });
 
   test('does not count the time spent on prompts', async () => {
