@@ -25,7 +25,7 @@ export function TabRow({ tab }: { tab: TabSnapshot }) {
     <ListRow
       leading={host ? <SiteTile host={host} /> : <IconTile icon={Globe} tone="neutral" />}
       title={shortenText(getTabTitle({ title, url: tab.url }), MAX_AGENT_TITLE_LENGTH)}
-      subtitle={joinDetails([host, tab.isPinned ? t('agent.promptDetails.pinned') : ''])}
+      subtitle={joinDetails([title ? host : '', tab.isPinned ? t('agent.promptDetails.pinned') : ''])}
     />
   );
 }

@@ -49,8 +49,9 @@ test.each([
   [
     'the pinned page that a navigation replaces',
     { type: 'navigateTab', tab: TAB, url: 'https://oven.example/bread' },
-    ['Go to oven.example?', 'rail.example · Pinned', 'https://oven.example/bread'],
+    ['Go to oven.example?', 'rail.example', 'Pinned', 'https://oven.example/bread'],
   ],
+  ['the host of an untitled tab once', { type: 'closeTab', tab: { ...TAB, isPinned: false } }, ['rail.example']],
 ])('the prompt names %s', (_description, action, expectedTexts) => {
   renderWithProviders(<AgentApprovalPrompt action={action} onAnswer={jest.fn()} />);
 

@@ -40,7 +40,7 @@ export function UpgradeActions({ blockedUrl }: { blockedUrl?: string }) {
       {failure && <FailureBanner failure={failure} />}
       {canPurchase ? (
         <>
-          <AppText variant="secondary" color="textMuted">
+          <AppText variant="secondary" color="textMuted" isCentered>
             {t('pro.terms')}
           </AppText>
           <PurchaseButton />

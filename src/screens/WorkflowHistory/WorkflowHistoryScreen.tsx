@@ -10,6 +10,7 @@ import { RunStateTile } from '../../components/workflows/RunState';
 import { formatStartTime } from '../../components/workflows/runTimes';
 import { useStartRun } from '../../components/workflows/useStartRun';
 import { MAX_RUN_COUNT } from '../../domain/workflows/run';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useAppSelector } from '../../hooks/useStore';
 import { joinDetails } from '../../i18n/bidi';
 import type { ScreenProps } from '../../navigation/routes';
@@ -20,6 +21,7 @@ export function WorkflowHistoryScreen({ navigation, route }: ScreenProps<'Workfl
   const { workflowId } = route.params;
   const { t } = useTranslation();
   const startRun = useStartRun();
+  const isNarrow = useIsNarrowWindow();
   const workflow = useAppSelector(state => selectWorkflow(state, workflowId));
   const runs = useAppSelector(state => selectWorkflowRuns(state, workflowId));
   return (
@@ -43,7 +45,7 @@ export function WorkflowHistoryScreen({ navigation, route }: ScreenProps<'Workfl
                 t(`workflowRuns.states.${run.state}`),
                 t('workflowRuns.version', { version: run.workflowVersion }),
               ])}
-              hasChevron
+              hasChevron={!isNarrow}
               onPress={() => navigation.navigate('WorkflowRun', { runId: run.id })}
             />
           ))}
