@@ -9,6 +9,10 @@ const MAX_MOUNTED_ROW_COUNT = 80;
 /** A drag starts only after the pointer has moved this far. */
 const DRAG_SLOP_PX = 15;
 
+function createTitles(count: number): string[] {
+  return Array.from({ length: count }, (_, index) => `Page ${index}`);
+}
+
 async function importBookmarks(page: Page, titles: string[]) {
   const links = titles.map((title, index) => `<DT><A HREF="https://example.com/${index}">${title}</A>`);
   const buffer = Buffer.from(`<!DOCTYPE NETSCAPE-Bookmark-file-1><DL>${links.join('\n')}</DL>`);
@@ -51,10 +55,7 @@ test('a dragged row keeps its position after a reload and in the export', async 
 
 test('a folder of 5,000 bookmarks mounts only the rows near the screen', async ({ page }) => {
   const rows = page.getByRole('button', { name: /^Page \d+$/ });
-  await importBookmarks(
-    page,
-    Array.from({ length: 5_000 }, (_, index) => `Page ${index}`),
-  );
+  await importBookmarks(page, createTitles(5_000));
   await expect(rows.first()).toBeInViewport();
   expect(await rows.count()).toBeLessThan(MAX_MOUNTED_ROW_COUNT);
 
@@ -74,4 +75,16 @@ test('search results with short and long titles have the same height', async ({ 
 
   await expect(page.getByText('2 results')).toBeVisible();
   expect((await rows.first().boundingBox())?.height).toBe((await rows.last().boundingBox())?.height);
+});
+
+test('the search field keeps the focus when a keystroke scrolls the results to the top', async ({ page }) => {
+  await importBookmarks(page, createTitles(50));
+  await page.getByRole('searchbox').fill('pag');
+  await expect(page.getByText('50 results')).toBeVisible();
+  await getButton(page, 'Page 12').scrollIntoViewIfNeeded();
+
+  await page.keyboard.press('e');
+
+  await expect(getButton(page, 'Page 0')).toBeInViewport();
+  await expect(page.getByRole('searchbox')).toBeFocused();
 });

@@ -1,3 +1,4 @@
+import { Keyboard } from 'react-native';
 import { styles } from './LibraryScreen.styles';
 
 /** The visible viewport, and one on each side of it. Multi-select and each search keystroke render every mounted row. */
@@ -9,6 +10,7 @@ export const ITEM_LIST_PROPS = {
   windowSize: RENDERED_VIEWPORT_COUNT,
   maxToRenderPerBatch: ROW_COUNT_PER_BATCH,
   keyboardShouldPersistTaps: 'handled',
-  keyboardDismissMode: 'on-drag',
+  // Only the user's drag may hide the keyboard, not the scroll to the top that follows a keystroke.
+  onScrollBeginDrag: () => Keyboard.dismiss(),
   contentContainerStyle: styles.listContent,
 } as const;
