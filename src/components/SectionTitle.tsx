@@ -17,7 +17,7 @@ function createStyles({ isRtl }: Theme) {
     title: {
       paddingHorizontal: 4,
       paddingTop: 2,
-      paddingBottom: 6,
+      marginBottom: 6,
       fontWeight: '800',
       textTransform: 'uppercase',
       // Letter spacing breaks the joins of Arabic script.

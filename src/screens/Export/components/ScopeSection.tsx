@@ -45,7 +45,7 @@ export function ScopeSection({ profileId, isDisabled, onChange }: ScopeSectionPr
             key={id ?? ''}
             title={label}
             subtitle={t('general.bookmarkCount', { count })}
-            isSingleLine
+            maxTitleLineCount={2}
             isSelected={id === profileId}
             isDisabled={isDisabled}
             onPress={() => onChange(id)}
