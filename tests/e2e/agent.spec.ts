@@ -62,12 +62,13 @@ test('a refund withdraws the prompt and refuses its call', async ({ page }) => {
   const client = await connectClient(await enableAgentAccess(page));
   const call = client.callTool({ name: 'open_tab', arguments: { url: getSiteUrl(page.url(), 'rail') } });
   const refusal = expect(call).rejects.toMatchObject({ code: 503 });
-  await expect(page.getByRole('dialog')).toContainText('A local agent asks');
+  const prompt = page.getByRole('dialog', { name: /^Open .*rail/ });
+  await expect(prompt).toBeVisible();
 
   await getButton(page, 'Refund the subscription').click();
 
   await refusal;
-  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(prompt).toBeHidden();
 });
 
 test("the preview's socket relay refuses another origin", async ({ baseURL }) => {
