@@ -20,5 +20,6 @@ export async function shareFiles(files: readonly TextFile[], mimeType: string): 
   // On Android `urls` becomes SEND_MULTIPLE, which fewer apps accept than SEND.
   const content = urls.length === 1 ? { url: urls[0] } : { urls };
   const result = await Share.open({ ...content, type: mimeType, failOnCancel: false });
+  // On Android this is also `false` for a receiver that sets no result, as most do (react-native-share#1664).
   return result.success;
 }
