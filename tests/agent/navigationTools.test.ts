@@ -27,6 +27,15 @@ describe('navigate_tab', () => {
     expect(phone.listTabUrls()).toEqual([OVEN, OVEN]);
   });
 
+  test('asks before adding www. to the host of the tab', async () => {
+    const phone = await launchWithTabs();
+    const url = 'https://www.oven.example/';
+
+    const [action] = await Promise.all([phone.answerPrompt(false), phone.callTool('navigate_tab', { url })]);
+
+    expect(action).toMatchObject({ type: 'navigateTab', url });
+  });
+
   test('can be undone', async () => {
     const phone = await launchWithTabs();
     await phone.callTool('navigate_tab', { url: `${OVEN}bread` });

@@ -52,6 +52,7 @@ describe('open_tab', () => {
   test.each([
     ['a new host', RADIO],
     ['a subdomain', 'https://a.rail.example/'],
+    ['an open host with www.', 'https://www.rail.example/'],
     ['another port', 'https://rail.example:8443/'],
     ['an open host without TLS', 'http://rail.example/'],
     ['an open host as credentials', 'https://rail.example@radio.example/'],

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { hasPermittedHost } from '../../domain/page/navigationPolicy';
+import { hasSameOrigin } from '../../domain/page/navigationPolicy';
 import { createFailure, createSuccess } from '../../domain/result';
 import { getDisplayHost } from '../../domain/url';
 import { i18n } from '../../i18n/i18n';
@@ -26,7 +26,7 @@ export const navigateTabTool = defineTool({
       planOpening(state, input.url, url =>
         createSuccess({
           createAction: () => ({ type: 'navigateTab', tab, url }),
-          isSensitive: !hasPermittedHost(url, tab.url) || selectPage(state, tab.id).hasTypedText,
+          isSensitive: !hasSameOrigin(url, tab.url) || selectPage(state, tab.id).hasTypedText,
           run: openPage(url, { tabId: tab.id }, state),
         }),
       ),

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { MAX_AGENT_TAB_COUNT } from '../../domain/agent/limits';
 import { formatPage } from '../../domain/agent/toolOutput';
-import { hasPermittedHost } from '../../domain/page/navigationPolicy';
+import { hasSameOrigin } from '../../domain/page/navigationPolicy';
 import { createFailure, createSuccess } from '../../domain/result';
 import { i18n } from '../../i18n/i18n';
 import { getTabTitle } from '../../i18n/tabNames';
@@ -59,7 +59,7 @@ export const openTabTool = defineTool({
       }
       return createSuccess({
         createAction: () => ({ type: background ? 'openBackgroundTab' : 'openTab', url }),
-        isSensitive: !tabs.some(tab => hasPermittedHost(url, tab.url)),
+        isSensitive: !tabs.some(tab => hasSameOrigin(url, tab.url)),
         run: openPage(url, background ? 'backgroundTab' : 'childTab', state),
       });
     }),
