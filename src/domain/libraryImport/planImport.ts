@@ -44,7 +44,7 @@ function* planRemoval(
 /** Plans the import of `entries` as one change, which includes the target's source and profile if they are new. */
 export function* planImport(
   library: Library,
-  { entries }: Pick<BookmarkFile, 'entries'>,
+  { entries }: BookmarkFile,
   options: ImportOptions,
   context: PlanContext,
 ): Task<Result<ImportPlan, 'targetUnavailable'>> {
