@@ -100,9 +100,10 @@ export function searchLibrary(library: Library, query: string, profileIds: reado
   const words = splitQuery(query);
   const resultsByProfile =
     words.length > 0 ? profileIds.map(id => searchGroups(listSiblingGroups(library, getRootLocation(id)), words)) : [];
+  const noItems: Item[] = [];
   // `concat` copies long arrays much faster than `flatMap`.
   return {
-    titleMatches: new Array<Item>().concat(...resultsByProfile.map(results => results.titleMatches)),
-    urlMatches: new Array<Item>().concat(...resultsByProfile.map(results => results.urlMatches)),
+    titleMatches: noItems.concat(...resultsByProfile.map(results => results.titleMatches)),
+    urlMatches: noItems.concat(...resultsByProfile.map(results => results.urlMatches)),
   };
 }
