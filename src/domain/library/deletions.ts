@@ -3,7 +3,7 @@ import { memoizeByIdentity } from '../memoizeByIdentity';
 import { isErased, isRestorable } from './erasure';
 import { findCyclicFolderIds } from './folderCycles';
 import { listAllRecords, type Library } from './library';
-import { compareItems } from './ordering';
+import { sortItems } from './ordering';
 import { listProfiles } from './profiles';
 import { getOwnerId, getStoredLocation, type AnyRecord, type Folder, type Item } from './records';
 import { findRecord } from './recordTable';
@@ -75,7 +75,7 @@ export function getShownOwnerIds(library: Library): Set<string> {
 export const listDeletions = memoizeByIdentity((library: Library): readonly Deletion[] => {
   const { sources, profiles, folders, bookmarks } = listAllRecords(library);
   const deletedOwners = [...sources, ...profiles].filter(isRestorable);
-  const deletedItems = [...folders, ...bookmarks].filter(isRestorable).sort(compareItems);
+  const deletedItems = sortItems([...folders, ...bookmarks].filter(isRestorable));
   const groups = groupBy([...deletedOwners, ...deletedItems], getDeletedAt);
   const shownIds = getShownOwnerIds(library);
   return Array.from(groups, ([deletedAt, records]) => buildDeletion(deletedAt, records, shownIds))

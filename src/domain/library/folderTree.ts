@@ -3,7 +3,7 @@ import { memoizeByIdentity } from '../memoizeByIdentity';
 import { findCyclicFolderIds } from './folderCycles';
 import type { Library } from './library';
 import { memoizeByLocation } from './memoizeByLocation';
-import { compareItems } from './ordering';
+import { sortItems } from './ordering';
 import { getLocationId, getStoredLocation, type Folder, type FolderLocation, type Item } from './records';
 import { listRecords, type RecordTable } from './recordTable';
 
@@ -29,7 +29,7 @@ const getChildFoldersByLocationId = memoizeByIdentity((liveFolders: LiveFolders)
     Array.from(liveFolders.foldersById.values()),
     folder => findParentFolder(liveFolders, folder)?.id ?? folder.profileId,
   );
-  children.forEach(folders => folders.sort(compareItems));
+  children.forEach(sortItems);
   return children;
 });
 

@@ -1,7 +1,7 @@
 import { getContentLocation, getLiveFolderIdsByProfileId, listChildFolders, listDescendantFolders } from './folderTree';
 import type { Library } from './library';
 import { memoizeByLocation } from './memoizeByLocation';
-import { compareItems, mergeSortedItems } from './ordering';
+import { mergeSortedItems, sortItems } from './ordering';
 import { isFolder, type Bookmark, type FolderLocation, type Item } from './records';
 
 /** A root also shows the bookmarks whose folder is missing, deleted or in another profile. */
@@ -13,7 +13,7 @@ const listRootBookmarks = memoizeByLocation((library, { profileId }) => {
       groups.push(group);
     }
   });
-  return groups.length === 1 ? groups[0] : groups.flat().sort(compareItems);
+  return groups.length === 1 ? groups[0] : sortItems(groups.flat());
 });
 
 export function listChildBookmarks(library: Library, location: FolderLocation): readonly Bookmark[] {
